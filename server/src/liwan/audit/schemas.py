@@ -1,0 +1,45 @@
+import uuid
+from datetime import datetime
+from typing import Literal
+
+from pydantic import Field
+
+from liwan.audit.models import AuditAction
+from liwan.core.database import Source
+from liwan.core.paging import PageQuery
+from liwan.core.schemas import CalendarDate, Identifier, Schema
+
+ValueType = Literal[
+    "text", "amount", "date", "datetime", "boolean", "number", "enum", "list", "reference"
+]
+
+
+class AuditQuery(PageQuery):
+    entity: Identifier | None = None
+    entity_id: uuid.UUID | None = None
+    user_id: uuid.UUID | None = None
+    date_from: CalendarDate | None = None
+    date_to: CalendarDate | None = None
+
+
+class AuditChange(Schema):
+    """Values are strings: "true" or "false", a comma-separated list, or a reference's label."""
+
+    field: str
+    value_type: ValueType
+    old_value: str | None
+    new_value: str | None
+
+
+class AuditEventResponse(Schema):
+    id: uuid.UUID
+    entity: str
+    entity_id: uuid.UUID
+    parent_id: uuid.UUID | None
+    label: str | None = Field(description="The record's name, code or number.")
+    action: AuditAction
+    at: datetime
+    source: Source
+    user_id: uuid.UUID | None
+    user_name: str | None
+    changes: list[AuditChange]

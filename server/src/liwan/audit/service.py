@@ -1,0 +1,82 @@
+import uuid
+from datetime import datetime, time, timedelta
+
+from sqlalchemy import ColumnElement, Text, cast, or_, select
+
+from liwan.audit.changes import add_changes
+from liwan.audit.models import AuditEvent
+from liwan.audit.schemas import AuditQuery
+from liwan.auth.models import User
+from liwan.contracts.models import Contract, ContractParty
+from liwan.core.context import CompanyContext
+from liwan.core.models import list_models
+from liwan.core.paging import PageQuery, RowPage, fetch_page
+from liwan.core.records import get_record
+
+SELECT_EVENTS = select(
+    AuditEvent.id,
+    AuditEvent.entity,
+    AuditEvent.entity_id,
+    AuditEvent.parent_id,
+    AuditEvent.label,
+    AuditEvent.action,
+    AuditEvent.at,
+    AuditEvent.sequence_number,
+    AuditEvent.source,
+    AuditEvent.user_id,
+    select(User.display_name).where(User.id == AuditEvent.user_id).label("user_name"),
+    cast(AuditEvent.diff, Text).label("diff_json"),
+)
+
+
+def list_visible_entities(context: CompanyContext) -> list[str]:
+    """List the entities whose screen a member without the owner or admin role can view."""
+    entities = (model.audited_entity for model in list_models() if model.audited_entity)
+    return sorted(e.name for e in entities if e.screen and context.has_permission(e.screen))
+
+
+async def fetch_events(
+    context: CompanyContext, conditions: list[ColumnElement[bool]], query: PageQuery
+) -> RowPage:
+    statement = SELECT_EVENTS.where(AuditEvent.company_id == context.company.id, *conditions)
+    if not context.is_owner_or_admin:
+        statement = statement.where(AuditEvent.entity.in_(list_visible_entities(context)))
+    order_by = [AuditEvent.at, AuditEvent.sequence_number]
+    page = await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
+    await add_changes(context, page.items)
+    return page
+
+
+async def list_audit_events(context: CompanyContext, query: AuditQuery) -> RowPage:
+    conditions = []
+    if query.entity:
+        conditions.append(AuditEvent.entity == query.entity)
+    if query.entity_id:
+        conditions.append(AuditEvent.entity_id == query.entity_id)
+    if query.user_id:
+        conditions.append(AuditEvent.user_id == query.user_id)
+    if query.date_from:
+        start_time = datetime.combine(query.date_from, time.min, context.company.zone)
+        conditions.append(AuditEvent.at >= start_time)
+    if query.date_to:
+        last_day_start = datetime.combine(query.date_to, time.min, context.company.zone)
+        conditions.append(AuditEvent.at < last_day_start + timedelta(days=1))
+    return await fetch_events(context, conditions, query)
+
+
+async def list_contract_activity(
+    context: CompanyContext, contract_id: uuid.UUID, query: PageQuery
+) -> RowPage:
+    """List the events of the contract, of the records under it, and edits of its parties."""
+    contract = await get_record(context, Contract, contract_id)
+    party_ids = await context.session.scalars(
+        select(ContractParty.party_id).filter_by(
+            company_id=context.company.id, contract_id=contract.id
+        )
+    )
+    condition = or_(
+        AuditEvent.entity_id == contract.id,
+        AuditEvent.parent_id == contract.id,
+        AuditEvent.entity_id.in_(list(party_ids)) & (AuditEvent.action == "update"),
+    )
+    return await fetch_events(context, [condition], query)

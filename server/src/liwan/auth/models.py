@@ -1,0 +1,29 @@
+import uuid
+from datetime import datetime
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liwan.core.countries import Locale
+from liwan.core.models import Record, build_choice_check, get_current_time
+
+
+class User(Record):
+    """A deleted account keeps its row for the audit log, without email and password."""
+
+    __tablename__ = "users"
+    __table_args__ = (build_choice_check("locale", Locale),)
+
+    email: Mapped[str | None] = mapped_column(unique=True)
+    # Deferred, because the application role may not read it.
+    password_hash: Mapped[str | None] = mapped_column(deferred=True, deferred_raiseload=True)
+    display_name: Mapped[str]
+    locale: Mapped[Locale]
+    email_verified_at: Mapped[datetime | None]
+
+
+class UserSession(Record):
+    __tablename__ = "user_sessions"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)

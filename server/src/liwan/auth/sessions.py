@@ -1,0 +1,82 @@
+"""Revocable sessions. A token is the signed id of a session row."""
+
+import uuid
+from datetime import timedelta
+from typing import Any
+
+import jwt
+from sqlalchemy import Row, Select, bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from liwan.auth.models import User, UserSession
+from liwan.core.errors import ApiError
+from liwan.core.models import get_current_time
+from liwan.core.settings import Settings
+
+TOKEN_ALGORITHM = "HS256"
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+# `last_used_at` is written at most this often, so that most reads write nothing.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+SELECT_SESSION = (
+    select(
+        UserSession.id.label("session_id"),
+        UserSession.last_used_at,
+        UserSession.user_id,
+        User.email,
+        User.display_name,
+        User.locale,
+        User.email_verified_at,
+    )
+    .join_from(UserSession, User)
+    .where(UserSession.id == bindparam("session_id"))
+)
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def start_session(session: AsyncSession, settings: Settings, user_id: uuid.UUID) -> str:
+    user_session = UserSession(id=uuid.uuid4(), user_id=user_id)
+    session.add(user_session)
+    claims = {"sid": str(user_session.id)}
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+async def end_session(session: AsyncSession, session_id: uuid.UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+def decode_session_id(settings: Settings, token: str | None) -> uuid.UUID:
+    try:
+        claims = jwt.decode(token or "", load_signing_key(settings), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise ApiError("unauthenticated", "the bearer token is missing or invalid") from error
+    return uuid.UUID(claims["sid"])
+
+
+async def authenticate_token(
+    session: AsyncSession,
+    settings: Settings,
+    token: str | None,
+    statement: Select[*tuple[Any, ...]] = SELECT_SESSION,
+    **parameters: object,
+) -> Row[*tuple[Any, ...]]:
+    """Return the row of `statement`, which is or extends `SELECT_SESSION`, for a live session."""
+    session_id = decode_session_id(settings, token)
+    connection = await session.connection()
+    result = await connection.execute(statement, {"session_id": session_id, **parameters})
+    row = result.one_or_none()
+    now = get_current_time()
+    if row is None or now - row.last_used_at > SESSION_IDLE_TIMEOUT:
+        raise ApiError("unauthenticated", "the session has ended")
+    if now - row.last_used_at > LAST_USED_RESOLUTION:
+        # SKIP LOCKED keeps parallel requests of one session from waiting for each other.
+        unlocked_id = (
+            select(UserSession.id).filter_by(id=session_id).with_for_update(skip_locked=True)
+        )
+        await connection.execute(
+            update(UserSession).where(UserSession.id.in_(unlocked_id)).values(last_used_at=now)
+        )
+    return row

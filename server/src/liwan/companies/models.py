@@ -1,0 +1,74 @@
+import uuid
+
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Integer, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liwan.core.countries import CountryCode, Currency, Locale, TimeZone
+from liwan.core.models import (
+    CompanyRecord,
+    Entity,
+    Record,
+    Versioned,
+    build_choice_check,
+    build_reference,
+)
+from liwan.core.permissions import MembershipStatus, Role, Screen
+
+
+class Company(Versioned, Record):
+    __tablename__ = "companies"
+    __table_args__ = (
+        build_choice_check("country", CountryCode),
+        build_choice_check("currency", Currency),
+        build_choice_check("default_locale", Locale),
+    )
+    audited_entity = Entity("company", screen=None)
+
+    name_ar: Mapped[str]
+    name_en: Mapped[str]
+    country: Mapped[CountryCode]
+    currency: Mapped[Currency]
+    time_zone: Mapped[TimeZone]
+    weekend_days: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    default_locale: Mapped[Locale]
+    created_by: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))
+
+
+class Membership(Versioned, CompanyRecord):
+    __tablename__ = "memberships"
+    __table_args__ = (
+        build_reference("party_id", "parties"),
+        build_choice_check("role", Role),
+        build_choice_check("status", MembershipStatus),
+        CheckConstraint("(role = 'customer') = (party_id IS NOT NULL)", name="customer_party"),
+        UniqueConstraint("user_id", "company_id", info={"column": "email"}),
+        Index(None, "company_id", "party_id"),
+    )
+    audited_entity = Entity("membership", screen=None)
+
+    user_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id"))
+    invite_email: Mapped[str | None]
+    role: Mapped[Role]
+    status: Mapped[MembershipStatus]
+    is_supervisor: Mapped[bool] = mapped_column(default=False)
+    is_technician: Mapped[bool] = mapped_column(default=False)
+    party_id: Mapped[uuid.UUID | None]
+
+
+class Permission(CompanyRecord):
+    """One row of a member's matrix. Owners, admins and customers have none."""
+
+    __tablename__ = "permissions"
+    __table_args__ = (
+        build_reference("membership_id", "memberships", ondelete="CASCADE"),
+        build_choice_check("screen", Screen),
+        UniqueConstraint("company_id", "membership_id", "screen"),
+    )
+    audited_entity = Entity("permission", screen=None)
+
+    membership_id: Mapped[uuid.UUID]
+    screen: Mapped[Screen]
+    can_view: Mapped[bool] = mapped_column(default=False)
+    can_create: Mapped[bool] = mapped_column(default=False)
+    can_edit: Mapped[bool] = mapped_column(default=False)
+    can_delete: Mapped[bool] = mapped_column(default=False)

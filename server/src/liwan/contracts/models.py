@@ -1,0 +1,98 @@
+import uuid
+from datetime import date
+from decimal import Decimal
+from typing import Literal
+
+from sqlalchemy import CheckConstraint, Index, Numeric, Text, UniqueConstraint, column, text
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liwan.core.countries import Currency
+from liwan.core.models import CompanyRecord, Entity, Versioned, build_choice_check, build_reference
+
+ContractStatus = Literal["draft", "active", "expired", "terminated"]
+
+# The days on which a lease holds its unit. The unit is free again on the termination date.
+OCCUPIED_DATES = (
+    "daterange(start_date, greatest(start_date, coalesce(termination_date, end_date + 1)))"
+)
+
+
+class Contract(Versioned, CompanyRecord):
+    """A contract with a unit is a lease. `amount` is for the whole term, before VAT."""
+
+    __tablename__ = "contracts"
+    __table_args__ = (
+        build_reference("unit_id", "units"),
+        build_reference("building_id", "buildings"),
+        build_reference("tenant_party_id", "parties"),
+        build_choice_check("status", ContractStatus),
+        CheckConstraint("end_date > start_date", name="term"),
+        CheckConstraint("amount > 0", name="amount"),
+        CheckConstraint("(unit_id IS NULL) = (building_id IS NULL)", name="building"),
+        CheckConstraint(
+            "(status = 'terminated') = (termination_date IS NOT NULL)", name="termination"
+        ),
+        ExcludeConstraint(
+            (column("unit_id"), "="),
+            (text(OCCUPIED_DATES), "&&"),
+            where=text("status <> 'draft' AND unit_id IS NOT NULL"),
+            name="contracts_overlap_exclusion",
+        ),
+        Index(None, "company_id", "number", unique=True, postgresql_include=["search_text"]),
+        Index(None, "company_id", "status", "number"),
+        Index(None, "company_id", "tenant_party_id"),
+        Index(None, "company_id", "building_id"),
+        Index(None, "company_id", "unit_id", "end_date"),
+        Index(
+            "contracts_active_by_end_date_index",
+            "company_id",
+            "end_date",
+            postgresql_include=["start_date", "unit_id"],
+            postgresql_where=text("status = 'active'"),
+        ),
+        Index(
+            "contracts_active_by_building_index",
+            "company_id",
+            "building_id",
+            "end_date",
+            postgresql_include=["start_date"],
+            postgresql_where=text("status = 'active'"),
+        ),
+    )
+    audited_entity = Entity("contract", screen="contracts")
+
+    number: Mapped[int]
+    unit_id: Mapped[uuid.UUID | None]
+    # Copies of the unit's building and of the first party, for lists and counts.
+    building_id: Mapped[uuid.UUID | None]
+    tenant_party_id: Mapped[uuid.UUID]
+    amount: Mapped[Decimal]
+    currency: Mapped[Currency]
+    start_date: Mapped[date]
+    end_date: Mapped[date]
+    status: Mapped[ContractStatus]
+    payment_interval_months: Mapped[int]
+    vat_rate: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    deposit_amount: Mapped[Decimal]
+    notes: Mapped[str | None]
+    termination_date: Mapped[date | None]
+    termination_reason: Mapped[str | None]
+    # Triggers write it from the number and the parties.
+    search_text: Mapped[str] = mapped_column(Text(collation="C"), server_default="", deferred=True)
+
+
+class ContractParty(CompanyRecord):
+    __tablename__ = "contract_parties"
+    __table_args__ = (
+        build_reference("contract_id", "contracts", ondelete="CASCADE"),
+        build_reference("party_id", "parties"),
+        UniqueConstraint("company_id", "contract_id", "party_id"),
+        Index(None, "company_id", "party_id"),
+    )
+    audited_entity = Entity("contract_party", screen="contracts")
+
+    contract_id: Mapped[uuid.UUID]
+    party_id: Mapped[uuid.UUID]
+    # The index in `partyIds`.
+    sort_index: Mapped[int]

@@ -1,0 +1,86 @@
+"""Idempotency keys. A key and its response commit in the transaction of the write itself."""
+
+import hashlib
+import uuid
+from dataclasses import dataclass
+from datetime import datetime
+
+from fastapi import Request, Response
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liwan.core.errors import ApiError
+from liwan.core.models import Base, get_current_time
+
+
+class IdempotencyKey(Base):
+    __tablename__ = "idempotency_keys"
+
+    key_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    user_id: Mapped[uuid.UUID]
+    request_hash: Mapped[bytes]
+    status_code: Mapped[int | None]
+    media_type: Mapped[str | None]
+    response_body: Mapped[bytes | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+
+
+class RepeatedRequestError(Exception):
+    """Skips the endpoint, because the first request with this key has a stored `response`."""
+
+    def __init__(self, response: Response) -> None:
+        self.response = response
+
+
+@dataclass(frozen=True)
+class ClaimedKey:
+    session: AsyncSession
+    key_hash: bytes
+
+
+async def claim_idempotency_key(
+    request: Request, session: AsyncSession, user_id: uuid.UUID, company_id: uuid.UUID | None
+) -> None:
+    """Claim the request's key. A concurrent request with the same key waits for the first."""
+    key = request.headers.get("Idempotency-Key")
+    path = request.scope["path"]
+    if key is None or request.method != "POST" or path.startswith("/auth/"):
+        return
+    key_hash = hashlib.sha256(f"{user_id}:{company_id}:{path}:{key}".encode()).digest()
+    request_hash = hashlib.sha256(request.scope["query_string"] + await request.body()).digest()
+
+    inserted_hash = await session.scalar(
+        insert(IdempotencyKey)
+        .values(key_hash=key_hash, user_id=user_id, request_hash=request_hash)
+        .on_conflict_do_nothing()
+        .returning(IdempotencyKey.key_hash)
+    )
+    if inserted_hash is not None:
+        request.state.claimed_key = ClaimedKey(session, key_hash)
+        return
+
+    result = await session.scalars(select(IdempotencyKey).filter_by(key_hash=key_hash))
+    first = result.one()
+    if first.request_hash != request_hash:
+        raise ApiError("idempotency_key_reused", "Idempotency-Key was used with another body")
+    raise RepeatedRequestError(
+        Response(first.response_body, first.status_code or 200, media_type=first.media_type)
+    )
+
+
+async def store_idempotent_response(request: Request, response: Response) -> None:
+    claimed_key: ClaimedKey | None = getattr(request.state, "claimed_key", None)
+    if claimed_key is None:
+        return
+    await claimed_key.session.execute(
+        update(IdempotencyKey)
+        .filter_by(key_hash=claimed_key.key_hash)
+        .values(
+            status_code=response.status_code,
+            media_type=response.media_type,
+            response_body=bytes(response.body),
+        )
+        .execution_options(synchronize_session=False)
+    )

@@ -1,0 +1,110 @@
+"""Keyset paging."""
+
+import base64
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from typing import Annotated, Any, Generic, TypeVar
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import BigInteger, Integer, Select, literal, literal_column, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from liwan.core.errors import InvalidFieldError
+from liwan.core.schemas import NoNul, Schema, SearchText
+
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200
+
+Item = TypeVar("Item")
+
+
+class PageQuery(Schema):
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+    cursor: str | None = Field(default=None, max_length=8000)
+
+
+class SearchQuery(PageQuery):
+    search: SearchText | None = None
+
+
+class Page(Schema, Generic[Item]):
+    items: list[Item]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class RowPage:
+    """One page of rows. FastAPI validates it against the route's `response_model`."""
+
+    items: list[dict[str, Any]]
+    next_cursor: str | None
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    *,
+    order_by: Sequence[Any],
+    descending: bool = False,
+) -> RowPage:
+    """Fetch the page of `statement` that follows `query.cursor`.
+
+    `order_by` lists non-null columns that together are unique and that `statement` selects. For
+    a deep page to cost the same as the first, an index must end with them.
+    """
+    if query.cursor is not None:
+        key = tuple_(*order_by)
+        last_key = tuple_(*decode_cursor(query.cursor, order_by))
+        statement = statement.where(key < last_key if descending else key > last_key)
+    statement = statement.order_by(*(c.desc() if descending else c for c in order_by))
+    # With a literal LIMIT, PostgreSQL reuses the prepared plan and skips planning.
+    rows = await fetch_rows(session, statement.limit(literal_column(str(query.limit + 1))))
+
+    if len(rows) <= query.limit:
+        return RowPage(rows, None)
+    rows.pop()
+    return RowPage(rows, encode_cursor([rows[-1][column.key] for column in order_by]))
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+) -> list[dict[str, Any]]:
+    """Fetch all rows of `statement` as dictionaries, without ORM processing."""
+    await session.flush()
+    connection = await session.connection()
+    result = await connection.execute(statement)
+    names = tuple(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+
+def encode_cursor(values: list[Any]) -> str:
+    return base64.urlsafe_b64encode(to_json(values)).decode()
+
+
+def decode_cursor(cursor: str, columns: Sequence[Any]) -> list[Any]:
+    adapter = build_cursor_adapter(tuple(column.type for column in columns))
+    try:
+        values = adapter.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidFieldError(
+            "cursor", "invalid", "cursor is not a nextCursor of this list"
+        ) from error
+    return [literal(value, column.type) for value, column in zip(values, columns, strict=True)]
+
+
+@cache
+def build_cursor_adapter(column_types: tuple[Any, ...]) -> TypeAdapter[Any]:
+    value_types = tuple(map(get_cursor_value_type, column_types))
+    return TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
+
+
+def get_cursor_value_type(column_type: Any) -> Any:
+    if isinstance(column_type, Integer):
+        limit = 2**63 if isinstance(column_type, BigInteger) else 2**31
+        return Annotated[int, Field(gt=-limit, lt=limit)]
+    if column_type.python_type is str:
+        return Annotated[str, NoNul]
+    return column_type.python_type

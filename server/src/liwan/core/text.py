@@ -1,0 +1,28 @@
+"""Digit conversion and normalized search."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, and_, func, literal_column, select, true
+
+MAX_SEARCH_WORD_COUNT = 6
+
+WESTERN_DIGITS = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹", "01234567890123456789")
+
+
+def convert_to_western_digits(text: str) -> str:
+    return text.translate(WESTERN_DIGITS)
+
+
+def build_search_condition(search_column: Any, search: str | None) -> ColumnElement[bool]:
+    """Match rows whose `search_column` contains every word of `search`.
+
+    The SQL function `normalize_text` normalizes both sides. It is called in a subquery so that
+    a prepared statement evaluates it once and not for each row.
+    """
+    words = (search or "").split()[:MAX_SEARCH_WORD_COUNT]
+    conditions = (
+        func.strpos(search_column, select(func.normalize_text(word)).scalar_subquery())
+        > literal_column("0")
+        for word in words
+    )
+    return and_(true(), *conditions)

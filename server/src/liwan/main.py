@@ -1,0 +1,49 @@
+"""The API process: `uvicorn --factory liwan.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from liwan.core.broker import CeleryNotifier
+from liwan.core.domains import import_all_models, import_domain_modules
+from liwan.core.error_handlers import HANDLED_EXCEPTIONS, handle_exception
+from liwan.core.logs import RequestLogMiddleware, configure_logging
+from liwan.core.runtime import Runtime
+from liwan.core.settings import Settings
+
+
+def create_app(runtime: Runtime | None = None) -> FastAPI:
+    if runtime is None:
+        configure_logging()
+        settings = Settings()
+        runtime = Runtime(settings, CeleryNotifier(settings))
+    app = build_api()
+    app.state.runtime = runtime
+    return app
+
+
+def build_api() -> FastAPI:
+    """Build the routes and handlers, without settings or connections."""
+    import_all_models()
+    app = FastAPI(
+        title="Liwan API",
+        version="1",
+        lifespan=close_connections_on_exit,
+        # This also turns off the documentation pages, which load third-party scripts.
+        openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
+    app.add_middleware(RequestLogMiddleware)
+    for exception_type in HANDLED_EXCEPTIONS:
+        app.add_exception_handler(exception_type, handle_exception)
+    for module in import_domain_modules("router"):
+        for router in module.ROUTERS:
+            app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def close_connections_on_exit(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.runtime.engine.dispose()

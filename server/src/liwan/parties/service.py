@@ -1,0 +1,46 @@
+import uuid
+
+from sqlalchemy import select
+
+from liwan.core.context import CompanyContext
+from liwan.core.paging import RowPage, fetch_page
+from liwan.core.records import delete_record, get_record, insert_record, update_record
+from liwan.core.text import build_search_condition
+from liwan.parties.models import Party
+from liwan.parties.schemas import PartyInput, PartyQuery, PartyUpdate
+
+SELECT_PARTIES = select(
+    Party.id,
+    Party.name,
+    Party.kind,
+    Party.phone,
+    Party.email,
+    Party.id_number,
+    Party.version,
+    Party.sort_key,
+)
+
+
+async def list_parties(context: CompanyContext, query: PartyQuery) -> RowPage:
+    statement = SELECT_PARTIES.where(Party.company_id == context.company.id)
+    if query.search:
+        statement = statement.where(build_search_condition(Party.search_text, query.search))
+    if query.kind:
+        statement = statement.where(Party.kind == query.kind)
+    return await fetch_page(context.session, statement, query, order_by=[Party.sort_key, Party.id])
+
+
+async def get_party(context: CompanyContext, party_id: uuid.UUID) -> Party:
+    return await get_record(context, Party, party_id)
+
+
+async def create_party(context: CompanyContext, body: PartyInput) -> Party:
+    return await insert_record(context, Party(**body.model_dump()))
+
+
+async def update_party(context: CompanyContext, party_id: uuid.UUID, body: PartyUpdate) -> Party:
+    return await update_record(context, Party, party_id, body)
+
+
+async def delete_party(context: CompanyContext, party_id: uuid.UUID) -> None:
+    await delete_record(context, await get_record(context, Party, party_id, for_update=True))

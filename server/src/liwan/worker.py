@@ -1,0 +1,63 @@
+"""The worker process: `python -m liwan.worker`."""
+
+import asyncio
+import sys
+import tempfile
+from collections.abc import Callable
+from pathlib import Path
+
+from celery import Celery
+
+from liwan.core.broker import CELERY_TASK_NAME, CeleryNotifier, create_celery_app
+from liwan.core.domains import import_all_models
+from liwan.core.logs import configure_logging
+from liwan.core.runtime import Runtime
+from liwan.core.settings import Settings
+from liwan.core.task_registry import PeriodicTask, list_tasks, run_periodic_task
+
+
+def create_worker(settings: Settings, create_runtime: Callable[[], Runtime]) -> Celery:
+    """Create the Celery app. Each task run has its own event loop, and so its own runtime."""
+    import_all_models()
+    celery_app = create_celery_app(settings)
+
+    async def run_with_runtime(task_name: str) -> None:
+        runtime = create_runtime()
+        try:
+            await run_periodic_task(runtime, task_name)
+        finally:
+            await runtime.engine.dispose()
+
+    @celery_app.task(name=CELERY_TASK_NAME)
+    def run_task(task_name: str) -> None:
+        asyncio.run(run_with_runtime(task_name))
+
+    celery_app.conf.beat_schedule = {
+        task.name: {
+            "task": CELERY_TASK_NAME,
+            "args": [task.name],
+            "schedule": task.interval,
+            "options": {"expires": task.interval.total_seconds()},
+        }
+        for task in list_tasks(PeriodicTask)
+    }
+    return celery_app
+
+
+def run_worker(celery_app: Celery, celery_arguments: list[str]) -> None:
+    with tempfile.TemporaryDirectory() as schedule_directory:
+        schedule_path = Path(schedule_directory) / "schedule"
+        celery_app.worker_main(
+            ["worker", "--beat", f"--schedule={schedule_path}", *celery_arguments]
+        )
+
+
+def main() -> None:
+    configure_logging()
+    settings = Settings()
+    celery_app = create_worker(settings, lambda: Runtime(settings, CeleryNotifier(settings)))
+    run_worker(celery_app, sys.argv[1:])
+
+
+if __name__ == "__main__":
+    main()
