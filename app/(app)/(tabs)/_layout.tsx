@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/shell/TabBar';
+
+/** Every file here is a tab route. `lib/modules.ts` decides which ones the tab bar shows. */
+export default function TabsLayout() {
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContractCard } from '@/components/contracts/ContractCard';
+import { CONTRACT_STATUSES, type ContractStatus } from '@/components/contracts/ContractStatusChip';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { FilterChips, PagedList, SearchField } from '@/components/ui';
+import { usePermission } from '@/hooks/usePermission';
+import { usePagedQuery } from '@/store/api/paging';
+
+export default function ContractListScreen() {
+  const { t } = useTranslation();
+  const { canCreate } = usePermission('contracts');
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<ContractStatus>();
+  const query = usePagedQuery('listContracts', { search: search || undefined, status });
+
+  return (
+    <TabScreen title={t('contracts.title')}>
+      <PagedList
+        variant="cards"
+        query={query}
+        isFiltered={Boolean(search || status)}
+        filters={
+          <>
+            <SearchField placeholder={t('contracts.searchPlaceholder')} onSearch={setSearch} />
+            <FilterChips
+              value={status}
+              onChange={setStatus}
+              options={[
+                { value: undefined, label: t('common.all') },
+                ...CONTRACT_STATUSES.map((value) => ({
+                  value,
+                  label: t(`contracts.statuses.${value}`),
+                })),
+              ]}
+            />
+          </>
+        }
+        renderItem={(contract) => <ContractCard contract={contract} />}
+        emptyState={{
+          icon: 'document-text-outline',
+          title: t('contracts.empty.title'),
+          message: t('contracts.empty.message'),
+        }}
+        createAction={
+          canCreate && { label: t('contracts.new'), onPress: () => router.push('/contracts/new') }
+        }
+      />
+    </TabScreen>
+  );
+}

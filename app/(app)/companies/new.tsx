@@ -1,0 +1,5 @@
+import { RegisterCompanyScreen } from '@/components/companies/RegisterCompanyScreen';
+
+export default function NewCompanyScreen() {
+  return <RegisterCompanyScreen />;
+}

@@ -1,0 +1,100 @@
+/**
+ * Tells an audit event in sentences. A feature makes its records readable with these sections of
+ * its locale files: `auditEntities.<entity>`, `auditFields.<entity>.<field>`, and optionally
+ * `auditValues.<entity>.<field>` (gets `value`) and `auditSentences.<entity>.<action>` (gets `label`).
+ */
+import type { TFunction } from 'i18next';
+
+import type { Formatter } from '@/lib/format';
+import { translateCode } from '@/lib/i18n';
+import type { AuditChange, AuditEventResponse } from '@/store/api';
+
+const SENTENCE_KEYS = {
+  create: 'activity.created',
+  update: 'activity.updated',
+  delete: 'activity.deleted',
+} as const;
+
+export interface AuditEventDescription {
+  /** What happened to which record. */
+  title: string;
+  /** One sentence per changed field of an update. */
+  changes: string[];
+  /** Who, when and from where. */
+  caption: string;
+}
+
+function formatValue(
+  t: TFunction,
+  formatter: Formatter,
+  change: AuditChange,
+  value: string,
+): string {
+  switch (change.valueType) {
+    case 'amount':
+      return formatter.formatAmount(value);
+    case 'date':
+      return formatter.formatDate(value);
+    case 'datetime':
+      return formatter.formatTimestamp(value);
+    case 'number':
+      return formatter.formatNumber(value);
+    case 'boolean':
+      return t(value === 'true' ? 'common.yes' : 'common.no');
+    case 'list':
+      return formatter.joinList(
+        value
+          .split(',')
+          .filter(Boolean)
+          .map((item) =>
+            change.field === 'weekendDays' ? formatter.formatWeekday(Number(item)) : item,
+          ),
+      );
+    default:
+      return formatter.formatName(value);
+  }
+}
+
+/** Returns undefined for a field that has no translation, which is a technical column. */
+function describeChange(
+  t: TFunction,
+  formatter: Formatter,
+  entity: string,
+  change: AuditChange,
+): string | undefined {
+  const field = translateCode(t, `auditFields.${entity}.${change.field}`);
+  if (!field) return undefined;
+
+  const [oldValue, newValue] = [change.oldValue, change.newValue].map(
+    (value) =>
+      value &&
+      (translateCode(t, `auditValues.${entity}.${change.field}`, { value }) ??
+        formatValue(t, formatter, change, value)),
+  );
+  if (oldValue && newValue) return t('activity.changed', { field, oldValue, newValue });
+  if (newValue) return t('activity.set', { field, newValue });
+  return oldValue ? t('activity.cleared', { field, oldValue }) : undefined;
+}
+
+export function describeAuditEvent(
+  t: TFunction,
+  formatter: Formatter,
+  event: AuditEventResponse,
+): AuditEventDescription {
+  const { entity, action, label } = event;
+  const entityName = translateCode(t, `auditEntities.${entity}`) ?? t('activity.unknownEntity');
+  const record = label ? `${entityName} ${formatter.formatName(label)}` : entityName;
+  const changes = action === 'update' ? event.changes : [];
+
+  return {
+    title:
+      translateCode(t, `auditSentences.${entity}.${action}`, { label }) ??
+      t(SENTENCE_KEYS[action], { record }),
+    changes: changes.flatMap((change) => describeChange(t, formatter, entity, change) ?? []),
+    caption: formatter.joinDetails(
+      event.userName,
+      formatter.formatTimestamp(event.at),
+      t(`activity.sources.${event.source}`),
+    ),
+  };
+}

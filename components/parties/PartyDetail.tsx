@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ContractSection } from '@/components/contracts/ContractSection';
+import {
+  type Action,
+  DetailScreen,
+  goBack,
+  KeyValueRow,
+  type QueryResult,
+  RecordHeader,
+  RowGroup,
+} from '@/components/ui';
+import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { usePermission } from '@/hooks/usePermission';
+import { useFormatter } from '@/lib/format';
+import { type PartyResponse, useDeletePartyMutation } from '@/store/api';
+
+import { PARTY_ICONS } from './partyIcons';
+import { useContactLinks } from './useContactLinks';
+
+interface PartyDetailProps {
+  party: PartyResponse;
+  query: QueryResult<PartyResponse>;
+}
+
+export function PartyDetail({ party, query }: PartyDetailProps) {
+  const { id, name, kind, phone, email, idNumber } = party;
+  const { t } = useTranslation();
+  const { formatIdentifier } = useFormatter();
+  const { canEdit, canDelete } = usePermission('parties');
+  const { callPhone, composeEmail } = useContactLinks();
+  const [deleteParty] = useDeletePartyMutation();
+
+  const editAction: Action = {
+    label: t('parties.edit'),
+    icon: 'create-outline',
+    onPress: () => router.push(`/parties/${id}/edit`),
+  };
+  const deleteAction = useDeleteAction({
+    label: t('parties.delete.action'),
+    title: t('parties.delete.title', { name }),
+    message: t('parties.delete.message'),
+    successMessage: t('parties.delete.success'),
+    request: () => deleteParty({ id }).unwrap(),
+    onSuccess: goBack,
+  });
+
+  return (
+    <DetailScreen
+      title={t('parties.detailTitle')}
+      query={query}
+      menuActions={[canEdit && editAction, canDelete && deleteAction]}
+      footerActions={[
+        !!phone && {
+          label: t('parties.call'),
+          icon: 'call-outline',
+          isAvailableOffline: true,
+          onPress: () => callPhone(phone),
+        },
+        !!email && {
+          label: t('parties.sendEmail'),
+          icon: 'mail-outline',
+          isAvailableOffline: true,
+          onPress: () => composeEmail(email),
+        },
+      ]}
+    >
+      <RowGroup>
+        <RecordHeader
+          icon={PARTY_ICONS[kind]}
+          tone="accent"
+          title={name}
+          subtitle={t(`parties.kinds.${kind}`)}
+        />
+        {!!phone && (
+          <KeyValueRow label={t('parties.fields.phone')} value={formatIdentifier(phone)} />
+        )}
+        {!!email && (
+          <KeyValueRow label={t('parties.fields.email')} value={formatIdentifier(email)} />
+        )}
+        {!!idNumber && (
+          <KeyValueRow
+            label={t(`parties.fields.idNumber.${kind}`)}
+            value={formatIdentifier(idNumber)}
+          />
+        )}
+      </RowGroup>
+      <ContractSection filter={{ partyId: id }} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,131 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type Action,
+  goBack,
+  PagedList,
+  type QueryResult,
+  RecordHeader,
+  RowGroup,
+  StackScreen,
+} from '@/components/ui';
+import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { usePermission } from '@/hooks/usePermission';
+import { useFormatter } from '@/lib/format';
+import { type BuildingResponse, useDeleteBuildingMutation } from '@/store/api';
+
+import { EditBuildingSheet } from './EditBuildingSheet';
+import { FloorBatchSheet } from './FloorBatchSheet';
+import { FloorMenu } from './FloorMenu';
+import { FloorSheet } from './FloorSheet';
+import { FloorUnits } from './FloorUnits';
+import { OccupancyCard } from './OccupancyCard';
+import type { UnitStatus } from './unitStatus';
+import { useBuildingFloors } from './useBuildingFloors';
+
+interface BuildingDetailProps {
+  building: BuildingResponse;
+  query: QueryResult<BuildingResponse>;
+}
+
+export function BuildingDetail({ building, query }: BuildingDetailProps) {
+  const { id, name, address, unitCount } = building;
+  const { t } = useTranslation();
+  const { joinDetails } = useFormatter();
+  const { canCreate, canEdit, canDelete } = usePermission('properties');
+  const [status, setStatus] = useState<UnitStatus>();
+  const [openSheet, setOpenSheet] = useState<'building' | 'floor' | 'batch' | null>(null);
+  const floorsQuery = useBuildingFloors(id, status);
+  const topLevel = Math.max(floorsQuery.currentData?.[0]?.level ?? 0, 0);
+  const [deleteBuilding] = useDeleteBuildingMutation();
+  const closeSheet = () => setOpenSheet(null);
+
+  const batchAction: Action = {
+    label: t('properties.batch.title'),
+    icon: 'grid-outline',
+    onPress: () => {
+      setStatus(undefined);
+      setOpenSheet('batch');
+    },
+  };
+  const deleteAction = useDeleteAction({
+    label: t('properties.building.delete.action'),
+    title: t('properties.building.delete.title', { name }),
+    message: t('properties.building.delete.message'),
+    successMessage: t('properties.building.delete.success'),
+    request: () => deleteBuilding({ id }).unwrap(),
+    onSuccess: goBack,
+  });
+
+  return (
+    <StackScreen
+      title={t('properties.building.title')}
+      menuActions={[
+        canCreate && batchAction,
+        canCreate && {
+          label: t('properties.floor.new'),
+          icon: 'layers-outline',
+          onPress: () => setOpenSheet('floor'),
+        },
+        canEdit && {
+          label: t('properties.building.edit'),
+          icon: 'create-outline',
+          onPress: () => setOpenSheet('building'),
+        },
+        canDelete && deleteAction,
+      ]}
+    >
+      <PagedList
+        query={{
+          ...floorsQuery,
+          refetch: () => Promise.all([query.refetch(), floorsQuery.refetch()]),
+        }}
+        isFiltered={status !== undefined}
+        header={
+          <>
+            <RowGroup>
+              <RecordHeader
+                icon="business-outline"
+                title={name}
+                subtitle={joinDetails(t('properties.unitCount', { count: unitCount }), address)}
+              />
+            </RowGroup>
+            {unitCount > 0 && (
+              <OccupancyCard
+                counts={building}
+                selectedStatus={status}
+                onSelectStatus={(value) => setStatus(value === status ? undefined : value)}
+              />
+            )}
+          </>
+        }
+        renderItem={(floor) => (
+          <FloorUnits floor={floor} menu={<FloorMenu key={floor.id} floor={floor} />} />
+        )}
+        emptyState={{
+          icon: 'layers-outline',
+          title: t('properties.floor.emptyTitle'),
+          message: t('properties.floor.emptyMessage'),
+          action: canCreate && batchAction,
+        }}
+        createAction={
+          canCreate && {
+            label: t('properties.unit.new'),
+            onPress: () =>
+              router.push({
+                pathname: '/units/new',
+                params: { buildingId: id, buildingName: name },
+              }),
+          }
+        }
+      />
+      {openSheet === 'building' && <EditBuildingSheet building={building} onClose={closeSheet} />}
+      {openSheet === 'floor' && <FloorSheet buildingId={id} onClose={closeSheet} />}
+      {openSheet === 'batch' && (
+        <FloorBatchSheet buildingId={id} nextLevel={topLevel + 1} onClose={closeSheet} />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useRoute } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CompanySwitcher } from '@/components/companies/CompanySwitcher';
+import { BackButton, Screen, Text } from '@/components/ui';
+import { useModules } from '@/hooks/useModules';
+import { spacing } from '@/lib/theme';
+
+interface TabScreenProps {
+  title: string;
+  children: ReactNode;
+  /** Raised icon buttons at the header's trailing edge. */
+  headerActions?: ReactNode;
+}
+
+/** The frame of a route in `(tabs)`. A module that was opened from More gets a back button. */
+export function TabScreen({ title, children, headerActions }: TabScreenProps) {
+  const route = useRoute();
+  const isInTabBar = useModules().tabs.some((tab) => tab.name === route.name);
+
+  return (
+    <Screen hasBottomBar>
+      <View style={styles.header}>
+        {!isInTabBar && (
+          <View style={styles.backButton}>
+            <BackButton />
+          </View>
+        )}
+        <View style={styles.titles}>
+          <CompanySwitcher />
+          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        </View>
+        {headerActions}
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: 10,
+  },
+  backButton: { marginStart: -spacing.md, marginEnd: -spacing.sm },
+  titles: { flex: 1, alignItems: 'flex-start' },
+  // The title overlaps the lower part of the switcher's touch target.
+  title: { marginTop: -spacing.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,30 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+interface RowGroupProps {
+  children: ReactNode;
+}
+
+/** A card of rows with dividers between them. It renders nothing without rows. */
+export function RowGroup({ children }: RowGroupProps) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
+
+  return (
+    <Card style={styles.card}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+});

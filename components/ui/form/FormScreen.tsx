@@ -1,0 +1,104 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { filterActions } from '../Action';
+import { Notice } from '../Notice';
+import { FormScrollView } from './FormScrollView';
+import { useDiscardConfirm } from './useDiscardConfirm';
+import { type SubmitHandler, useFormSubmit } from './useFormSubmit';
+import type { ZodForm } from './useZodForm';
+import { ScreenFooter } from '../screens/ScreenFooter';
+import { StackScreen, type StackScreenProps } from '../screens/StackScreen';
+
+interface FormFooterProps<Input extends FieldValues, Output> {
+  form: ZodForm<Input, Output>;
+  onSubmit: SubmitHandler<NoInfer<Output>>;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  isDestructive?: boolean;
+  isAvailableOffline?: boolean;
+  /** A second way to submit the same values, such as "Save draft". */
+  secondarySubmit?: { label: string; onSubmit: SubmitHandler<NoInfer<Output>> } | false;
+  /** Content above the buttons, such as totals. */
+  summary?: ReactNode;
+}
+
+interface FormScreenProps<Input extends FieldValues, Output>
+  extends FormFooterProps<Input, Output>, Omit<StackScreenProps, 'footer' | 'footerActions'> {}
+
+/** A pushed form. Its footer stays above the keyboard, and leaving it with input asks first. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  children,
+  hasBackButton,
+  headerActions,
+  menuActions,
+  ...footerProps
+}: FormScreenProps<Input, Output>) {
+  return (
+    <StackScreen
+      title={title}
+      hasBackButton={hasBackButton}
+      headerActions={headerActions}
+      menuActions={menuActions}
+      footer={<FormFooter {...footerProps} />}
+    >
+      <FormScrollView>{children}</FormScrollView>
+    </StackScreen>
+  );
+}
+
+/** Holds every subscription to the form's state, so that the fields do not re-render with it. */
+function FormFooter<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  isDestructive,
+  isAvailableOffline,
+  secondarySubmit,
+  summary,
+}: FormFooterProps<Input, Output>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useDiscardConfirm();
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
+  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
+  const [pressedLabel, setPressedLabel] = useState('');
+
+  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  function createSubmitAction(label: string, handler: SubmitHandler<Output>) {
+    return {
+      label,
+      isAvailableOffline,
+      isDisabled: isSubmitting,
+      isLoading: isSubmitting && pressedLabel === label,
+      onPress: () => {
+        setPressedLabel(label);
+        void submitForm(handler);
+      },
+    };
+  }
+
+  const actions = filterActions([
+    { ...createSubmitAction(submitLabel ?? t('common.actions.save'), onSubmit), isDestructive },
+    secondarySubmit && createSubmitAction(secondarySubmit.label, secondarySubmit.onSubmit),
+  ]);
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <ScreenFooter actions={actions}>
+        {summary}
+        {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
+      </ScreenFooter>
+    </KeyboardStickyView>
+  );
+}

@@ -1,0 +1,47 @@
+import { createContext, type ReactNode, useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import { spacing } from '@/lib/theme';
+
+/** The space kept between the focused input and the keyboard, for its error and the footer. */
+const KEYBOARD_CLEARANCE = 120;
+
+/** Scrolls a field's view to the top of the enclosing form. */
+export const ScrollToFieldContext = createContext<((fieldView: View) => void) | null>(null);
+
+export function FormScrollView({ children }: { children: ReactNode }) {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToField = useCallback((fieldView: View) => {
+    if (!contentRef.current) return;
+    fieldView.measureLayout(contentRef.current, (_x, y) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(y - spacing.lg, 0) });
+    });
+  }, []);
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/lib/theme';
+
+import { BottomSheet } from '../BottomSheet';
+import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
+import { useDiscardConfirm } from './useDiscardConfirm';
+
+interface FormSheetProps<Input extends FieldValues, Output> extends SubmitButtonProps<
+  Input,
+  Output
+> {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form in a bottom sheet. Dismissing it with input asks first. */
+export function FormSheet<Input extends FieldValues, Output>({
+  title,
+  onClose,
+  children,
+  ...submitProps
+}: FormSheetProps<Input, Output>) {
+  const confirmDiscard = useDiscardConfirm();
+  const { isDirty } = useFormState({ control: submitProps.form.control });
+
+  async function dismissSheet() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <BottomSheet title={title} onClose={dismissSheet}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        {children}
+      </ScrollView>
+      <View style={styles.footer}>
+        <SubmitButton {...submitProps} />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,18 @@
+import type { DeviceServices } from '@/lib/device';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+const TOKEN_KEY = 'previewToken';
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
+
+export const browserServices: DeviceServices = {
+  // Playwright sets `previewApiUrl`, so that one export works with a server on any port.
+  apiUrl: localStorage.getItem('previewApiUrl') ?? `http://${location.hostname}:${apiPort}`,
+  clientSource: 'web',
+  tokenStore: {
+    readToken: async () => localStorage.getItem(TOKEN_KEY),
+    writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  DateTimePicker: BrowserDateTimePicker,
+};

@@ -1,0 +1,29 @@
+import { type ComponentType, createContext, useContext } from 'react';
+
+import { API_URL } from '@/lib/config';
+
+import { type DateTimePickerProps, NativeDateTimePicker } from './NativeDateTimePicker';
+import { secureTokenStore, type TokenStore } from './tokenStore';
+
+export type { DateTimePickerProps, TokenStore };
+
+/** Everything that depends on the host. Another entry point provides its own implementations. */
+export interface DeviceServices {
+  apiUrl: string;
+  clientSource: 'mobile' | 'web';
+  tokenStore: TokenStore;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const phoneServices: DeviceServices = {
+  apiUrl: API_URL,
+  clientSource: 'mobile',
+  tokenStore: secureTokenStore,
+  DateTimePicker: NativeDateTimePicker,
+};
+
+export const DeviceServicesContext = createContext(phoneServices);
+
+export function useDeviceServices(): DeviceServices {
+  return useContext(DeviceServicesContext);
+}

@@ -1,0 +1,10 @@
+import { getLocales } from 'expo-localization';
+
+export type Language = 'ar' | 'en';
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', en: 'English' };
+
+export function getDeviceLanguage(): Language {
+  return getLocales()[0].languageCode === 'ar' ? 'ar' : 'en';
+}

@@ -1,0 +1,72 @@
+/** The one table behind the tab bar and the More screen. */
+import type { IconName } from '@/components/ui/Icon';
+import type { TranslationKey } from '@/lib/i18n';
+import {
+  type Audience,
+  getAudience,
+  getPermission,
+  type PermissionScreen,
+} from '@/lib/permissions';
+import type { Tone } from '@/lib/theme';
+import type { OwnMembership } from '@/store/api';
+
+const MAX_MODULE_TABS = 4;
+
+export interface AppModule {
+  /** The route below `/`. A `work` module's file is `app/(app)/(tabs)/<name>.tsx`. */
+  name: string;
+  labelKey: TranslationKey;
+  /** An outline icon. The active tab draws the filled one of the same name. */
+  icon: Extract<IconName, `${string}-outline`>;
+  tone: Tone;
+  /** The first four permitted `work` modules are tabs. More lists the rest, by group. */
+  group: 'work' | 'company' | 'personal';
+  /** Defaults to staff only. */
+  audiences?: Audience[];
+  /** The screen that staff must be able to view. */
+  screen?: PermissionScreen;
+  roles?: OwnMembership['role'][];
+}
+
+const EVERYONE: Audience[] = ['staff', 'technician', 'customer'];
+
+// prettier-ignore
+const MODULES: AppModule[] = [
+  { name: 'index', labelKey: 'home.title', icon: 'home-outline', tone: 'info', group: 'work' },
+  { name: 'properties', labelKey: 'properties.title', icon: 'business-outline', tone: 'info', group: 'work', screen: 'properties' },
+  { name: 'contracts', labelKey: 'contracts.title', icon: 'document-text-outline', tone: 'info', group: 'work', screen: 'contracts' },
+
+  { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
+
+  { name: 'settings', labelKey: 'settings.title', icon: 'settings-outline', tone: 'neutral', group: 'personal', audiences: EVERYONE },
+];
+
+const MORE_TAB: AppModule = {
+  name: 'more',
+  labelKey: 'common.more.title',
+  icon: 'grid-outline',
+  tone: 'neutral',
+  group: 'work',
+};
+
+function isPermitted(
+  { audiences = ['staff'], screen, roles }: AppModule,
+  membership: OwnMembership,
+): boolean {
+  const audience = getAudience(membership);
+  if (!audiences.includes(audience) || (roles && !roles.includes(membership.role))) return false;
+  return audience !== 'staff' || !screen || getPermission(membership, screen).canView;
+}
+
+export function getModules(membership: OwnMembership) {
+  const modules = MODULES.filter((module) => isPermitted(module, membership));
+  const moduleTabs = modules.filter(({ group }) => group === 'work').slice(0, MAX_MODULE_TABS);
+  return {
+    tabs: [...moduleTabs, MORE_TAB],
+    moreModules: modules.filter((module) => !moduleTabs.includes(module)),
+  };
+}
+
+export function getModulePath({ name }: AppModule): string {
+  return name === 'index' ? '/' : `/${name}`;
+}

@@ -1,0 +1,15 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { sendRequest } from './baseQuery';
+
+const STALE_AFTER_SECONDS = 30;
+const UNUSED_DATA_LIFETIME_SECONDS = 300;
+
+export const baseApi = createApi({
+  baseQuery: sendRequest,
+  refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  keepUnusedDataFor: UNUSED_DATA_LIFETIME_SECONDS,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,1029 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'AuditEvent',
+  'Company',
+  'Country',
+  'Contract',
+  'Dashboard',
+  'Health',
+  'Job',
+  'Building',
+  'Unit',
+  'Party',
+  'Floor',
+  'Auth',
+  'Me',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listAuditEvents: build.query<ListAuditEventsApiResponse, ListAuditEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/audit-events`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            entity: queryArg.entity,
+            entityId: queryArg.entityId,
+            userId: queryArg.userId,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['AuditEvent'],
+      }),
+      listContractActivity: build.query<
+        ListContractActivityApiResponse,
+        ListContractActivityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/activity`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['AuditEvent'],
+      }),
+      listCompanies: build.query<ListCompaniesApiResponse, ListCompaniesApiArg>({
+        query: (queryArg) => ({
+          url: `/companies`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Company'],
+      }),
+      createCompany: build.mutation<CreateCompanyApiResponse, CreateCompanyApiArg>({
+        query: (queryArg) => ({ url: `/companies`, method: 'POST', body: queryArg.companyInput }),
+        invalidatesTags: ['Company'],
+      }),
+      getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
+        query: (queryArg) => ({
+          url: `/companies/${encodeURIComponent(String(queryArg.companyId))}`,
+        }),
+        providesTags: ['Company'],
+      }),
+      updateCompany: build.mutation<UpdateCompanyApiResponse, UpdateCompanyApiArg>({
+        query: (queryArg) => ({
+          url: `/companies/${encodeURIComponent(String(queryArg.companyId))}`,
+          method: 'PATCH',
+          body: queryArg.companyUpdate,
+        }),
+        invalidatesTags: ['Company'],
+      }),
+      listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>({
+        query: () => ({ url: `/countries` }),
+        providesTags: ['Country'],
+      }),
+      listContracts: build.query<ListContractsApiResponse, ListContractsApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            status: queryArg.status,
+            unitId: queryArg.unitId,
+            buildingId: queryArg.buildingId,
+            partyId: queryArg.partyId,
+          },
+        }),
+        providesTags: ['Contract'],
+      }),
+      createContract: build.mutation<CreateContractApiResponse, CreateContractApiArg>({
+        query: (queryArg) => ({ url: `/contracts`, method: 'POST', body: queryArg.contractInput }),
+        invalidatesTags: ['Contract'],
+      }),
+      getContract: build.query<GetContractApiResponse, GetContractApiArg>({
+        query: (queryArg) => ({ url: `/contracts/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Contract'],
+      }),
+      updateContract: build.mutation<UpdateContractApiResponse, UpdateContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.contractUpdate,
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      deleteContract: build.mutation<DeleteContractApiResponse, DeleteContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      activateContract: build.mutation<ActivateContractApiResponse, ActivateContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/activate`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      terminateContract: build.mutation<TerminateContractApiResponse, TerminateContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/terminate`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: () => ({ url: `/dashboard` }),
+        providesTags: ['Dashboard'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['Health'],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/health/ready` }),
+        providesTags: ['Health'],
+      }),
+      getJob: build.query<GetJobApiResponse, GetJobApiArg>({
+        query: (queryArg) => ({ url: `/jobs/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Job'],
+      }),
+      getJobContent: build.query<GetJobContentApiResponse, GetJobContentApiArg>({
+        query: (queryArg) => ({ url: `/jobs/${encodeURIComponent(String(queryArg.id))}/content` }),
+        providesTags: ['Job'],
+      }),
+      listBuildings: build.query<ListBuildingsApiResponse, ListBuildingsApiArg>({
+        query: (queryArg) => ({
+          url: `/buildings`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            unitStatus: queryArg.unitStatus,
+          },
+        }),
+        providesTags: ['Building'],
+      }),
+      createBuilding: build.mutation<CreateBuildingApiResponse, CreateBuildingApiArg>({
+        query: (queryArg) => ({ url: `/buildings`, method: 'POST', body: queryArg.buildingInput }),
+        invalidatesTags: ['Building'],
+      }),
+      getBuilding: build.query<GetBuildingApiResponse, GetBuildingApiArg>({
+        query: (queryArg) => ({ url: `/buildings/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Building'],
+      }),
+      updateBuilding: build.mutation<UpdateBuildingApiResponse, UpdateBuildingApiArg>({
+        query: (queryArg) => ({
+          url: `/buildings/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.buildingUpdate,
+        }),
+        invalidatesTags: ['Building'],
+      }),
+      deleteBuilding: build.mutation<DeleteBuildingApiResponse, DeleteBuildingApiArg>({
+        query: (queryArg) => ({
+          url: `/buildings/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Building'],
+      }),
+      createFloorBatch: build.mutation<CreateFloorBatchApiResponse, CreateFloorBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/buildings/${encodeURIComponent(String(queryArg.id))}/floor-batches`,
+          method: 'POST',
+          body: queryArg.floorBatchInput,
+        }),
+        invalidatesTags: ['Building'],
+      }),
+      listUnits: build.query<ListUnitsApiResponse, ListUnitsApiArg>({
+        query: (queryArg) => ({
+          url: `/units`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            buildingId: queryArg.buildingId,
+            floorId: queryArg.floorId,
+            status: queryArg.status,
+            type: queryArg['type'],
+          },
+        }),
+        providesTags: ['Unit'],
+      }),
+      createUnit: build.mutation<CreateUnitApiResponse, CreateUnitApiArg>({
+        query: (queryArg) => ({ url: `/units`, method: 'POST', body: queryArg.unitInput }),
+        invalidatesTags: ['Unit'],
+      }),
+      getUnitCounts: build.query<GetUnitCountsApiResponse, GetUnitCountsApiArg>({
+        query: () => ({ url: `/units/counts` }),
+        providesTags: ['Unit'],
+      }),
+      getUnit: build.query<GetUnitApiResponse, GetUnitApiArg>({
+        query: (queryArg) => ({ url: `/units/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Unit'],
+      }),
+      updateUnit: build.mutation<UpdateUnitApiResponse, UpdateUnitApiArg>({
+        query: (queryArg) => ({
+          url: `/units/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.unitUpdate,
+        }),
+        invalidatesTags: ['Unit'],
+      }),
+      deleteUnit: build.mutation<DeleteUnitApiResponse, DeleteUnitApiArg>({
+        query: (queryArg) => ({
+          url: `/units/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Unit'],
+      }),
+      listParties: build.query<ListPartiesApiResponse, ListPartiesApiArg>({
+        query: (queryArg) => ({
+          url: `/parties`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ['Party'],
+      }),
+      createParty: build.mutation<CreatePartyApiResponse, CreatePartyApiArg>({
+        query: (queryArg) => ({ url: `/parties`, method: 'POST', body: queryArg.partyInput }),
+        invalidatesTags: ['Party'],
+      }),
+      getParty: build.query<GetPartyApiResponse, GetPartyApiArg>({
+        query: (queryArg) => ({ url: `/parties/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Party'],
+      }),
+      updateParty: build.mutation<UpdatePartyApiResponse, UpdatePartyApiArg>({
+        query: (queryArg) => ({
+          url: `/parties/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.partyUpdate,
+        }),
+        invalidatesTags: ['Party'],
+      }),
+      deleteParty: build.mutation<DeletePartyApiResponse, DeletePartyApiArg>({
+        query: (queryArg) => ({
+          url: `/parties/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Party'],
+      }),
+      listFloors: build.query<ListFloorsApiResponse, ListFloorsApiArg>({
+        query: (queryArg) => ({
+          url: `/floors`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            buildingId: queryArg.buildingId,
+          },
+        }),
+        providesTags: ['Floor'],
+      }),
+      createFloor: build.mutation<CreateFloorApiResponse, CreateFloorApiArg>({
+        query: (queryArg) => ({ url: `/floors`, method: 'POST', body: queryArg.floorInput }),
+        invalidatesTags: ['Floor'],
+      }),
+      getFloor: build.query<GetFloorApiResponse, GetFloorApiArg>({
+        query: (queryArg) => ({ url: `/floors/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Floor'],
+      }),
+      updateFloor: build.mutation<UpdateFloorApiResponse, UpdateFloorApiArg>({
+        query: (queryArg) => ({
+          url: `/floors/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.floorUpdate,
+        }),
+        invalidatesTags: ['Floor'],
+      }),
+      deleteFloor: build.mutation<DeleteFloorApiResponse, DeleteFloorApiArg>({
+        query: (queryArg) => ({
+          url: `/floors/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Floor'],
+      }),
+      createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
+        query: (queryArg) => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpInput }),
+        invalidatesTags: ['Auth'],
+      }),
+      createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
+        query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.signInInput }),
+        invalidatesTags: ['Auth'],
+      }),
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['Auth'],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['Me'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.userUpdate }),
+        invalidatesTags: ['Me'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type ListAuditEventsApiResponse =
+  /** status 200 Successful Response */ PageAuditEventResponse;
+export type ListAuditEventsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  entity?: string | null;
+  entityId?: string | null;
+  userId?: string | null;
+  dateFrom?: string | null;
+  dateTo?: string | null;
+};
+export type ListContractActivityApiResponse =
+  /** status 200 Successful Response */ PageAuditEventResponse;
+export type ListContractActivityApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string | null;
+};
+export type ListCompaniesApiResponse = /** status 200 Successful Response */ PageCompanyResponse;
+export type ListCompaniesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type CreateCompanyApiResponse = /** status 201 Successful Response */ CompanyResponse;
+export type CreateCompanyApiArg = {
+  companyInput: CompanyInput;
+};
+export type GetCompanyApiResponse = /** status 200 Successful Response */ CompanyResponse;
+export type GetCompanyApiArg = {
+  companyId: string;
+};
+export type UpdateCompanyApiResponse = /** status 200 Successful Response */ CompanyResponse;
+export type UpdateCompanyApiArg = {
+  companyId: string;
+  companyUpdate: CompanyUpdate;
+};
+export type ListCountriesApiResponse = /** status 200 Successful Response */ PageCountryResponse;
+export type ListCountriesApiArg = void;
+export type ListContractsApiResponse = /** status 200 Successful Response */ PageContractSummary;
+export type ListContractsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  status?: ('draft' | 'active' | 'expired' | 'terminated') | null;
+  unitId?: string | null;
+  buildingId?: string | null;
+  partyId?: string | null;
+};
+export type CreateContractApiResponse = /** status 201 Successful Response */ ContractResponse;
+export type CreateContractApiArg = {
+  contractInput: ContractInput;
+};
+export type GetContractApiResponse = /** status 200 Successful Response */ ContractResponse;
+export type GetContractApiArg = {
+  id: string;
+};
+export type UpdateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
+export type UpdateContractApiArg = {
+  id: string;
+  contractUpdate: ContractUpdate;
+};
+export type DeleteContractApiResponse = unknown;
+export type DeleteContractApiArg = {
+  id: string;
+};
+export type ActivateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
+export type ActivateContractApiArg = {
+  id: string;
+};
+export type TerminateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
+export type TerminateContractApiArg = {
+  id: string;
+  body: TerminationInput | null;
+};
+export type GetDashboardApiResponse = /** status 200 Successful Response */ Dashboard;
+export type GetDashboardApiArg = void;
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
+export type GetReadinessApiArg = void;
+export type GetJobApiResponse = /** status 200 Successful Response */ JobResponse;
+export type GetJobApiArg = {
+  id: string;
+};
+export type GetJobContentApiResponse = unknown;
+export type GetJobContentApiArg = {
+  id: string;
+};
+export type ListBuildingsApiResponse = /** status 200 Successful Response */ PageBuildingResponse;
+export type ListBuildingsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  /** Only buildings that have a unit with this status. */
+  unitStatus?: ('vacant' | 'rented' | 'renewing') | null;
+};
+export type CreateBuildingApiResponse = /** status 201 Successful Response */ BuildingResponse;
+export type CreateBuildingApiArg = {
+  buildingInput: BuildingInput;
+};
+export type GetBuildingApiResponse = /** status 200 Successful Response */ BuildingResponse;
+export type GetBuildingApiArg = {
+  id: string;
+};
+export type UpdateBuildingApiResponse = /** status 200 Successful Response */ BuildingResponse;
+export type UpdateBuildingApiArg = {
+  id: string;
+  buildingUpdate: BuildingUpdate;
+};
+export type DeleteBuildingApiResponse = unknown;
+export type DeleteBuildingApiArg = {
+  id: string;
+};
+export type CreateFloorBatchApiResponse = /** status 201 Successful Response */ BuildingResponse;
+export type CreateFloorBatchApiArg = {
+  id: string;
+  floorBatchInput: FloorBatchInput;
+};
+export type ListUnitsApiResponse = /** status 200 Successful Response */ PageUnitResponse;
+export type ListUnitsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  buildingId?: string | null;
+  floorId?: string | null;
+  status?: ('vacant' | 'rented' | 'renewing') | null;
+  type?: ('flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other') | null;
+};
+export type CreateUnitApiResponse = /** status 201 Successful Response */ UnitResponse;
+export type CreateUnitApiArg = {
+  unitInput: UnitInput;
+};
+export type GetUnitCountsApiResponse = /** status 200 Successful Response */ UnitCounts;
+export type GetUnitCountsApiArg = void;
+export type GetUnitApiResponse = /** status 200 Successful Response */ UnitResponse;
+export type GetUnitApiArg = {
+  id: string;
+};
+export type UpdateUnitApiResponse = /** status 200 Successful Response */ UnitResponse;
+export type UpdateUnitApiArg = {
+  id: string;
+  unitUpdate: UnitUpdate;
+};
+export type DeleteUnitApiResponse = unknown;
+export type DeleteUnitApiArg = {
+  id: string;
+};
+export type ListPartiesApiResponse = /** status 200 Successful Response */ PagePartyResponse;
+export type ListPartiesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  kind?: ('person' | 'company') | null;
+};
+export type CreatePartyApiResponse = /** status 201 Successful Response */ PartyResponse;
+export type CreatePartyApiArg = {
+  partyInput: PartyInput;
+};
+export type GetPartyApiResponse = /** status 200 Successful Response */ PartyResponse;
+export type GetPartyApiArg = {
+  id: string;
+};
+export type UpdatePartyApiResponse = /** status 200 Successful Response */ PartyResponse;
+export type UpdatePartyApiArg = {
+  id: string;
+  partyUpdate: PartyUpdate;
+};
+export type DeletePartyApiResponse = unknown;
+export type DeletePartyApiArg = {
+  id: string;
+};
+export type ListFloorsApiResponse = /** status 200 Successful Response */ PageFloorResponse;
+export type ListFloorsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  buildingId?: string | null;
+};
+export type CreateFloorApiResponse = /** status 201 Successful Response */ FloorResponse;
+export type CreateFloorApiArg = {
+  floorInput: FloorInput;
+};
+export type GetFloorApiResponse = /** status 200 Successful Response */ FloorResponse;
+export type GetFloorApiArg = {
+  id: string;
+};
+export type UpdateFloorApiResponse = /** status 200 Successful Response */ FloorResponse;
+export type UpdateFloorApiArg = {
+  id: string;
+  floorUpdate: FloorUpdate;
+};
+export type DeleteFloorApiResponse = unknown;
+export type DeleteFloorApiArg = {
+  id: string;
+};
+export type CreateUserApiResponse = /** status 201 Successful Response */ SessionToken;
+export type CreateUserApiArg = {
+  signUpInput: SignUpInput;
+};
+export type CreateSessionApiResponse = /** status 200 Successful Response */ SessionToken;
+export type CreateSessionApiArg = {
+  signInInput: SignInInput;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type GetMeApiResponse = /** status 200 Successful Response */ CurrentUser;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ CurrentUser;
+export type UpdateMeApiArg = {
+  userUpdate: UserUpdate;
+};
+export type AuditChange = {
+  field: string;
+  valueType:
+    'text' | 'amount' | 'date' | 'datetime' | 'boolean' | 'number' | 'enum' | 'list' | 'reference';
+  oldValue: string | null;
+  newValue: string | null;
+};
+export type AuditEventResponse = {
+  id: string;
+  entity: string;
+  entityId: string;
+  parentId: string | null;
+  /** The record's name, code or number. */
+  label: string | null;
+  action: 'create' | 'update' | 'delete';
+  at: string;
+  source: 'mobile' | 'web' | 'system';
+  userId: string | null;
+  userName: string | null;
+  changes: AuditChange[];
+};
+export type PageAuditEventResponse = {
+  items: AuditEventResponse[];
+  nextCursor: string | null;
+};
+export type FieldError = {
+  field: string;
+  code:
+    | 'required'
+    | 'invalid'
+    | 'invalid_email'
+    | 'invalid_phone'
+    | 'invalid_number'
+    | 'invalid_date'
+    | 'incorrect'
+    | 'expired'
+    | 'too_short'
+    | 'too_long'
+    | 'too_small'
+    | 'too_large'
+    | 'too_many_decimals'
+    | 'not_positive'
+    | 'not_after_start'
+    | 'after_end'
+    | 'in_future'
+    | 'in_past'
+    | 'not_found'
+    | 'not_allowed'
+    | 'duplicate'
+    | 'overlap'
+    | 'mismatch'
+    | 'immutable'
+    | 'period_locked'
+    | 'unknown_field';
+};
+export type ErrorBody = {
+  code:
+    | 'unauthenticated'
+    | 'invalid_credentials'
+    | 'permission_denied'
+    | 'email_not_verified'
+    | 'not_found'
+    | 'method_not_allowed'
+    | 'invalid_transition'
+    | 'entry_posted'
+    | 'contract_overlap'
+    | 'record_in_use'
+    | 'duplicate_record'
+    | 'stale_version'
+    | 'last_owner'
+    | 'idempotency_key_reused'
+    | 'payload_too_large'
+    | 'unsupported_media_type'
+    | 'validation_error'
+    | 'unbalanced_entry'
+    | 'non_working_day'
+    | 'period_locked'
+    | 'rate_limited'
+    | 'internal_error'
+    | 'service_unavailable';
+  message: string;
+  fields: FieldError[];
+  params: {
+    [key: string]: string | number | null;
+  };
+};
+export type CompanyResponse = {
+  id: string;
+  nameAr: string;
+  nameEn: string;
+  country: 'KW' | 'AE' | 'SA' | 'QA' | 'BH' | 'OM';
+  currency: 'KWD' | 'AED' | 'SAR' | 'QAR' | 'BHD' | 'OMR';
+  weekendDays: number[];
+  timeZone:
+    'Asia/Kuwait' | 'Asia/Dubai' | 'Asia/Riyadh' | 'Asia/Qatar' | 'Asia/Bahrain' | 'Asia/Muscat';
+  defaultLocale: 'ar' | 'en';
+  version: number;
+  currencyDecimals: number;
+  firstWeekday: number;
+  utcOffsetMinutes: number;
+};
+export type PageCompanyResponse = {
+  items: CompanyResponse[];
+  nextCursor: string | null;
+};
+export type CompanyInput = {
+  nameAr: string;
+  nameEn: string;
+  country: 'KW' | 'AE' | 'SA' | 'QA' | 'BH' | 'OM';
+  currency: 'KWD' | 'AED' | 'SAR' | 'QAR' | 'BHD' | 'OMR';
+  weekendDays: number[];
+  timeZone?:
+    | ('Asia/Kuwait' | 'Asia/Dubai' | 'Asia/Riyadh' | 'Asia/Qatar' | 'Asia/Bahrain' | 'Asia/Muscat')
+    | null;
+  defaultLocale?: ('ar' | 'en') | null;
+};
+export type CompanyUpdate = {
+  version?: number | null;
+  nameAr?: string | null;
+  nameEn?: string | null;
+  country?: ('KW' | 'AE' | 'SA' | 'QA' | 'BH' | 'OM') | null;
+  currency?: ('KWD' | 'AED' | 'SAR' | 'QAR' | 'BHD' | 'OMR') | null;
+  weekendDays?: number[] | null;
+  timeZone?:
+    | ('Asia/Kuwait' | 'Asia/Dubai' | 'Asia/Riyadh' | 'Asia/Qatar' | 'Asia/Bahrain' | 'Asia/Muscat')
+    | null;
+  defaultLocale?: ('ar' | 'en') | null;
+};
+export type CountryResponse = {
+  code: 'KW' | 'AE' | 'SA' | 'QA' | 'BH' | 'OM';
+  currency: 'KWD' | 'AED' | 'SAR' | 'QAR' | 'BHD' | 'OMR';
+  timeZone:
+    'Asia/Kuwait' | 'Asia/Dubai' | 'Asia/Riyadh' | 'Asia/Qatar' | 'Asia/Bahrain' | 'Asia/Muscat';
+  weekendDays: number[];
+  firstWeekday: number;
+  commercialVatRate: string;
+};
+export type PageCountryResponse = {
+  items: CountryResponse[];
+  nextCursor: string | null;
+};
+export type ContractSummary = {
+  id: string;
+  /** Shown as C-0042. */
+  number: number;
+  status: 'draft' | 'active' | 'expired' | 'terminated';
+  amount: string;
+  currency: 'KWD' | 'AED' | 'SAR' | 'QAR' | 'BHD' | 'OMR';
+  startDate: string;
+  endDate: string;
+  terminationDate: string | null;
+  tenantPartyId: string;
+  tenantName: string;
+  unitId: string | null;
+  unitCode: string | null;
+  buildingId: string | null;
+  buildingName: string | null;
+};
+export type PageContractSummary = {
+  items: ContractSummary[];
+  nextCursor: string | null;
+};
+export type ContractPartyResponse = {
+  id: string;
+  name: string;
+  kind: 'person' | 'company';
+  /** Null without permission to view parties. */
+  phone: string | null;
+};
+export type ContractResponse = {
+  id: string;
+  /** Shown as C-0042. */
+  number: number;
+  status: 'draft' | 'active' | 'expired' | 'terminated';
+  amount: string;
+  currency: 'KWD' | 'AED' | 'SAR' | 'QAR' | 'BHD' | 'OMR';
+  startDate: string;
+  endDate: string;
+  terminationDate: string | null;
+  tenantPartyId: string;
+  tenantName: string;
+  unitId: string | null;
+  unitCode: string | null;
+  buildingId: string | null;
+  buildingName: string | null;
+  partyIds: string[];
+  parties: ContractPartyResponse[];
+  unitType: ('flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other') | null;
+  floorLabel: string | null;
+  paymentIntervalMonths: 1 | 2 | 3 | 4 | 6 | 12;
+  vatRate: string;
+  depositAmount: string;
+  notes: string | null;
+  terminationReason: string | null;
+  version: number;
+};
+export type ContractInput = {
+  partyIds: string[];
+  amount: string;
+  startDate: string;
+  endDate: string;
+  unitId?: string | null;
+  status?: 'draft' | 'active';
+  paymentIntervalMonths?: 1 | 2 | 3 | 4 | 6 | 12;
+  vatRate?: string;
+  depositAmount?: string;
+  notes?: string | null;
+};
+export type ContractUpdate = {
+  version?: number | null;
+  partyIds?: string[] | null;
+  amount?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  unitId?: string | null;
+  paymentIntervalMonths?: (1 | 2 | 3 | 4 | 6 | 12) | null;
+  vatRate?: string | null;
+  depositAmount?: string | null;
+  notes?: string | null;
+};
+export type TerminationInput = {
+  terminationDate?: string | null;
+  reason?: string | null;
+};
+export type Dashboard = {
+  vacantUnitCount: number | null;
+  rentedUnitCount: number | null;
+  renewingUnitCount: number | null;
+};
+export type Health = {
+  status: 'ok';
+};
+export type JobResponse = {
+  id: string;
+  kind: string;
+  status: 'queued' | 'running' | 'succeeded' | 'failed';
+  progressPercent: number;
+  result: {
+    [key: string]: unknown;
+  } | null;
+  error: ErrorBody | null;
+  fileName: string | null;
+  mediaType: string | null;
+};
+export type BuildingResponse = {
+  unitCount: number;
+  vacantUnitCount: number;
+  rentedUnitCount: number;
+  renewingUnitCount: number;
+  id: string;
+  name: string;
+  address: string | null;
+  version: number;
+};
+export type PageBuildingResponse = {
+  items: BuildingResponse[];
+  nextCursor: string | null;
+};
+export type FloorBatchInput = {
+  floorCount: number;
+  unitsPerFloor: number;
+  firstLevel?: number;
+  unitType?: 'flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other';
+};
+export type BuildingInput = {
+  name: string;
+  address?: string | null;
+  floorBatch?: FloorBatchInput | null;
+};
+export type BuildingUpdate = {
+  version?: number | null;
+  name?: string | null;
+  address?: string | null;
+};
+export type UnitResponse = {
+  id: string;
+  code: string;
+  type: 'flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other';
+  status: 'vacant' | 'rented' | 'renewing';
+  floorId: string;
+  floorLabel: string;
+  buildingId: string;
+  buildingName: string;
+  contractId: string | null;
+  contractEndDate: string | null;
+  tenantPartyId: string | null;
+  tenantName: string | null;
+  /** Set only while the unit is vacant. */
+  nextLeaseStartDate: string | null;
+  version: number;
+};
+export type PageUnitResponse = {
+  items: UnitResponse[];
+  nextCursor: string | null;
+};
+export type UnitInput = {
+  floorId: string;
+  code: string;
+  type: 'flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other';
+};
+export type UnitCounts = {
+  unitCount: number;
+  vacantUnitCount: number;
+  rentedUnitCount: number;
+  renewingUnitCount: number;
+};
+export type UnitUpdate = {
+  version?: number | null;
+  floorId?: string | null;
+  code?: string | null;
+  type?: ('flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other') | null;
+};
+export type PartyResponse = {
+  id: string;
+  name: string;
+  kind: 'person' | 'company';
+  phone: string | null;
+  email: string | null;
+  idNumber: string | null;
+  version: number;
+};
+export type PagePartyResponse = {
+  items: PartyResponse[];
+  nextCursor: string | null;
+};
+export type PartyInput = {
+  name: string;
+  kind: 'person' | 'company';
+  phone?: string | null;
+  email?: string | null;
+  idNumber?: string | null;
+};
+export type PartyUpdate = {
+  version?: number | null;
+  name?: string | null;
+  kind?: ('person' | 'company') | null;
+  phone?: string | null;
+  email?: string | null;
+  idNumber?: string | null;
+};
+export type FloorResponse = {
+  id: string;
+  buildingId: string;
+  label: string;
+  level: number;
+  unitCount: number;
+  version: number;
+};
+export type PageFloorResponse = {
+  items: FloorResponse[];
+  nextCursor: string | null;
+};
+export type FloorInput = {
+  buildingId: string;
+  label: string;
+  level?: number | null;
+};
+export type FloorUpdate = {
+  version?: number | null;
+  label?: string | null;
+  level?: number | null;
+};
+export type SessionToken = {
+  token: string;
+};
+export type SignUpInput = {
+  email: string;
+  password: string;
+  displayName?: string | null;
+  locale?: 'ar' | 'en';
+};
+export type SignInInput = {
+  email: string;
+  password: string;
+};
+export type ScreenPermission = {
+  screen:
+    | 'contracts'
+    | 'properties'
+    | 'parties'
+    | 'payments'
+    | 'cheques'
+    | 'accounting'
+    | 'cases'
+    | 'requests'
+    | 'visits'
+    | 'audit';
+  canView: boolean;
+  canCreate: boolean;
+  canEdit: boolean;
+  canDelete: boolean;
+};
+export type OwnMembership = {
+  id: string;
+  companyId: string;
+  role: 'owner' | 'admin' | 'member' | 'customer';
+  status: 'invited' | 'active' | 'removed';
+  isSupervisor: boolean;
+  isTechnician: boolean;
+  partyId: string | null;
+  requiresEmailVerification: boolean;
+  permissions: ScreenPermission[];
+  company: CompanyResponse;
+};
+export type CurrentUser = {
+  id: string;
+  email: string;
+  displayName: string;
+  locale: 'ar' | 'en';
+  isEmailVerified: boolean;
+  memberships: OwnMembership[];
+};
+export type UserUpdate = {
+  displayName?: string | null;
+  locale?: ('ar' | 'en') | null;
+};
+export const {
+  useListAuditEventsQuery,
+  useLazyListAuditEventsQuery,
+  useListContractActivityQuery,
+  useLazyListContractActivityQuery,
+  useListCompaniesQuery,
+  useLazyListCompaniesQuery,
+  useCreateCompanyMutation,
+  useGetCompanyQuery,
+  useLazyGetCompanyQuery,
+  useUpdateCompanyMutation,
+  useListCountriesQuery,
+  useLazyListCountriesQuery,
+  useListContractsQuery,
+  useLazyListContractsQuery,
+  useCreateContractMutation,
+  useGetContractQuery,
+  useLazyGetContractQuery,
+  useUpdateContractMutation,
+  useDeleteContractMutation,
+  useActivateContractMutation,
+  useTerminateContractMutation,
+  useGetDashboardQuery,
+  useLazyGetDashboardQuery,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
+  useGetJobQuery,
+  useLazyGetJobQuery,
+  useGetJobContentQuery,
+  useLazyGetJobContentQuery,
+  useListBuildingsQuery,
+  useLazyListBuildingsQuery,
+  useCreateBuildingMutation,
+  useGetBuildingQuery,
+  useLazyGetBuildingQuery,
+  useUpdateBuildingMutation,
+  useDeleteBuildingMutation,
+  useCreateFloorBatchMutation,
+  useListUnitsQuery,
+  useLazyListUnitsQuery,
+  useCreateUnitMutation,
+  useGetUnitCountsQuery,
+  useLazyGetUnitCountsQuery,
+  useGetUnitQuery,
+  useLazyGetUnitQuery,
+  useUpdateUnitMutation,
+  useDeleteUnitMutation,
+  useListPartiesQuery,
+  useLazyListPartiesQuery,
+  useCreatePartyMutation,
+  useGetPartyQuery,
+  useLazyGetPartyQuery,
+  useUpdatePartyMutation,
+  useDeletePartyMutation,
+  useListFloorsQuery,
+  useLazyListFloorsQuery,
+  useCreateFloorMutation,
+  useGetFloorQuery,
+  useLazyGetFloorQuery,
+  useUpdateFloorMutation,
+  useDeleteFloorMutation,
+  useCreateUserMutation,
+  useCreateSessionMutation,
+  useDeleteSessionMutation,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useUpdateMeMutation,
+} = injectedRtkApi;

@@ -1,0 +1,13 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const connectivitySlice = createSlice({
+  name: 'connectivity',
+  initialState: { isOnline: true },
+  reducers: {
+    connectivityChanged: (state, { payload: isOnline }: PayloadAction<boolean>) => {
+      state.isOnline = isOnline;
+    },
+  },
+});
+
+export const { connectivityChanged } = connectivitySlice.actions;
