@@ -41,15 +41,23 @@ class ClaimedKey:
 
 
 async def claim_idempotency_key(
-    request: Request, session: AsyncSession, user_id: uuid.UUID, company_id: uuid.UUID | None
+    request: Request,
+    session: AsyncSession,
+    user_id: uuid.UUID,
+    company_id: uuid.UUID | None,
+    body_digest: bytes | None = None,
 ) -> None:
-    """Claim the request's key. A concurrent request with the same key waits for the first."""
+    """Claim the request's key. A concurrent request with the same key waits for the first.
+
+    `body_digest` replaces the body of a request that was streamed.
+    """
     key = request.headers.get("Idempotency-Key")
     path = request.scope["path"]
     if key is None or request.method != "POST" or path.startswith("/auth/"):
         return
     key_hash = hashlib.sha256(f"{user_id}:{company_id}:{path}:{key}".encode()).digest()
-    request_hash = hashlib.sha256(request.scope["query_string"] + await request.body()).digest()
+    body = body_digest or await request.body()
+    request_hash = hashlib.sha256(request.scope["query_string"] + body).digest()
 
     inserted_hash = await session.scalar(
         insert(IdempotencyKey)
