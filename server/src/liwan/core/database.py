@@ -35,8 +35,9 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation takes longer than any of the API's queries runs.
-            "options": "-c jit=off -c timezone=UTC",
+            # JIT compilation takes longer than any of the API's queries runs. The default
+            # random_page_cost assumes spinning disks, and prefers a sort to an ordered index.
+            "options": "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
         },
     )
 

@@ -15,6 +15,10 @@ def isolate_table(table_name: str, column_name: str = "company_id") -> None:
         f"CREATE POLICY company_isolation ON {table_name} TO {APPLICATION_ROLE} USING ("
         f"{column_name} = (SELECT nullif(current_setting('liwan.company_id', true), '')::uuid))"
     )
+    if column_name == "company_id":
+        # One prepared plan serves all companies. Planned for the average company, which is small,
+        # it would sort all rows of a large one for each page.
+        op.execute(f"ALTER TABLE {table_name} ALTER company_id SET (n_distinct = 20)")
 
 
 def audit_table(

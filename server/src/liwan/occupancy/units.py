@@ -1,6 +1,7 @@
 """Reads of units, with the lease that covers today."""
 
 import uuid
+from datetime import date
 from typing import Any
 
 from sqlalchemy import Select, case, func, literal_column, select, true
@@ -40,8 +41,9 @@ IS_VACANT = CURRENT_LEASE.c.id.is_(None)
 UNIT_STATUS = case(
     (IS_VACANT, "vacant"), (CURRENT_LEASE.c.is_ending_soon, "renewing"), else_="rented"
 )
+# The planner expects almost no row to pass IS NULL, and would then read all units for one page.
 CONDITION_BY_STATUS = {
-    "vacant": IS_VACANT,
+    "vacant": func.coalesce(CURRENT_LEASE.c.end_date, date.min) < TODAY,
     "renewing": CURRENT_LEASE.c.is_ending_soon.is_(True),
     "rented": CURRENT_LEASE.c.is_ending_soon.is_(False),
 }
