@@ -1,0 +1,60 @@
+"""Whether a bounced cheque still needs action."""
+
+import uuid
+from collections.abc import Sequence
+
+from sqlalchemy import exists, update
+from sqlalchemy.orm import aliased
+
+from liwan.cheques.models import BounceResolution, Cheque
+from liwan.core.context import CompanyContext
+from liwan.core.errors import InvalidTransitionError
+from liwan.core.records import get_record
+
+
+async def resolve_bounce(
+    context: CompanyContext, cheque_id: uuid.UUID, resolution: BounceResolution
+) -> None:
+    """End the need for action. A cheque that has not bounced stays as it is."""
+    cheque = await get_record(context, Cheque, cheque_id, for_update=True)
+    if cheque.status == "bounced":
+        cheque.bounce_resolution = resolution
+        await context.session.flush()
+
+
+async def reopen_bounce(
+    context: CompanyContext, cheque_id: uuid.UUID, resolution: BounceResolution
+) -> None:
+    """Undo `resolve_bounce`, unless the bounce has another resolution by now."""
+    cheque = await get_record(context, Cheque, cheque_id, for_update=True)
+    if cheque.bounce_resolution == resolution:
+        cheque.bounce_resolution = None
+        await context.session.flush()
+
+
+async def dismiss_bounce(context: CompanyContext, cheque_id: uuid.UUID) -> None:
+    cheque = await get_record(context, Cheque, cheque_id, for_update=True)
+    if cheque.status != "bounced":
+        raise InvalidTransitionError("cheque", cheque.status, "dismiss")
+    cheque.bounce_resolution = cheque.bounce_resolution or "dismissed"
+
+
+async def reopen_unreplaced_bounces(
+    context: CompanyContext, withdrawn_cheques: Sequence[Cheque]
+) -> None:
+    """Reopen each bounce whose last replacement is among the cancelled or deleted cheques."""
+    bounced_ids = {c.replaced_cheque_id for c in withdrawn_cheques if c.replaced_cheque_id}
+    if not bounced_ids:
+        return
+    replacement = aliased(Cheque)
+    has_replacement = exists().where(
+        replacement.company_id == Cheque.company_id,
+        replacement.replaced_cheque_id == Cheque.id,
+        replacement.status != "cancelled",
+    )
+    await context.session.execute(
+        update(Cheque)
+        .filter_by(company_id=context.company.id, bounce_resolution="replaced")
+        .where(Cheque.id.in_(bounced_ids), ~has_replacement)
+        .values(bounce_resolution=None, version=Cheque.version + 1)
+    )

@@ -1,0 +1,109 @@
+"""The status changes of cheques. Each applies to all of its cheques or to none."""
+
+import uuid
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import select
+
+from liwan.bank_accounts.models import BankAccount
+from liwan.cheques.bounces import reopen_unreplaced_bounces
+from liwan.cheques.models import Cheque, ChequeStatus
+from liwan.cheques.schemas import TransitionInput
+from liwan.core.context import CompanyContext
+from liwan.core.errors import ApiError, InvalidFieldError, NotFoundError
+
+PREVIOUS_STATUS: dict[ChequeStatus, ChequeStatus] = {
+    "deposited": "pending",
+    "cleared": "deposited",
+    "bounced": "deposited",
+    "cancelled": "pending",
+}
+
+
+async def lock_cheques(context: CompanyContext, cheque_ids: Sequence[uuid.UUID]) -> list[Cheque]:
+    """Lock the cheques in id order, so that overlapping batches cannot deadlock."""
+    cheques = await context.session.scalars(
+        select(Cheque)
+        .where(Cheque.company_id == context.company.id, Cheque.id.in_(cheque_ids))
+        .order_by(Cheque.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    cheques_by_id = {cheque.id: cheque for cheque in cheques}
+    if missing_ids := set(cheque_ids) - cheques_by_id.keys():
+        raise NotFoundError("cheque", min(missing_ids))
+    return [cheques_by_id[cheque_id] for cheque_id in cheque_ids]
+
+
+def validate_transition(
+    context: CompanyContext, cheques: Sequence[Cheque], status: ChequeStatus, step_date: date
+) -> None:
+    for cheque in cheques:
+        if cheque.status != PREVIOUS_STATUS[status]:
+            raise ApiError(
+                "invalid_transition",
+                f"cheque {cheque.id} cannot change from status={cheque.status} to {status}",
+                params={"entity": "cheque", "status": cheque.status, "number": cheque.number},
+            )
+        if cheque.deposit_date is not None and step_date < cheque.deposit_date:
+            raise InvalidFieldError(
+                "date",
+                "too_small",
+                f"date={step_date} is before depositDate={cheque.deposit_date}",
+                {"reason": "before_deposit", "number": cheque.number},
+            )
+    if step_date > context.today:
+        raise InvalidFieldError("date", "in_future", f"date is after today={context.today}")
+
+
+async def find_only_bank_account_id(context: CompanyContext) -> uuid.UUID | None:
+    statement = select(BankAccount.id).filter_by(company_id=context.company.id).limit(2)
+    ids = (await context.session.scalars(statement)).all()
+    return ids[0] if len(ids) == 1 else None
+
+
+async def deposit_cheques(
+    context: CompanyContext,
+    cheque_ids: Sequence[uuid.UUID],
+    body: TransitionInput,
+    deposit_batch_id: uuid.UUID | None = None,
+) -> list[Cheque]:
+    """Without `body.bank_account_id`, use the cheque's own or the company's only bank account."""
+    cheques = await lock_cheques(context, cheque_ids)
+    deposit_date = body.date or context.today
+    validate_transition(context, cheques, "deposited", deposit_date)
+    default_id = None if body.bank_account_id else await find_only_bank_account_id(context)
+    for cheque in cheques:
+        cheque.status = "deposited"
+        cheque.deposit_date = deposit_date
+        cheque.bank_account_id = body.bank_account_id or cheque.bank_account_id or default_id
+        cheque.deposit_batch_id = deposit_batch_id
+    await context.session.flush()
+    return cheques
+
+
+async def bounce_cheque(
+    context: CompanyContext, cheque_id: uuid.UUID, body: TransitionInput
+) -> None:
+    [cheque] = await lock_cheques(context, [cheque_id])
+    bounce_date = body.date or context.today
+    validate_transition(context, [cheque], "bounced", bounce_date)
+    cheque.status = "bounced"
+    cheque.bounce_date = bounce_date
+    cheque.bounce_reason = body.reason
+    await context.session.flush()
+
+
+async def cancel_cheques(
+    context: CompanyContext, cheque_ids: Sequence[uuid.UUID], body: TransitionInput
+) -> None:
+    cheques = await lock_cheques(context, cheque_ids)
+    cancellation_date = body.date or context.today
+    validate_transition(context, cheques, "cancelled", cancellation_date)
+    for cheque in cheques:
+        cheque.status = "cancelled"
+        cheque.cancellation_date = cancellation_date
+        cheque.cancellation_reason = body.reason
+    await context.session.flush()
+    await reopen_unreplaced_bounces(context, cheques)
