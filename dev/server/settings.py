@@ -20,6 +20,8 @@ class DevSettings(Settings):
     redis_url: str = "redis://localhost:6379/0"
     secret_key: SecretStr = SecretStr("development-only-key-0123456789-abcdef")
     storage_directory: Path = REPOSITORY_ROOT / "storage"
+    # Tests and screenshots send requests faster than a person does.
+    max_requests_per_minute: int = 100_000
 
 
 def load_dev_settings(**overrides: Any) -> Settings:

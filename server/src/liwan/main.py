@@ -9,6 +9,7 @@ from liwan.core.broker import CeleryNotifier
 from liwan.core.domains import import_all_models, import_domain_modules
 from liwan.core.error_handlers import HANDLED_EXCEPTIONS, handle_exception
 from liwan.core.logs import RequestLogMiddleware, configure_logging
+from liwan.core.request_rate import RequestRateMiddleware
 from liwan.core.runtime import Runtime
 from liwan.core.settings import Settings
 
@@ -20,6 +21,8 @@ def create_app(runtime: Runtime | None = None) -> FastAPI:
         runtime = Runtime(settings, CeleryNotifier(settings))
     app = build_api()
     app.state.runtime = runtime
+    app.add_middleware(RequestRateMiddleware, runtime.settings.max_requests_per_minute)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
@@ -34,7 +37,6 @@ def build_api() -> FastAPI:
         openapi_url=None,
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
-    app.add_middleware(RequestLogMiddleware)
     for exception_type in HANDLED_EXCEPTIONS:
         app.add_exception_handler(exception_type, handle_exception)
     for module in import_domain_modules("router"):

@@ -22,6 +22,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr
     storage_directory: Path
     database_pool_size: int = Field(default=10, ge=4)
+    max_requests_per_minute: int = Field(default=3000, ge=1)
 
     @field_validator("secret_key")
     @classmethod
