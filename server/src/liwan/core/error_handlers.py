@@ -73,6 +73,8 @@ def convert_exception(error: Exception) -> ApiError:
             return InvalidFieldError(field, "not_found", f"{field} names no record of the company")
         case sqlalchemy_errors.DBAPIError(orig=postgres_errors.NumericValueOutOfRange()):
             return InvalidFieldError("amount", "too_large", "a computed amount is out of range")
+        case sqlalchemy_errors.DBAPIError(orig=postgres_errors.ProgramLimitExceeded()):
+            return InvalidFieldError("body", "too_long", "a normalized text exceeds its index")
         case sqlalchemy_errors.OperationalError() | sqlalchemy_errors.TimeoutError():
             return ApiError("service_unavailable", "the database is unavailable; retry the request")
         case _:
