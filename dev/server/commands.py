@@ -8,6 +8,7 @@ import tempfile
 import psycopg
 import redis
 import uvicorn
+from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import make_url
 
@@ -15,6 +16,7 @@ from dev.server.databases import create_database, create_temporary_database, mig
 from dev.server.demo import load_demo_data
 from dev.server.demo.accounts import DEMO_EMAILS, DEMO_PASSWORD
 from dev.server.inline_worker import InlineWorker
+from dev.server.mailers import MemoryMailer, print_mail
 from dev.server.settings import load_dev_settings
 from liwan.core.broker import CeleryNotifier
 from liwan.core.runtime import Runtime
@@ -24,13 +26,13 @@ from liwan.worker import create_worker, run_worker
 
 
 def create_dev_runtime(settings: Settings) -> Runtime:
-    return Runtime(settings, CeleryNotifier(settings))
+    return Runtime(settings, CeleryNotifier(settings), print_mail)
 
 
-def serve_api(runtime: Runtime, host: str, port: int) -> None:
+def serve_api(api: FastAPI, host: str, port: int) -> None:
     # The browser preview has another origin. The phone needs no CORS headers.
     app = CORSMiddleware(
-        create_app(runtime),
+        api,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
         allow_methods=["*"],
         allow_headers=["*"],
@@ -60,7 +62,7 @@ def prepare_database() -> None:
 
 def start_api(port: int) -> None:
     # A phone on the same network must reach the API.
-    serve_api(create_dev_runtime(load_dev_settings()), "0.0.0.0", port)
+    serve_api(create_app(create_dev_runtime(load_dev_settings())), "0.0.0.0", port)
 
 
 def start_worker() -> None:
@@ -77,5 +79,8 @@ def start_temporary_api(port: int, *, with_demo_data: bool) -> None:
         if with_demo_data:
             asyncio.run(load_demo_data(settings))
         worker = InlineWorker()
-        worker.runtime = Runtime(settings, worker.start_task)
-        serve_api(worker.runtime, "127.0.0.1", port)
+        mailer = MemoryMailer()
+        worker.runtime = Runtime(settings, worker.start_task, mailer)
+        api = create_app(worker.runtime)
+        api.add_api_route("/dev/mail", mailer.list_messages)
+        serve_api(api, "127.0.0.1", port)

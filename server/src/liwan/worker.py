@@ -14,6 +14,7 @@ from liwan.core.logs import configure_logging
 from liwan.core.runtime import Runtime
 from liwan.core.settings import Settings
 from liwan.core.task_registry import PeriodicTask, list_tasks, run_periodic_task
+from liwan.mail.smtp import SmtpMailer, SmtpSettings
 
 
 def create_worker(settings: Settings, create_runtime: Callable[[], Runtime]) -> Celery:
@@ -55,7 +56,8 @@ def run_worker(celery_app: Celery, celery_arguments: list[str]) -> None:
 def main() -> None:
     configure_logging()
     settings = Settings()
-    celery_app = create_worker(settings, lambda: Runtime(settings, CeleryNotifier(settings)))
+    mailer = SmtpMailer(SmtpSettings())
+    celery_app = create_worker(settings, lambda: Runtime(settings, CeleryNotifier(settings), mailer))
     run_worker(celery_app, sys.argv[1:])
 
 

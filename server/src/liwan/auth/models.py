@@ -1,11 +1,14 @@
 import uuid
 from datetime import datetime
+from typing import Literal
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.countries import Locale
-from liwan.core.models import Record, build_choice_check, get_current_time
+from liwan.core.models import Base, Record, build_choice_check, get_current_time
+
+CodePurpose = Literal["email_verification", "password_reset"]
 
 
 class User(Record):
@@ -27,3 +30,15 @@ class UserSession(Record):
 
     user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), index=True)
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class EmailCode(Base):
+    """The newest one-time code of a user for one purpose."""
+
+    __tablename__ = "email_codes"
+    __table_args__ = (build_choice_check("purpose", CodePurpose),)
+
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    code_hash: Mapped[bytes]
+    expires_at: Mapped[datetime]

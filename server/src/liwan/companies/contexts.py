@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.auth.models import User
 from liwan.auth.sessions import SELECT_SESSION, authenticate_token
-from liwan.companies.members import GRANTED_ACTIONS, build_member
+from liwan.companies.members import GRANTED_ACTIONS, REQUIRES_EMAIL_VERIFICATION, build_member
 from liwan.companies.models import Company, Membership
 from liwan.core.context import CompanyContext, CompanyProfile
 from liwan.core.countries import Locale
@@ -29,7 +29,7 @@ ACCESS_COLUMNS = [
     Membership.is_technician,
     Membership.party_id,
     GRANTED_ACTIONS,
-    Company.created_by,
+    REQUIRES_EMAIL_VERIFICATION,
     *PROFILE_COLUMNS,
 ]
 IS_ACTIVE_MEMBERSHIP = (
@@ -45,7 +45,7 @@ SELECT_SESSION_ACCESS = (
     .outerjoin(Company, Company.id == Membership.company_id)
 )
 SELECT_USER_ACCESS = (
-    select(User.id.label("user_id"), User.locale, User.email_verified_at, *ACCESS_COLUMNS)
+    select(User.id.label("user_id"), User.locale, *ACCESS_COLUMNS)
     .outerjoin_from(User, Membership, IS_ACTIVE_MEMBERSHIP)
     .outerjoin(Company, Company.id == Membership.company_id)
     .where(User.id == bindparam("user_id"))
@@ -59,8 +59,7 @@ def build_profile(company_id: uuid.UUID, row: Any) -> CompanyProfile:
 def authorize_member(company_id: uuid.UUID | None, row: Any) -> tuple[CompanyProfile, Member]:
     if company_id is None or row.id is None:
         raise ApiError("permission_denied", f"the user is no member of company_id={company_id}")
-    # Otherwise, whoever first signs up with an invited address would get its role.
-    if row.email_verified_at is None and row.created_by != row.user_id:
+    if row.requires_email_verification:
         raise ApiError("email_not_verified", "the user must verify the email address first")
     return build_profile(company_id, row), build_member(row, row.granted_actions)
 

@@ -5,7 +5,8 @@ from typing import Any
 from sqlalchemy import JSON, case, func, literal_column, null, select
 from sqlalchemy.dialects.postgresql import array
 
-from liwan.companies.models import Membership, Permission
+from liwan.auth.models import User
+from liwan.companies.models import Company, Membership, Permission
 from liwan.companies.schemas import ScreenPermission
 from liwan.core.permissions import ACTIONS, SCREENS, Action, Member, Screen
 
@@ -24,6 +25,13 @@ GRANTED_ACTIONS = (
     .scalar_subquery()
     .label("granted_actions")
 )
+
+# A column for a select on Membership, User and Company. Only the founding membership works without
+# a verified address: otherwise, whoever first signs up with an invited address would get its role.
+REQUIRES_EMAIL_VERIFICATION = (
+    User.email_verified_at.is_(None)
+    & ((Company.created_by != User.id) | Membership.invite_email.is_not(None))
+).label("requires_email_verification")
 
 
 def build_member(membership: Any, granted_actions: dict[Screen, list[Action]] | None) -> Member:

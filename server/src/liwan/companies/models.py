@@ -1,6 +1,6 @@
 import uuid
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Integer, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Integer, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.countries import CountryCode, Currency, Locale, TimeZone
@@ -43,10 +43,19 @@ class Membership(Versioned, CompanyRecord):
         CheckConstraint("(role = 'customer') = (party_id IS NOT NULL)", name="customer_party"),
         UniqueConstraint("user_id", "company_id", info={"column": "email"}),
         Index(None, "company_id", "party_id"),
+        Index(
+            None,
+            "invite_email",
+            "company_id",
+            unique=True,
+            postgresql_where=text("status = 'invited'"),
+            info={"column": "email"},
+        ),
     )
     audited_entity = Entity("membership", screen=None)
 
     user_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Null for the founding membership of a company, which no invitation created.
     invite_email: Mapped[str | None]
     role: Mapped[Role]
     status: Mapped[MembershipStatus]

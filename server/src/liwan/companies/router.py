@@ -5,16 +5,17 @@ from typing import Annotated
 from fastapi import Query
 
 from liwan.auth.access import SignedInUser
-from liwan.companies import service
-from liwan.companies.access import AnyMember, Owner
-from liwan.companies.schemas import CompanyInput, CompanyResponse, CompanyUpdate, CountryResponse
+from liwan.companies import service, staff
+from liwan.companies.access import AnyMember, Owner, Staff
+from liwan.companies.schemas import CompanyInput, CompanyResponse, CompanyUpdate, CountryResponse, StaffQuery, StaffResponse
 from liwan.core.countries import COUNTRIES
 from liwan.core.paging import Page, PageQuery, RowPage
 from liwan.core.routing import create_router
 
 router = create_router("/companies", "Company")
 country_router = create_router("/countries", "Country")
-ROUTERS = [router, country_router]
+staff_router = create_router("/staff", "Membership")
+ROUTERS = [router, country_router, staff_router]
 
 
 @router.get("", response_model=Page[CompanyResponse])
@@ -40,3 +41,8 @@ async def update_company(context: Owner, company_id: uuid.UUID, body: CompanyUpd
 @country_router.get("", response_model=Page[CountryResponse])
 async def list_countries(context: SignedInUser) -> object:
     return RowPage([asdict(country) for country in COUNTRIES.values()], None)
+
+
+@staff_router.get("", response_model=Page[StaffResponse])
+async def list_staff(context: Staff, query: Annotated[StaffQuery, Query()]) -> object:
+    return await staff.list_staff(context, query)

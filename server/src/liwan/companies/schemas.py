@@ -14,7 +14,8 @@ from liwan.core.countries import (
     TimeZone,
 )
 from liwan.core.money import Percentage
-from liwan.core.permissions import Screen
+from liwan.core.paging import SearchQuery
+from liwan.core.permissions import Role, Screen
 from liwan.core.schemas import Input, Name, Schema, Update, Weekday
 
 WeekendDays = Annotated[
@@ -82,3 +83,15 @@ class ScreenPermission(Schema):
     can_create: bool
     can_edit: bool
     can_delete: bool
+
+
+class StaffQuery(SearchQuery):
+    is_technician: bool | None = None
+
+
+class StaffResponse(Schema):
+    id: uuid.UUID = Field(description="The membership's id.")
+    display_name: str
+    role: Role
+    is_supervisor: bool
+    is_technician: bool

@@ -1,7 +1,8 @@
 """The resources that one API or worker process shares."""
 
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
+from email.message import EmailMessage
 
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
@@ -10,14 +11,17 @@ from liwan.core.settings import Settings
 
 # Asks a worker to run the named periodic task now. It neither blocks nor raises.
 TaskNotifier = Callable[[str], None]
+# Delivers one message, or raises. Only a worker has one.
+Mailer = Callable[[EmailMessage], Awaitable[None]]
 
 PENDING_TASKS_KEY = "pending_task_names"
 
 
 class Runtime:
-    def __init__(self, settings: Settings, notify_worker: TaskNotifier) -> None:
+    def __init__(self, settings: Settings, notify_worker: TaskNotifier, mailer: Mailer | None = None) -> None:
         self.settings = settings
         self.notify_worker = notify_worker
+        self.mailer = mailer
         self.engine = create_database_engine(settings)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 

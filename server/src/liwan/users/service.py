@@ -6,14 +6,15 @@ from sqlalchemy import bindparam, select
 
 from liwan.auth.access import UserContext
 from liwan.auth.models import User
-from liwan.companies.members import GRANTED_ACTIONS, build_member, list_permissions
+from liwan.companies.members import GRANTED_ACTIONS, REQUIRES_EMAIL_VERIFICATION, build_member, list_permissions
 from liwan.companies.models import Company, Membership
 from liwan.companies.schemas import CompanyResponse
 from liwan.core.records import apply_changes
 from liwan.users.schemas import CurrentUser, OwnMembership, UserUpdate
 
 SELECT_OWN_MEMBERSHIPS = (
-    select(Membership, Company, GRANTED_ACTIONS)
+    select(Membership, Company, GRANTED_ACTIONS, REQUIRES_EMAIL_VERIFICATION)
+    .join_from(Membership, User)
     .join_from(Membership, Company)
     .where(Membership.user_id == bindparam("user_id"), Membership.status == "active")
     .order_by(Membership.created_at, Membership.id)
@@ -31,13 +32,11 @@ async def get_current_user(context: UserContext) -> CurrentUser:
             is_supervisor=membership.is_supervisor,
             is_technician=membership.is_technician,
             party_id=membership.party_id,
-            requires_email_verification=(
-                not context.is_email_verified and company.created_by != context.user_id
-            ),
+            requires_email_verification=requires_email_verification,
             permissions=list_permissions(build_member(membership, granted_actions)),
             company=CompanyResponse.model_validate(company),
         )
-        for membership, company, granted_actions in rows
+        for membership, company, granted_actions, requires_email_verification in rows
     ]
     return CurrentUser(
         id=context.user_id,

@@ -1,0 +1,69 @@
+"""The staff directory, and the memberships that other records name as assignee or technician."""
+
+import uuid
+from typing import Any
+
+from sqlalchemy import ScalarSelect, Text, func, select
+
+from liwan.auth.models import User
+from liwan.companies.models import Membership
+from liwan.companies.schemas import StaffQuery
+from liwan.core.context import CompanyContext
+from liwan.core.errors import InvalidFieldError
+from liwan.core.models import join_on
+from liwan.core.paging import RowPage, fetch_page
+from liwan.core.records import get_referenced_record
+from liwan.core.text import build_search_condition
+
+NORMALIZED_NAME = func.normalize_text(User.display_name, type_=Text).label("normalized_name")
+
+
+async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
+    statement = (
+        select(
+            Membership.id,
+            Membership.role,
+            Membership.is_supervisor,
+            Membership.is_technician,
+            User.display_name,
+            NORMALIZED_NAME,
+        )
+        .join_from(Membership, User)
+        .where(
+            Membership.company_id == context.company.id,
+            Membership.status == "active",
+            Membership.party_id.is_(None),
+            build_search_condition(NORMALIZED_NAME, query.search),
+        )
+    )
+    if query.is_technician is not None:
+        statement = statement.where(Membership.is_technician == query.is_technician)
+    order_by = [NORMALIZED_NAME, Membership.id]
+    return await fetch_page(context.session, statement, query, order_by=order_by)
+
+
+async def get_assignee(
+    context: CompanyContext,
+    membership_id: uuid.UUID,
+    field: str = "assigneeId",
+    *,
+    require_technician: bool = False,
+) -> Membership:
+    """Return the active staff membership that the body's `field` names, or raise a field error."""
+    membership = await get_referenced_record(context, Membership, membership_id, field)
+    if membership.status != "active" or membership.role == "customer":
+        raise InvalidFieldError(field, "not_found", f"{field}={membership_id} is not active staff")
+    if require_technician and not membership.is_technician:
+        raise InvalidFieldError(field, "not_allowed", f"{field}={membership_id} is no technician")
+    return membership
+
+
+def select_member_name(reference: Any) -> ScalarSelect[str]:
+    """Select the display name of the membership that the column `reference` points at."""
+    return (
+        select(User.display_name)
+        .join_from(Membership, User)
+        .where(join_on(Membership, reference.class_, reference))
+        .correlate_except(Membership, User)
+        .scalar_subquery()
+    )
