@@ -3,6 +3,8 @@ export const addTagTypes = [
   'AuditEvent',
   'Company',
   'Country',
+  'Membership',
+  'Holiday',
   'Contract',
   'Dashboard',
   'Health',
@@ -79,6 +81,73 @@ const injectedRtkApi = api
       listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>({
         query: () => ({ url: `/countries` }),
         providesTags: ['Country'],
+      }),
+      listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            isTechnician: queryArg.isTechnician,
+          },
+        }),
+        providesTags: ['Membership'],
+      }),
+      listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
+        query: (queryArg) => ({
+          url: `/holidays`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['Holiday'],
+      }),
+      createHoliday: build.mutation<CreateHolidayApiResponse, CreateHolidayApiArg>({
+        query: (queryArg) => ({ url: `/holidays`, method: 'POST', body: queryArg.holidayInput }),
+        invalidatesTags: ['Holiday'],
+      }),
+      createHolidays: build.mutation<CreateHolidaysApiResponse, CreateHolidaysApiArg>({
+        query: (queryArg) => ({
+          url: `/holidays/batch`,
+          method: 'POST',
+          body: queryArg.holidayBatchInput,
+        }),
+        invalidatesTags: ['Holiday'],
+      }),
+      listHolidaySuggestions: build.query<
+        ListHolidaySuggestionsApiResponse,
+        ListHolidaySuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/holidays/suggestions`,
+          params: {
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ['Holiday'],
+      }),
+      getHoliday: build.query<GetHolidayApiResponse, GetHolidayApiArg>({
+        query: (queryArg) => ({ url: `/holidays/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Holiday'],
+      }),
+      updateHoliday: build.mutation<UpdateHolidayApiResponse, UpdateHolidayApiArg>({
+        query: (queryArg) => ({
+          url: `/holidays/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.holidayUpdate,
+        }),
+        invalidatesTags: ['Holiday'],
+      }),
+      deleteHoliday: build.mutation<DeleteHolidayApiResponse, DeleteHolidayApiArg>({
+        query: (queryArg) => ({
+          url: `/holidays/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Holiday'],
       }),
       listContracts: build.query<ListContractsApiResponse, ListContractsApiArg>({
         query: (queryArg) => ({
@@ -307,6 +376,82 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Floor'],
       }),
+      createInvitation: build.mutation<CreateInvitationApiResponse, CreateInvitationApiArg>({
+        query: (queryArg) => ({
+          url: `/companies/${encodeURIComponent(String(queryArg.companyId))}/invites`,
+          method: 'POST',
+          body: queryArg.invitationInput,
+        }),
+        invalidatesTags: ['Membership'],
+      }),
+      listMemberships: build.query<ListMembershipsApiResponse, ListMembershipsApiArg>({
+        query: (queryArg) => ({
+          url: `/memberships`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            status: queryArg.status,
+            role: queryArg.role,
+            group: queryArg.group,
+            partyId: queryArg.partyId,
+          },
+        }),
+        providesTags: ['Membership'],
+      }),
+      getMembership: build.query<GetMembershipApiResponse, GetMembershipApiArg>({
+        query: (queryArg) => ({ url: `/memberships/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Membership'],
+      }),
+      updateMembership: build.mutation<UpdateMembershipApiResponse, UpdateMembershipApiArg>({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.membershipUpdate,
+        }),
+        invalidatesTags: ['Membership'],
+      }),
+      deleteMembership: build.mutation<DeleteMembershipApiResponse, DeleteMembershipApiArg>({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Membership'],
+      }),
+      sendInvitationAgain: build.mutation<
+        SendInvitationAgainApiResponse,
+        SendInvitationAgainApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}/resend`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Membership'],
+      }),
+      getPermissionMatrix: build.query<GetPermissionMatrixApiResponse, GetPermissionMatrixApiArg>({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}/permissions`,
+        }),
+        providesTags: ['Membership'],
+      }),
+      replacePermissionMatrix: build.mutation<
+        ReplacePermissionMatrixApiResponse,
+        ReplacePermissionMatrixApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}/permissions`,
+          method: 'PUT',
+          body: queryArg.permissionMatrixInput,
+        }),
+        invalidatesTags: ['Membership'],
+      }),
+      listPermissionPresets: build.query<
+        ListPermissionPresetsApiResponse,
+        ListPermissionPresetsApiArg
+      >({
+        query: () => ({ url: `/permission-presets` }),
+        providesTags: ['Membership'],
+      }),
       createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
         query: (queryArg) => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpInput }),
         invalidatesTags: ['Auth'],
@@ -369,6 +514,46 @@ export type UpdateCompanyApiArg = {
 };
 export type ListCountriesApiResponse = /** status 200 Successful Response */ PageCountryResponse;
 export type ListCountriesApiArg = void;
+export type ListStaffApiResponse = /** status 200 Successful Response */ PageStaffResponse;
+export type ListStaffApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  isTechnician?: boolean | null;
+};
+export type ListHolidaysApiResponse = /** status 200 Successful Response */ PageHolidayResponse;
+export type ListHolidaysApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  dateFrom?: string | null;
+  dateTo?: string | null;
+};
+export type CreateHolidayApiResponse = /** status 201 Successful Response */ HolidayResponse;
+export type CreateHolidayApiArg = {
+  holidayInput: HolidayInput;
+};
+export type CreateHolidaysApiResponse = /** status 201 Successful Response */ PageHolidayResponse;
+export type CreateHolidaysApiArg = {
+  holidayBatchInput: HolidayBatchInput;
+};
+export type ListHolidaySuggestionsApiResponse =
+  /** status 200 Successful Response */ PageHolidaySuggestion;
+export type ListHolidaySuggestionsApiArg = {
+  year: number;
+};
+export type GetHolidayApiResponse = /** status 200 Successful Response */ HolidayResponse;
+export type GetHolidayApiArg = {
+  id: string;
+};
+export type UpdateHolidayApiResponse = /** status 200 Successful Response */ HolidayResponse;
+export type UpdateHolidayApiArg = {
+  id: string;
+  holidayUpdate: HolidayUpdate;
+};
+export type DeleteHolidayApiResponse = unknown;
+export type DeleteHolidayApiArg = {
+  id: string;
+};
 export type ListContractsApiResponse = /** status 200 Successful Response */ PageContractSummary;
 export type ListContractsApiArg = {
   limit?: number;
@@ -525,6 +710,54 @@ export type DeleteFloorApiResponse = unknown;
 export type DeleteFloorApiArg = {
   id: string;
 };
+export type CreateInvitationApiResponse = /** status 201 Successful Response */ MembershipResponse;
+export type CreateInvitationApiArg = {
+  companyId: string;
+  invitationInput: InvitationInput;
+};
+export type ListMembershipsApiResponse =
+  /** status 200 Successful Response */ PageMembershipResponse;
+export type ListMembershipsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  /** Without it, removed memberships are left out. */
+  status?: ('invited' | 'active' | 'removed') | null;
+  role?: ('owner' | 'admin' | 'member' | 'customer') | null;
+  group?: ('staff' | 'customers') | null;
+  partyId?: string | null;
+};
+export type GetMembershipApiResponse = /** status 200 Successful Response */ MembershipResponse;
+export type GetMembershipApiArg = {
+  id: string;
+};
+export type UpdateMembershipApiResponse = /** status 200 Successful Response */ MembershipResponse;
+export type UpdateMembershipApiArg = {
+  id: string;
+  membershipUpdate: MembershipUpdate;
+};
+export type DeleteMembershipApiResponse = unknown;
+export type DeleteMembershipApiArg = {
+  id: string;
+};
+export type SendInvitationAgainApiResponse =
+  /** status 200 Successful Response */ MembershipResponse;
+export type SendInvitationAgainApiArg = {
+  id: string;
+};
+export type GetPermissionMatrixApiResponse = /** status 200 Successful Response */ PermissionMatrix;
+export type GetPermissionMatrixApiArg = {
+  id: string;
+};
+export type ReplacePermissionMatrixApiResponse =
+  /** status 200 Successful Response */ PermissionMatrix;
+export type ReplacePermissionMatrixApiArg = {
+  id: string;
+  permissionMatrixInput: PermissionMatrixInput;
+};
+export type ListPermissionPresetsApiResponse =
+  /** status 200 Successful Response */ PagePermissionPresetResponse;
+export type ListPermissionPresetsApiArg = void;
 export type CreateUserApiResponse = /** status 201 Successful Response */ SessionToken;
 export type CreateUserApiArg = {
   signUpInput: SignUpInput;
@@ -681,6 +914,59 @@ export type CountryResponse = {
 export type PageCountryResponse = {
   items: CountryResponse[];
   nextCursor: string | null;
+};
+export type StaffResponse = {
+  /** The membership's id. */
+  id: string;
+  displayName: string;
+  role: 'owner' | 'admin' | 'member' | 'customer';
+  isSupervisor: boolean;
+  isTechnician: boolean;
+};
+export type PageStaffResponse = {
+  items: StaffResponse[];
+  nextCursor: string | null;
+};
+export type HolidayResponse = {
+  id: string;
+  name: string;
+  nameAr: string | null;
+  date: string;
+  endDate: string;
+  version: number;
+};
+export type PageHolidayResponse = {
+  items: HolidayResponse[];
+  nextCursor: string | null;
+};
+export type HolidayInput = {
+  name: string;
+  nameAr?: string | null;
+  date: string;
+  /** The last day of a range. */
+  endDate?: string | null;
+};
+export type HolidayBatchInput = {
+  items: HolidayInput[];
+};
+export type HolidaySuggestion = {
+  name: string;
+  nameAr: string;
+  date: string;
+  endDate: string;
+  /** The date depends on the sighting of the moon. */
+  isEstimated: boolean;
+};
+export type PageHolidaySuggestion = {
+  items: HolidaySuggestion[];
+  nextCursor: string | null;
+};
+export type HolidayUpdate = {
+  version?: number | null;
+  name?: string | null;
+  nameAr?: string | null;
+  date?: string | null;
+  endDate?: string | null;
 };
 export type ContractSummary = {
   id: string;
@@ -903,18 +1189,45 @@ export type FloorUpdate = {
   label?: string | null;
   level?: number | null;
 };
-export type SessionToken = {
-  token: string;
+export type MembershipResponse = {
+  id: string;
+  companyId: string;
+  userId: string | null;
+  displayName: string | null;
+  /** The account's address, or else the invited one. */
+  email: string | null;
+  inviteEmail: string | null;
+  isEmailVerified: boolean;
+  role: 'owner' | 'admin' | 'member' | 'customer';
+  status: 'invited' | 'active' | 'removed';
+  isSupervisor: boolean;
+  isTechnician: boolean;
+  partyId: string | null;
+  partyName: string | null;
+  createdAt: string;
+  version: number;
 };
-export type SignUpInput = {
+export type InvitationInput = {
   email: string;
-  password: string;
-  displayName?: string | null;
-  locale?: 'ar' | 'en';
+  role: 'owner' | 'admin' | 'member' | 'customer';
+  /** Fills the matrix of role=member. The default is basic. */
+  permissionPreset?:
+    ('basic' | 'leasing' | 'accountant' | 'legal' | 'maintenance' | 'technician') | null;
+  /** Required for role=customer. */
+  partyId?: string | null;
+  isSupervisor?: boolean;
+  isTechnician?: boolean;
 };
-export type SignInInput = {
-  email: string;
-  password: string;
+export type PageMembershipResponse = {
+  items: MembershipResponse[];
+  nextCursor: string | null;
+};
+export type MembershipUpdate = {
+  version?: number | null;
+  role?: ('owner' | 'admin' | 'member' | 'customer') | null;
+  partyId?: string | null;
+  isSupervisor?: boolean | null;
+  isTechnician?: boolean | null;
 };
 export type ScreenPermission = {
   screen:
@@ -932,6 +1245,51 @@ export type ScreenPermission = {
   canCreate: boolean;
   canEdit: boolean;
   canDelete: boolean;
+};
+export type PermissionMatrix = {
+  items: ScreenPermission[];
+};
+export type ScreenPermissionInput = {
+  screen:
+    | 'contracts'
+    | 'properties'
+    | 'parties'
+    | 'payments'
+    | 'cheques'
+    | 'accounting'
+    | 'cases'
+    | 'requests'
+    | 'visits'
+    | 'audit';
+  canView?: boolean;
+  canCreate?: boolean;
+  canEdit?: boolean;
+  canDelete?: boolean;
+};
+export type PermissionMatrixInput = {
+  /** A screen that is absent loses its permissions. */
+  items: ScreenPermissionInput[];
+};
+export type PermissionPresetResponse = {
+  name: 'basic' | 'leasing' | 'accountant' | 'legal' | 'maintenance' | 'technician';
+  permissions: ScreenPermission[];
+};
+export type PagePermissionPresetResponse = {
+  items: PermissionPresetResponse[];
+  nextCursor: string | null;
+};
+export type SessionToken = {
+  token: string;
+};
+export type SignUpInput = {
+  email: string;
+  password: string;
+  displayName?: string | null;
+  locale?: 'ar' | 'en';
+};
+export type SignInInput = {
+  email: string;
+  password: string;
 };
 export type OwnMembership = {
   id: string;
@@ -970,6 +1328,18 @@ export const {
   useUpdateCompanyMutation,
   useListCountriesQuery,
   useLazyListCountriesQuery,
+  useListStaffQuery,
+  useLazyListStaffQuery,
+  useListHolidaysQuery,
+  useLazyListHolidaysQuery,
+  useCreateHolidayMutation,
+  useCreateHolidaysMutation,
+  useListHolidaySuggestionsQuery,
+  useLazyListHolidaySuggestionsQuery,
+  useGetHolidayQuery,
+  useLazyGetHolidayQuery,
+  useUpdateHolidayMutation,
+  useDeleteHolidayMutation,
   useListContractsQuery,
   useLazyListContractsQuery,
   useCreateContractMutation,
@@ -1020,6 +1390,19 @@ export const {
   useLazyGetFloorQuery,
   useUpdateFloorMutation,
   useDeleteFloorMutation,
+  useCreateInvitationMutation,
+  useListMembershipsQuery,
+  useLazyListMembershipsQuery,
+  useGetMembershipQuery,
+  useLazyGetMembershipQuery,
+  useUpdateMembershipMutation,
+  useDeleteMembershipMutation,
+  useSendInvitationAgainMutation,
+  useGetPermissionMatrixQuery,
+  useLazyGetPermissionMatrixQuery,
+  useReplacePermissionMatrixMutation,
+  useListPermissionPresetsQuery,
+  useLazyListPermissionPresetsQuery,
   useCreateUserMutation,
   useCreateSessionMutation,
   useDeleteSessionMutation,

@@ -57,7 +57,9 @@ def main() -> None:
     configure_logging()
     settings = Settings()
     mailer = SmtpMailer(SmtpSettings())
-    celery_app = create_worker(settings, lambda: Runtime(settings, CeleryNotifier(settings), mailer))
+    celery_app = create_worker(
+        settings, lambda: Runtime(settings, CeleryNotifier(settings), mailer)
+    )
     run_worker(celery_app, sys.argv[1:])
 
 

@@ -7,7 +7,14 @@ from fastapi import Query
 from liwan.auth.access import SignedInUser
 from liwan.companies import service, staff
 from liwan.companies.access import AnyMember, Owner, Staff
-from liwan.companies.schemas import CompanyInput, CompanyResponse, CompanyUpdate, CountryResponse, StaffQuery, StaffResponse
+from liwan.companies.schemas import (
+    CompanyInput,
+    CompanyResponse,
+    CompanyUpdate,
+    CountryResponse,
+    StaffQuery,
+    StaffResponse,
+)
 from liwan.core.countries import COUNTRIES
 from liwan.core.paging import Page, PageQuery, RowPage
 from liwan.core.routing import create_router

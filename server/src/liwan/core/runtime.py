@@ -18,7 +18,9 @@ PENDING_TASKS_KEY = "pending_task_names"
 
 
 class Runtime:
-    def __init__(self, settings: Settings, notify_worker: TaskNotifier, mailer: Mailer | None = None) -> None:
+    def __init__(
+        self, settings: Settings, notify_worker: TaskNotifier, mailer: Mailer | None = None
+    ) -> None:
         self.settings = settings
         self.notify_worker = notify_worker
         self.mailer = mailer

@@ -44,7 +44,9 @@ async def release_invitations(session: AsyncSession, user_id: uuid.UUID) -> None
 async def leave_all_companies(session: AsyncSession, user_id: uuid.UUID, email: str) -> None:
     """Remove the user's memberships and erase `email` from them, or raise `last_owner`."""
     own_memberships = select(Membership).filter_by(user_id=user_id).order_by(Membership.company_id)
-    for company_id in await session.scalars(own_memberships.with_only_columns(Membership.company_id)):
+    for company_id in await session.scalars(
+        own_memberships.with_only_columns(Membership.company_id)
+    ):
         await lock_team(session, company_id)
 
     for membership in await session.scalars(own_memberships):

@@ -6,7 +6,12 @@ from sqlalchemy import bindparam, select
 
 from liwan.auth.access import UserContext
 from liwan.auth.models import User
-from liwan.companies.members import GRANTED_ACTIONS, REQUIRES_EMAIL_VERIFICATION, build_member, list_permissions
+from liwan.companies.members import (
+    GRANTED_ACTIONS,
+    REQUIRES_EMAIL_VERIFICATION,
+    build_member,
+    list_permissions,
+)
 from liwan.companies.models import Company, Membership
 from liwan.companies.schemas import CompanyResponse
 from liwan.core.records import apply_changes
