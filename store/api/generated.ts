@@ -9,6 +9,7 @@ export const addTagTypes = [
   'Dashboard',
   'Health',
   'Job',
+  'Ledger',
   'Building',
   'Unit',
   'Party',
@@ -221,6 +222,141 @@ const injectedRtkApi = api
       getJobContent: build.query<GetJobContentApiResponse, GetJobContentApiArg>({
         query: (queryArg) => ({ url: `/jobs/${encodeURIComponent(String(queryArg.id))}/content` }),
         providesTags: ['Job'],
+      }),
+      initializeLedger: build.mutation<InitializeLedgerApiResponse, InitializeLedgerApiArg>({
+        query: (queryArg) => ({
+          url: `/ledger/initialize`,
+          method: 'POST',
+          body: queryArg.ledgerInitializationInput,
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      getLedgerSettings: build.query<GetLedgerSettingsApiResponse, GetLedgerSettingsApiArg>({
+        query: () => ({ url: `/ledger/settings` }),
+        providesTags: ['Ledger'],
+      }),
+      updateLedgerSettings: build.mutation<
+        UpdateLedgerSettingsApiResponse,
+        UpdateLedgerSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ledger/settings`,
+          method: 'PATCH',
+          body: queryArg.ledgerSettingsUpdate,
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            type: queryArg['type'],
+            isArchived: queryArg.isArchived,
+            isControl: queryArg.isControl,
+          },
+        }),
+        providesTags: ['Ledger'],
+      }),
+      createAccount: build.mutation<CreateAccountApiResponse, CreateAccountApiArg>({
+        query: (queryArg) => ({ url: `/accounts`, method: 'POST', body: queryArg.accountInput }),
+        invalidatesTags: ['Ledger'],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: (queryArg) => ({ url: `/accounts/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Ledger'],
+      }),
+      updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.accountUpdate,
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      getAccountLedger: build.query<GetAccountLedgerApiResponse, GetAccountLedgerApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts/${encodeURIComponent(String(queryArg.id))}/ledger`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['Ledger'],
+      }),
+      listJournalEntries: build.query<ListJournalEntriesApiResponse, ListJournalEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/journal-entries`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            posted: queryArg.posted,
+            sourceId: queryArg.sourceId,
+          },
+        }),
+        providesTags: ['Ledger'],
+      }),
+      createJournalEntry: build.mutation<CreateJournalEntryApiResponse, CreateJournalEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/journal-entries`,
+          method: 'POST',
+          body: queryArg.journalEntryInput,
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      getJournalEntry: build.query<GetJournalEntryApiResponse, GetJournalEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/journal-entries/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['Ledger'],
+      }),
+      updateJournalEntry: build.mutation<UpdateJournalEntryApiResponse, UpdateJournalEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/journal-entries/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.journalEntryUpdate,
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      deleteJournalEntry: build.mutation<DeleteJournalEntryApiResponse, DeleteJournalEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/journal-entries/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      postJournalEntry: build.mutation<PostJournalEntryApiResponse, PostJournalEntryApiArg>({
+        query: (queryArg) => ({
+          url: `/journal-entries/${encodeURIComponent(String(queryArg.id))}/post`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Ledger'],
+      }),
+      reverseJournalEntry: build.mutation<
+        ReverseJournalEntryApiResponse,
+        ReverseJournalEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/journal-entries/${encodeURIComponent(String(queryArg.id))}/reverse`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Ledger'],
       }),
       listBuildings: build.query<ListBuildingsApiResponse, ListBuildingsApiArg>({
         query: (queryArg) => ({
@@ -603,6 +739,95 @@ export type GetJobApiArg = {
 export type GetJobContentApiResponse = unknown;
 export type GetJobContentApiArg = {
   id: string;
+};
+export type InitializeLedgerApiResponse =
+  /** status 200 Successful Response */ LedgerSettingsResponse;
+export type InitializeLedgerApiArg = {
+  ledgerInitializationInput: LedgerInitializationInput;
+};
+export type GetLedgerSettingsApiResponse =
+  /** status 200 Successful Response */ LedgerSettingsResponse;
+export type GetLedgerSettingsApiArg = void;
+export type UpdateLedgerSettingsApiResponse =
+  /** status 200 Successful Response */ LedgerSettingsResponse;
+export type UpdateLedgerSettingsApiArg = {
+  ledgerSettingsUpdate: LedgerSettingsUpdate;
+};
+export type ListAccountsApiResponse = /** status 200 Successful Response */ PageAccountResponse;
+export type ListAccountsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  type?: ('asset' | 'liability' | 'equity' | 'income' | 'expense') | null;
+  isArchived?: boolean | null;
+  isControl?: boolean | null;
+};
+export type CreateAccountApiResponse = /** status 201 Successful Response */ AccountResponse;
+export type CreateAccountApiArg = {
+  accountInput: AccountInput;
+};
+export type GetAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
+export type GetAccountApiArg = {
+  id: string;
+};
+export type UpdateAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
+export type UpdateAccountApiArg = {
+  id: string;
+  accountUpdate: AccountUpdate;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  id: string;
+};
+export type GetAccountLedgerApiResponse = /** status 200 Successful Response */ AccountLedger;
+export type GetAccountLedgerApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string | null;
+  dateFrom?: string | null;
+  dateTo?: string | null;
+};
+export type ListJournalEntriesApiResponse =
+  /** status 200 Successful Response */ PageJournalEntrySummary;
+export type ListJournalEntriesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  dateFrom?: string | null;
+  dateTo?: string | null;
+  posted?: boolean | null;
+  sourceId?: string | null;
+};
+export type CreateJournalEntryApiResponse =
+  /** status 201 Successful Response */ JournalEntryResponse;
+export type CreateJournalEntryApiArg = {
+  journalEntryInput: JournalEntryInput;
+};
+export type GetJournalEntryApiResponse = /** status 200 Successful Response */ JournalEntryResponse;
+export type GetJournalEntryApiArg = {
+  id: string;
+};
+export type UpdateJournalEntryApiResponse =
+  /** status 200 Successful Response */ JournalEntryResponse;
+export type UpdateJournalEntryApiArg = {
+  id: string;
+  journalEntryUpdate: JournalEntryUpdate;
+};
+export type DeleteJournalEntryApiResponse = unknown;
+export type DeleteJournalEntryApiArg = {
+  id: string;
+};
+export type PostJournalEntryApiResponse =
+  /** status 200 Successful Response */ JournalEntryResponse;
+export type PostJournalEntryApiArg = {
+  id: string;
+  body: JournalPostingInput | null;
+};
+export type ReverseJournalEntryApiResponse =
+  /** status 200 Successful Response */ JournalEntryResponse;
+export type ReverseJournalEntryApiArg = {
+  id: string;
+  body: JournalReversalInput | null;
 };
 export type ListBuildingsApiResponse = /** status 200 Successful Response */ PageBuildingResponse;
 export type ListBuildingsApiArg = {
@@ -1071,6 +1296,144 @@ export type JobResponse = {
   fileName: string | null;
   mediaType: string | null;
 };
+export type LedgerSettingsResponse = {
+  ledgerStartDate: string | null;
+  lockDate: string | null;
+  fiscalYearStartMonth: number;
+  version: number;
+};
+export type LedgerInitializationInput = {
+  ledgerStartDate: string;
+};
+export type LedgerSettingsUpdate = {
+  version?: number | null;
+  lockDate?: string | null;
+  fiscalYearStartMonth?: number | null;
+};
+export type AccountResponse = {
+  id: string;
+  code: string;
+  name: string;
+  nameAr: string | null;
+  type: 'asset' | 'liability' | 'equity' | 'income' | 'expense';
+  isArchived: boolean;
+  isSystem: boolean;
+  isControl: boolean;
+  /** Today's balance, as in the trial balance. Debit is +. */
+  balance: string;
+  version: number;
+};
+export type PageAccountResponse = {
+  items: AccountResponse[];
+  nextCursor: string | null;
+};
+export type AccountInput = {
+  code: string;
+  name: string;
+  nameAr?: string | null;
+  type: 'asset' | 'liability' | 'equity' | 'income' | 'expense';
+};
+export type AccountUpdate = {
+  version?: number | null;
+  code?: string | null;
+  name?: string | null;
+  nameAr?: string | null;
+  type?: ('asset' | 'liability' | 'equity' | 'income' | 'expense') | null;
+  isArchived?: boolean | null;
+};
+export type LedgerRow = {
+  entryId: string;
+  entryNumber: number;
+  lineIndex: number;
+  date: string;
+  memo: string;
+  debit: string;
+  credit: string;
+  balance: string;
+};
+export type AccountLedger = {
+  items: LedgerRow[];
+  nextCursor: string | null;
+  accountId: string;
+  code: string;
+  name: string;
+  type: 'asset' | 'liability' | 'equity' | 'income' | 'expense';
+  openingBalance: string;
+  debit: string;
+  credit: string;
+  closingBalance: string;
+  lineCount: number;
+};
+export type JournalEntrySummary = {
+  id: string;
+  number: number | null;
+  date: string;
+  memo: string;
+  amount: string;
+  posted: boolean;
+  /** The entry that this one reverses. */
+  reversedEntryId: string | null;
+  /** The entry that reverses this one. */
+  reversalEntryId: string | null;
+  sourceType: string | null;
+  sourceId: string | null;
+  version: number;
+};
+export type PageJournalEntrySummary = {
+  items: JournalEntrySummary[];
+  nextCursor: string | null;
+};
+export type JournalLineResponse = {
+  accountId: string;
+  accountCode: string;
+  accountName: string;
+  debit: string;
+  credit: string;
+  buildingId: string | null;
+  buildingName: string | null;
+  partyId: string | null;
+  partyName: string | null;
+};
+export type JournalEntryResponse = {
+  id: string;
+  number: number | null;
+  date: string;
+  memo: string;
+  amount: string;
+  posted: boolean;
+  /** The entry that this one reverses. */
+  reversedEntryId: string | null;
+  /** The entry that reverses this one. */
+  reversalEntryId: string | null;
+  sourceType: string | null;
+  sourceId: string | null;
+  version: number;
+  lines: JournalLineResponse[];
+};
+export type JournalLineInput = {
+  accountId: string;
+  debit?: string;
+  credit?: string;
+  buildingId?: string | null;
+};
+export type JournalEntryInput = {
+  date: string;
+  memo?: string;
+  lines: JournalLineInput[];
+  posted?: boolean;
+};
+export type JournalEntryUpdate = {
+  version?: number | null;
+  date?: string | null;
+  memo?: string | null;
+  lines?: JournalLineInput[] | null;
+};
+export type JournalPostingInput = {
+  version?: number | null;
+};
+export type JournalReversalInput = {
+  date?: string | null;
+};
 export type BuildingResponse = {
   unitCount: number;
   vacantUnitCount: number;
@@ -1359,6 +1722,28 @@ export const {
   useLazyGetJobQuery,
   useGetJobContentQuery,
   useLazyGetJobContentQuery,
+  useInitializeLedgerMutation,
+  useGetLedgerSettingsQuery,
+  useLazyGetLedgerSettingsQuery,
+  useUpdateLedgerSettingsMutation,
+  useListAccountsQuery,
+  useLazyListAccountsQuery,
+  useCreateAccountMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useDeleteAccountMutation,
+  useGetAccountLedgerQuery,
+  useLazyGetAccountLedgerQuery,
+  useListJournalEntriesQuery,
+  useLazyListJournalEntriesQuery,
+  useCreateJournalEntryMutation,
+  useGetJournalEntryQuery,
+  useLazyGetJournalEntryQuery,
+  useUpdateJournalEntryMutation,
+  useDeleteJournalEntryMutation,
+  usePostJournalEntryMutation,
+  useReverseJournalEntryMutation,
   useListBuildingsQuery,
   useLazyListBuildingsQuery,
   useCreateBuildingMutation,

@@ -1,0 +1,207 @@
+"""Posts the entries that other domains derive from their records."""
+
+import datetime
+import hashlib
+import uuid
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+from sqlalchemy import bindparam, select, text
+from sqlalchemy.dialects.postgresql import JSONB
+
+from liwan.core.context import CompanyContext
+from liwan.core.counters import allocate_numbers
+from liwan.core.money import ZERO
+from liwan.ledger.chart import BANK, CASH, INPUT_VAT, OPENING_BALANCES, OUTPUT_VAT, SystemCode
+from liwan.ledger.models import RESULT_ACCOUNT_TYPES, Account
+from liwan.ledger.periods import ENTRY_COUNTER_NAME, load_ledger_periods, lock_ledger
+from liwan.ledger.reversals import build_reversals
+from liwan.ledger.writer import NewEntry, NewLine, insert_entries
+
+# OFFSET 0 keeps each subquery an index lookup for each value, whatever the table statistics say.
+SELECT_STORED_ENTRIES = text("""
+    SELECT entry.*, (
+        SELECT id FROM journal_entries WHERE reversed_entry_id = entry.id
+    ) IS NOT NULL AS is_reversed
+    FROM (
+        SELECT by_key.* FROM jsonb_array_elements_text(:source_keys) AS requested (key), LATERAL (
+            SELECT id, source_key, source_revision, source_hash FROM journal_entries
+            WHERE company_id = :company_id AND source_key = requested.key OFFSET 0
+        ) by_key
+        UNION
+        SELECT by_group.* FROM unnest(CAST(:group_ids AS uuid[])) AS requested (id), LATERAL (
+            SELECT id, source_key, source_revision, source_hash FROM journal_entries
+            WHERE company_id = :company_id AND group_id = requested.id OFFSET 0
+        ) by_group
+    ) entry
+    ORDER BY source_revision
+""").bindparams(bindparam("source_keys", type_=JSONB))
+
+
+@dataclass(frozen=True, slots=True)
+class AutomaticLine:
+    """A negative amount moves to the other side, and a zero line is left out."""
+
+    account: SystemCode | uuid.UUID
+    debit: Decimal = ZERO
+    credit: Decimal = ZERO
+    party_id: uuid.UUID | None = None
+    building_id: uuid.UUID | None = None
+    subledger_id: uuid.UUID | None = None
+    # Marks an account given by id as cash or bank, which 3900 replaces in an opening entry.
+    is_cash: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class AutomaticEntry:
+    # Identifies the event within the company, such as "receipt:<id>".
+    source_key: str
+    # The record that the entry's screen links to, named like its audit entity.
+    source_type: str
+    source_id: uuid.UUID
+    # The event's own date.
+    date: datetime.date
+    memo: str
+    memo_ar: str
+    lines: Sequence[AutomaticLine]
+    # The set of entries that `replaced_group_ids` replaces together, such as those of one lease.
+    group_id: uuid.UUID | None = None
+    # Treats the event as dated before the ledger's start, as for an imported opening receipt.
+    is_opening: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class Chart:
+    ids_by_code: dict[str, uuid.UUID]
+    # The cash, bank, income, expense and VAT accounts.
+    ids_replaced_in_opening: set[uuid.UUID]
+
+
+async def post_automatic_entries(
+    context: CompanyContext,
+    entries: Sequence[AutomaticEntry],
+    *,
+    replaced_group_ids: Collection[uuid.UUID] = (),
+    reversed_source_keys: Collection[str] = (),
+) -> int:
+    """Make the ledger agree with `entries`, and return the count of entries written.
+
+    A `source_key` that is already posted with the same date and lines is skipped. With another
+    date or other lines, it is reversed and posted again. The posted entries of
+    `replaced_group_ids` and `reversed_source_keys` that `entries` lacks are reversed.
+
+    A reversal takes the date of its original. Anything dated in a locked period moves to the
+    first open day. Before the ledger is initialized, nothing is written.
+    """
+    await lock_ledger(context)
+    periods = await load_ledger_periods(context)
+    if periods.ledger_start_date is None:
+        return 0
+    chart = await load_chart(context)
+    source_keys = [*(entry.source_key for entry in entries), *reversed_source_keys]
+    stored_entries = await load_stored_entries(context, source_keys, replaced_group_ids)
+    obsolete_ids = {key: row.id for key, row in stored_entries.items() if not row.is_reversed}
+
+    new_entries = []
+    for entry in sorted(entries, key=lambda entry: entry.date):
+        stored = stored_entries.get(entry.source_key)
+        is_opening = entry.is_opening or entry.date < periods.ledger_start_date
+        lines = build_lines(chart, entry, is_opening=is_opening)
+        source_hash = hash_entry(entry.date, lines)
+        if stored and not stored.is_reversed and stored.source_hash == source_hash:
+            del obsolete_ids[entry.source_key]
+        elif lines:
+            revision = stored.source_revision + 1 if stored else 0
+            new_entries.append(build_entry(entry, lines, source_hash, revision))
+
+    postings = await build_reversals(context, list(obsolete_ids.values())) + new_entries
+    if postings:
+        numbers = await allocate_numbers(context, ENTRY_COUNTER_NAME, len(postings))
+        for posting, number in zip(postings, numbers, strict=True):
+            posting.number = number
+            posting.date = periods.get_open_date(posting.date)
+        await insert_entries(context, postings)
+    return len(postings)
+
+
+async def load_chart(context: CompanyContext) -> Chart:
+    statement = select(Account.id, Account.code, Account.type)
+    result = await context.session.execute(statement.filter_by(company_id=context.company.id))
+    accounts = result.all()
+    return Chart(
+        ids_by_code={account.code: account.id for account in accounts},
+        ids_replaced_in_opening={
+            account.id
+            for account in accounts
+            if account.type in RESULT_ACCOUNT_TYPES
+            or account.code in (CASH, BANK, INPUT_VAT, OUTPUT_VAT)
+        },
+    )
+
+
+async def load_stored_entries(
+    context: CompanyContext, source_keys: list[str], group_ids: Collection[uuid.UUID]
+) -> dict[str, Any]:
+    """Return the last revision of each of `source_keys` and of each key in `group_ids`."""
+    parameters = {
+        "company_id": context.company.id,
+        "source_keys": source_keys,
+        "group_ids": list(group_ids),
+    }
+    rows = await context.session.execute(SELECT_STORED_ENTRIES, parameters)
+    return {row.source_key: row for row in rows}
+
+
+def build_lines(chart: Chart, entry: AutomaticEntry, *, is_opening: bool) -> list[NewLine]:
+    """Return the lines to post, or none if the entry changes no balance."""
+    opening_account_id = chart.ids_by_code[OPENING_BALANCES]
+    lines = []
+    for line in entry.lines:
+        amount = line.debit - line.credit
+        if amount == 0:
+            continue
+        account = line.account
+        account_id = account if isinstance(account, uuid.UUID) else chart.ids_by_code[account]
+        if is_opening and (line.is_cash or account_id in chart.ids_replaced_in_opening):
+            account_id = opening_account_id
+        lines.append(
+            NewLine(
+                account_id=account_id,
+                debit=max(amount, ZERO),
+                credit=max(-amount, ZERO),
+                building_id=line.building_id,
+                party_id=line.party_id,
+                subledger_id=line.subledger_id,
+            )
+        )
+    return lines if any(line.account_id != opening_account_id for line in lines) else []
+
+
+def hash_entry(event_date: datetime.date, lines: list[NewLine]) -> str:
+    """Hash what an entry posts. Stored entries hold the result, so the format must not change."""
+    line_texts = sorted(
+        f"{line.account_id},{line.debit - line.credit:.3f},"
+        f"{line.building_id},{line.party_id},{line.subledger_id}"
+        for line in lines
+    )
+    content = ";".join([event_date.isoformat(), *line_texts])
+    return hashlib.blake2b(content.encode(), digest_size=12).hexdigest()
+
+
+def build_entry(
+    entry: AutomaticEntry, lines: list[NewLine], source_hash: str, source_revision: int
+) -> NewEntry:
+    return NewEntry(
+        date=entry.date,
+        memo=entry.memo,
+        memo_ar=entry.memo_ar,
+        lines=lines,
+        source_type=entry.source_type,
+        source_id=entry.source_id,
+        source_key=entry.source_key,
+        source_revision=source_revision,
+        source_hash=source_hash,
+        group_id=entry.group_id,
+    )

@@ -1,0 +1,145 @@
+"""Balances from the daily and monthly totals, so that their cost does not grow with the lines."""
+
+import uuid
+from dataclasses import dataclass
+from datetime import date, timedelta
+from decimal import Decimal
+
+from sqlalchemy import ScalarSelect, case, func, or_, select, text
+
+from liwan.core.context import CompanyContext
+from liwan.core.money import ZERO
+from liwan.ledger.models import RESULT_ACCOUNT_TYPES, Account, AccountTotal, AccountType
+
+# The sums before a date are those of the earlier months plus those of its month's earlier days.
+# `end_date` is the day after the range.
+ACCOUNT_SUMS_TEMPLATE = """
+    SELECT account.id, account.code, account.type,
+        CASE WHEN :is_arabic THEN coalesce(name_ar, name) ELSE name END AS name,
+        coalesce(earlier_years, 0), coalesce(start_debit, 0), coalesce(start_credit, 0),
+        coalesce(end_debit, 0), coalesce(end_credit, 0),
+        coalesce(end_count, 0) - coalesce(start_count, 0)
+    FROM accounts account LEFT JOIN (
+        SELECT account_id,
+            sum(debit - credit) FILTER (WHERE start_date < :year_start) AS earlier_years,
+            sum(debit) FILTER (WHERE is_before_start) AS start_debit,
+            sum(credit) FILTER (WHERE is_before_start) AS start_credit,
+            sum(line_count) FILTER (WHERE is_before_start) AS start_count,
+            sum(debit) FILTER (WHERE is_before_end) AS end_debit,
+            sum(credit) FILTER (WHERE is_before_end) AS end_credit,
+            sum(line_count) FILTER (WHERE is_before_end) AS end_count
+        FROM (
+            SELECT *, start_date < :start_month AS is_before_start, true AS is_before_end
+            FROM account_totals WHERE period = 'month' AND start_date < :end_month
+            UNION ALL
+            SELECT *, true, false FROM account_totals
+            WHERE period = 'day' AND start_date >= :start_month AND start_date < :start_date
+            UNION ALL
+            SELECT *, false, true FROM account_totals
+            WHERE period = 'day' AND start_date >= :end_month AND start_date < :end_date
+        ) total
+        WHERE company_id = :company_id {total_filter}
+        GROUP BY account_id
+    ) sums ON sums.account_id = account.id
+    WHERE account.company_id = :company_id {account_filter}
+    ORDER BY account.sort_key
+"""
+SELECT_ALL_SUMS = text(ACCOUNT_SUMS_TEMPLATE.format(total_filter="", account_filter=""))
+SELECT_ONE_ACCOUNT_SUMS = text(
+    ACCOUNT_SUMS_TEMPLATE.format(
+        total_filter="AND account_id = :account_id", account_filter="AND account.id = :account_id"
+    )
+)
+
+
+@dataclass(frozen=True, slots=True)
+class AccountActivity:
+    """An account over a date range. Debit balances are positive."""
+
+    account_id: uuid.UUID
+    code: str
+    # In the reader's language.
+    name: str
+    type: AccountType
+    # For an income or expense account, its balance before the range's first fiscal year.
+    earlier_years_balance: Decimal
+    # Excludes `earlier_years_balance`.
+    opening_balance: Decimal
+    debit: Decimal
+    credit: Decimal
+    line_count: int
+
+    @property
+    def closing_balance(self) -> Decimal:
+        return self.opening_balance + self.debit - self.credit
+
+
+async def list_account_activity(
+    context: CompanyContext,
+    date_from: date,
+    date_to: date,
+    *,
+    fiscal_year_start: date,
+    account_id: uuid.UUID | None = None,
+) -> list[AccountActivity]:
+    """Return every account, or the one with `account_id`, in the order of their codes."""
+    end_date = date_to + timedelta(days=1)
+    parameters = {
+        "company_id": context.company.id,
+        "account_id": account_id,
+        "is_arabic": context.locale == "ar",
+        "year_start": fiscal_year_start,
+        "start_month": date_from.replace(day=1),
+        "start_date": date_from,
+        "end_month": end_date.replace(day=1),
+        "end_date": end_date,
+    }
+    statement = SELECT_ALL_SUMS if account_id is None else SELECT_ONE_ACCOUNT_SUMS
+    rows = await context.session.execute(statement, parameters)
+    return [build_activity(*row) for row in rows]
+
+
+def build_activity(
+    account_id: uuid.UUID,
+    code: str,
+    account_type: AccountType,
+    name: str,
+    earlier_years: Decimal,
+    start_debit: Decimal,
+    start_credit: Decimal,
+    end_debit: Decimal,
+    end_credit: Decimal,
+    line_count: int,
+) -> AccountActivity:
+    earlier_years_balance = earlier_years if account_type in RESULT_ACCOUNT_TYPES else ZERO
+    return AccountActivity(
+        account_id=account_id,
+        code=code,
+        name=name,
+        type=account_type,
+        earlier_years_balance=earlier_years_balance,
+        opening_balance=start_debit - start_credit - earlier_years_balance,
+        debit=end_debit - start_debit,
+        credit=end_credit - start_credit,
+        line_count=line_count,
+    )
+
+
+def select_balance(day: date, fiscal_year_start: date) -> ScalarSelect[Decimal]:
+    """Select the balance of the outer query's account at the end of `day`."""
+    month_start = day.replace(day=1)
+    first_date = case((Account.type.in_(RESULT_ACCOUNT_TYPES), fiscal_year_start), else_=date.min)
+    return (
+        select(func.coalesce(func.sum(AccountTotal.debit - AccountTotal.credit), 0))
+        .where(
+            AccountTotal.company_id == Account.company_id,
+            AccountTotal.account_id == Account.id,
+            or_(
+                (AccountTotal.period == "month")
+                & (AccountTotal.start_date >= first_date)
+                & (AccountTotal.start_date < month_start),
+                (AccountTotal.period == "day") & AccountTotal.start_date.between(month_start, day),
+            ),
+        )
+        .scalar_subquery()
+    )

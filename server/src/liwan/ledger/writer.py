@@ -1,0 +1,91 @@
+"""Writes entries with their lines. The triggers need both in one statement."""
+
+import datetime
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from decimal import Decimal
+
+from pydantic_core import to_json
+from sqlalchemy import text
+
+from liwan.core.context import CompanyContext
+from liwan.core.money import ZERO
+
+ENTRIES_PER_STATEMENT = 2000
+
+INSERT_ENTRIES = text("""
+    WITH entry AS (
+        SELECT * FROM jsonb_to_recordset(CAST(:entries AS jsonb)) AS entry (
+            id uuid, number int, date date, memo text, memo_ar text, amount numeric,
+            reversed_entry_id uuid, source_type text, source_id uuid, source_key text,
+            source_revision int, source_hash text, group_id uuid, lines jsonb
+        )
+    ), inserted_entries AS (
+        INSERT INTO journal_entries (
+            company_id, id, number, posted, date, memo, memo_ar, amount, reversed_entry_id,
+            source_type, source_id, source_key, source_revision, source_hash, group_id
+        )
+        SELECT :company_id, id, number, number IS NOT NULL, date, memo, memo_ar, amount,
+            reversed_entry_id, source_type, source_id, source_key, source_revision, source_hash,
+            group_id
+        FROM entry
+    )
+    INSERT INTO journal_lines (
+        company_id, entry_id, entry_number, entry_date, line_index, account_id, debit, credit,
+        building_id, party_id, subledger_id
+    )
+    SELECT :company_id, entry.id, entry.number, CASE WHEN entry.number > 0 THEN entry.date END,
+        line.ordinality - 1, account_id, debit, credit, building_id, party_id, subledger_id
+    FROM entry, ROWS FROM (
+        jsonb_to_recordset(entry.lines) AS (
+            account_id uuid, debit numeric, credit numeric, building_id uuid, party_id uuid,
+            subledger_id uuid
+        )
+    ) WITH ORDINALITY AS line
+""")
+
+
+@dataclass(slots=True)
+class NewLine:
+    account_id: uuid.UUID
+    debit: Decimal
+    credit: Decimal
+    building_id: uuid.UUID | None = None
+    party_id: uuid.UUID | None = None
+    subledger_id: uuid.UUID | None = None
+
+
+@dataclass(slots=True)
+class NewEntry:
+    """An entry with a `number` is written as posted, and one without as a draft."""
+
+    date: datetime.date
+    memo: str
+    lines: list[NewLine]
+    memo_ar: str | None = None
+    number: int | None = None
+    reversed_entry_id: uuid.UUID | None = None
+    source_type: str | None = None
+    source_id: uuid.UUID | None = None
+    source_key: str | None = None
+    source_revision: int | None = None
+    source_hash: str | None = None
+    group_id: uuid.UUID | None = None
+    id: uuid.UUID = field(default_factory=uuid.uuid4)
+    amount: Decimal = field(init=False)
+
+    def __post_init__(self) -> None:
+        self.amount = sum((line.debit for line in self.lines), ZERO)
+
+
+def format_entry_number(number: int) -> str:
+    return f"JE-{number:04}"
+
+
+async def insert_entries(context: CompanyContext, entries: Sequence[NewEntry]) -> None:
+    await context.session.flush()
+    for start_index in range(0, len(entries), ENTRIES_PER_STATEMENT):
+        batch = entries[start_index : start_index + ENTRIES_PER_STATEMENT]
+        parameters = {"company_id": context.company.id, "entries": to_json(batch).decode()}
+        await context.session.execute(INSERT_ENTRIES, parameters)
