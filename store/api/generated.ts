@@ -1,6 +1,7 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'AuditEvent',
+  'Case',
   'Company',
   'Country',
   'Membership',
@@ -50,6 +51,122 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['AuditEvent'],
+      }),
+      listCases: build.query<ListCasesApiResponse, ListCasesApiArg>({
+        query: (queryArg) => ({
+          url: `/cases`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            status: queryArg.status,
+            excludeClosed: queryArg.excludeClosed,
+            assigneeId: queryArg.assigneeId,
+            partyId: queryArg.partyId,
+            contractId: queryArg.contractId,
+            chequeId: queryArg.chequeId,
+          },
+        }),
+        providesTags: ['Case'],
+      }),
+      createCase: build.mutation<CreateCaseApiResponse, CreateCaseApiArg>({
+        query: (queryArg) => ({ url: `/cases`, method: 'POST', body: queryArg.caseInput }),
+        invalidatesTags: ['Case'],
+      }),
+      getCase: build.query<GetCaseApiResponse, GetCaseApiArg>({
+        query: (queryArg) => ({ url: `/cases/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Case'],
+      }),
+      updateCase: build.mutation<UpdateCaseApiResponse, UpdateCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/cases/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.caseUpdate,
+        }),
+        invalidatesTags: ['Case'],
+      }),
+      deleteCase: build.mutation<DeleteCaseApiResponse, DeleteCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/cases/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Case'],
+      }),
+      startCase: build.mutation<StartCaseApiResponse, StartCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/cases/${encodeURIComponent(String(queryArg.id))}/start`,
+          method: 'POST',
+          body: queryArg.caseTransitionInput,
+        }),
+        invalidatesTags: ['Case'],
+      }),
+      closeCase: build.mutation<CloseCaseApiResponse, CloseCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/cases/${encodeURIComponent(String(queryArg.id))}/close`,
+          method: 'POST',
+          body: queryArg.caseTransitionInput,
+        }),
+        invalidatesTags: ['Case'],
+      }),
+      reopenCase: build.mutation<ReopenCaseApiResponse, ReopenCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/cases/${encodeURIComponent(String(queryArg.id))}/reopen`,
+          method: 'POST',
+          body: queryArg.caseTransitionInput,
+        }),
+        invalidatesTags: ['Case'],
+      }),
+      addCaseNote: build.mutation<AddCaseNoteApiResponse, AddCaseNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/cases/${encodeURIComponent(String(queryArg.id))}/notes`,
+          method: 'POST',
+          body: queryArg.caseNoteInput,
+        }),
+        invalidatesTags: ['Case'],
+      }),
+      listCaseTimeline: build.query<ListCaseTimelineApiResponse, ListCaseTimelineApiArg>({
+        query: (queryArg) => ({
+          url: `/cases/${encodeURIComponent(String(queryArg.id))}/timeline`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Case'],
+      }),
+      listHearings: build.query<ListHearingsApiResponse, ListHearingsApiArg>({
+        query: (queryArg) => ({
+          url: `/hearings`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            caseId: queryArg.caseId,
+          },
+        }),
+        providesTags: ['Case'],
+      }),
+      createHearing: build.mutation<CreateHearingApiResponse, CreateHearingApiArg>({
+        query: (queryArg) => ({ url: `/hearings`, method: 'POST', body: queryArg.hearingInput }),
+        invalidatesTags: ['Case'],
+      }),
+      getHearing: build.query<GetHearingApiResponse, GetHearingApiArg>({
+        query: (queryArg) => ({ url: `/hearings/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Case'],
+      }),
+      updateHearing: build.mutation<UpdateHearingApiResponse, UpdateHearingApiArg>({
+        query: (queryArg) => ({
+          url: `/hearings/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.hearingUpdate,
+        }),
+        invalidatesTags: ['Case'],
+      }),
+      deleteHearing: build.mutation<DeleteHearingApiResponse, DeleteHearingApiArg>({
+        query: (queryArg) => ({
+          url: `/hearings/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Case'],
       }),
       listCompanies: build.query<ListCompaniesApiResponse, ListCompaniesApiArg>({
         query: (queryArg) => ({
@@ -630,6 +747,85 @@ export type ListContractActivityApiArg = {
   limit?: number;
   cursor?: string | null;
 };
+export type ListCasesApiResponse = /** status 200 Successful Response */ PageCaseSummary;
+export type ListCasesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  status?: ('open' | 'in_progress' | 'closed') | null;
+  excludeClosed?: boolean;
+  assigneeId?: string | null;
+  partyId?: string | null;
+  contractId?: string | null;
+  chequeId?: string | null;
+};
+export type CreateCaseApiResponse = /** status 201 Successful Response */ CaseResponse;
+export type CreateCaseApiArg = {
+  caseInput: CaseInput;
+};
+export type GetCaseApiResponse = /** status 200 Successful Response */ CaseResponse;
+export type GetCaseApiArg = {
+  id: string;
+};
+export type UpdateCaseApiResponse = /** status 200 Successful Response */ CaseResponse;
+export type UpdateCaseApiArg = {
+  id: string;
+  caseUpdate: CaseUpdate;
+};
+export type DeleteCaseApiResponse = unknown;
+export type DeleteCaseApiArg = {
+  id: string;
+};
+export type StartCaseApiResponse = /** status 200 Successful Response */ CaseResponse;
+export type StartCaseApiArg = {
+  id: string;
+  caseTransitionInput: CaseTransitionInput;
+};
+export type CloseCaseApiResponse = /** status 200 Successful Response */ CaseResponse;
+export type CloseCaseApiArg = {
+  id: string;
+  caseTransitionInput: CaseTransitionInput;
+};
+export type ReopenCaseApiResponse = /** status 200 Successful Response */ CaseResponse;
+export type ReopenCaseApiArg = {
+  id: string;
+  caseTransitionInput: CaseTransitionInput;
+};
+export type AddCaseNoteApiResponse = /** status 201 Successful Response */ CaseResponse;
+export type AddCaseNoteApiArg = {
+  id: string;
+  caseNoteInput: CaseNoteInput;
+};
+export type ListCaseTimelineApiResponse =
+  /** status 200 Successful Response */ PageCaseTimelineItem;
+export type ListCaseTimelineApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string | null;
+};
+export type ListHearingsApiResponse = /** status 200 Successful Response */ PageHearingResponse;
+export type ListHearingsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  caseId?: string | null;
+};
+export type CreateHearingApiResponse = /** status 201 Successful Response */ HearingResponse;
+export type CreateHearingApiArg = {
+  hearingInput: HearingInput;
+};
+export type GetHearingApiResponse = /** status 200 Successful Response */ HearingResponse;
+export type GetHearingApiArg = {
+  id: string;
+};
+export type UpdateHearingApiResponse = /** status 200 Successful Response */ HearingResponse;
+export type UpdateHearingApiArg = {
+  id: string;
+  hearingUpdate: HearingUpdate;
+};
+export type DeleteHearingApiResponse = unknown;
+export type DeleteHearingApiArg = {
+  id: string;
+};
 export type ListCompaniesApiResponse = /** status 200 Successful Response */ PageCompanyResponse;
 export type ListCompaniesApiArg = {
   limit?: number;
@@ -1084,6 +1280,111 @@ export type ErrorBody = {
   params: {
     [key: string]: string | number | null;
   };
+};
+export type CaseSummary = {
+  id: string;
+  title: string;
+  status: 'open' | 'in_progress' | 'closed';
+  courtNumber: string | null;
+  claimAmount: string | null;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  partyId: string | null;
+  partyName: string | null;
+  /** The first hearing from today on. */
+  nextHearingAt: string | null;
+  createdAt: string;
+};
+export type PageCaseSummary = {
+  items: CaseSummary[];
+  nextCursor: string | null;
+};
+export type CaseResponse = {
+  id: string;
+  title: string;
+  status: 'open' | 'in_progress' | 'closed';
+  courtNumber: string | null;
+  claimAmount: string | null;
+  assigneeId: string | null;
+  assigneeName: string | null;
+  partyId: string | null;
+  partyName: string | null;
+  /** The first hearing from today on. */
+  nextHearingAt: string | null;
+  createdAt: string;
+  description: string | null;
+  partyKind: ('person' | 'company') | null;
+  contractId: string | null;
+  contractNumber: number | null;
+  chequeId: string | null;
+  chequeNumber: string | null;
+  /** The court of the latest hearing. */
+  lastCourt: string | null;
+  version: number;
+};
+export type CaseInput = {
+  title: string;
+  assigneeId?: string | null;
+  partyId?: string | null;
+  contractId?: string | null;
+  chequeId?: string | null;
+  courtNumber?: string | null;
+  claimAmount?: string | null;
+  description?: string | null;
+};
+export type CaseUpdate = {
+  version?: number | null;
+  title?: string | null;
+  assigneeId?: string | null;
+  partyId?: string | null;
+  contractId?: string | null;
+  chequeId?: string | null;
+  courtNumber?: string | null;
+  claimAmount?: string | null;
+  description?: string | null;
+};
+export type CaseTransitionInput = {
+  note?: string | null;
+};
+export type CaseNoteInput = {
+  note: string;
+};
+export type CaseTimelineItem = {
+  id: string;
+  kind: 'status_change' | 'note' | 'hearing';
+  at: string;
+  status: ('open' | 'in_progress' | 'closed') | null;
+  note: string | null;
+  court: string | null;
+  userName: string | null;
+};
+export type PageCaseTimelineItem = {
+  items: CaseTimelineItem[];
+  nextCursor: string | null;
+};
+export type HearingResponse = {
+  id: string;
+  caseId: string;
+  dateTime: string;
+  court: string;
+  notes: string | null;
+  version: number;
+};
+export type PageHearingResponse = {
+  items: HearingResponse[];
+  nextCursor: string | null;
+};
+export type HearingInput = {
+  caseId: string;
+  dateTime: string;
+  court: string;
+  notes?: string | null;
+};
+export type HearingUpdate = {
+  version?: number | null;
+  dateTime?: string | null;
+  court?: string | null;
+  notes?: string | null;
 };
 export type CompanyResponse = {
   id: string;
@@ -1683,6 +1984,26 @@ export const {
   useLazyListAuditEventsQuery,
   useListContractActivityQuery,
   useLazyListContractActivityQuery,
+  useListCasesQuery,
+  useLazyListCasesQuery,
+  useCreateCaseMutation,
+  useGetCaseQuery,
+  useLazyGetCaseQuery,
+  useUpdateCaseMutation,
+  useDeleteCaseMutation,
+  useStartCaseMutation,
+  useCloseCaseMutation,
+  useReopenCaseMutation,
+  useAddCaseNoteMutation,
+  useListCaseTimelineQuery,
+  useLazyListCaseTimelineQuery,
+  useListHearingsQuery,
+  useLazyListHearingsQuery,
+  useCreateHearingMutation,
+  useGetHearingQuery,
+  useLazyGetHearingQuery,
+  useUpdateHearingMutation,
+  useDeleteHearingMutation,
   useListCompaniesQuery,
   useLazyListCompaniesQuery,
   useCreateCompanyMutation,
