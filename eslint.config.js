@@ -1,10 +1,10 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const PHYSICAL_STYLE = '/^(margin|padding|border)(Left|Right)/';
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '**/.expo', 'dist', 'server', 'store/api/generated.ts']),
+  globalIgnores(['.cache', '**/.expo', '**/dist', 'server', 'store/api/generated.ts']),
   expoConfig,
   {
     rules: {
@@ -13,6 +13,7 @@ module.exports = defineConfig([
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

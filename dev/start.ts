@@ -11,7 +11,9 @@ if (!existsSync(PYTHON)) {
 }
 if (existsSync('.env')) process.loadEnvFile('.env');
 
-const { API_PORT = '8000', EXPO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const API_PORT = process.env.API_PORT ?? '8000';
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 const expoEnvironment = {
   API_PORT,
   EXPO_PUBLIC_API_PORT: API_PORT,

@@ -1,7 +1,10 @@
 import getPort from 'get-port';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { openSync, readFileSync, rmSync } from 'node:fs';
 import { get } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const STARTUP_TIMEOUT_MS = 180_000;
@@ -9,8 +12,8 @@ const POLL_INTERVAL_MS = 200;
 
 export interface TemporaryServer {
   apiUrl: string;
-  /** Returns everything that the server has printed, which includes its mail. */
-  getOutput: () => string;
+  /** The file with everything that the server prints, which includes its mail. */
+  logPath: string;
   stop: () => Promise<void>;
 }
 
@@ -30,24 +33,27 @@ export async function startTemporaryServer({ hasDemoData = false } = {}): Promis
   const serverArguments = ['-m', 'dev.server', 'temporary', '--port', String(port)];
   if (hasDemoData) serverArguments.push('--demo');
 
-  const child = spawn('server/.venv/bin/python', serverArguments);
+  const logPath = path.join(tmpdir(), `liwan-server-${port}.log`);
+  const logFile = openSync(logPath, 'w');
+  const child = spawn('server/.venv/bin/python', ['-u', ...serverArguments], {
+    stdio: ['ignore', logFile, logFile],
+  });
   const exit = once(child, 'exit');
-  let output = '';
-  child.stdout.on('data', (chunk) => (output += chunk));
-  child.stderr.on('data', (chunk) => (output += chunk));
 
   async function stop(): Promise<void> {
     child.kill('SIGTERM');
     await exit;
+    rmSync(logPath);
   }
 
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isHealthy(apiUrl))) {
     if (child.exitCode !== null || Date.now() > deadline) {
+      const output = readFileSync(logPath, 'utf8');
       await stop();
       throw new Error(`The temporary server did not start on port ${port}:\n${output}`);
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  return { apiUrl, getOutput: () => output, stop };
+  return { apiUrl, logPath, stop };
 }

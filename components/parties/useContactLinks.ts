@@ -1,5 +1,5 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { useSnackbar } from '@/components/ui';
 

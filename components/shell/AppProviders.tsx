@@ -7,10 +7,10 @@ import { useDeviceServices } from '@/lib/device';
 import { createAppStore } from '@/store';
 import { subscribeToDevice } from '@/store/deviceListeners';
 
+import { AppThemeProvider } from './AppThemeProvider';
 import { LayoutDirectionSync } from './LayoutDirectionSync';
 import { LocalizationProvider } from './LocalizationProvider';
 import { StartupGate } from './StartupGate';
-import { AppThemeProvider } from './AppThemeProvider';
 
 export function AppProviders({ children }: { children: ReactNode }) {
   const services = useDeviceServices();

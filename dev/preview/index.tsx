@@ -24,7 +24,7 @@ function Preview() {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480, overflow: 'hidden' },
+  root: { flex: 1, marginHorizontal: 'auto', width: '100%', maxWidth: 480, overflow: 'hidden' },
 });
 
 registerRootComponent(Preview);

@@ -1,0 +1,6 @@
+import { defineScreenshots } from '../support/screenshots';
+
+defineScreenshots('home', {
+  home: { path: '/' },
+  empty: { path: '/', account: 'newOwner' },
+});

@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
+
+const chromiumPath = execSync('command -v chromium || command -v chromium-browser')
+  .toString()
+  .trim();
+
+export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'line',
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: chromiumPath },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'e2e/journeys' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.ts',
+      use: { deviceScaleFactor: 1.5 },
+    },
+  ],
+});

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { I18nManager } from 'react-native';
+
+import { createStoredState, type StoredStateOptions } from '@/dev/storedState';
+import { type DeviceServices, DeviceServicesContext, phoneServices } from '@/lib/device';
+
+export interface LaunchOptions extends StoredStateOptions {
+  apiUrl: string;
+  path?: string;
+  token?: string | null;
+  /** Fakes for the device services that the test's screens use. */
+  services?: Partial<DeviceServices>;
+}
+
+/** Mounts the whole app with what its storage holds now, as after a restart. */
+export async function mountApp({ apiUrl, path = '/', token = null, services }: LaunchOptions) {
+  const tokenStore = {
+    readToken: async () => token,
+    writeToken: jest.fn(async () => {}),
+    deleteToken: jest.fn(async () => {}),
+  };
+
+  // `renderRouter` would force fake timers, which stall HTTP requests.
+  render(
+    <DeviceServicesContext value={{ ...phoneServices, apiUrl, tokenStore, ...services }}>
+      <ExpoRoot context={getMockContext('app')} location={path} />
+    </DeviceServicesContext>,
+  );
+  await screen.findAllByRole('heading');
+  return { tokenStore };
+}
+
+/** Stores the session and preferences of `options`, then mounts the app. */
+export async function launchApp(options: LaunchOptions) {
+  I18nManager.isRTL = options.language === 'ar';
+  await AsyncStorage.multiSet(Object.entries(createStoredState(options)));
+  return mountApp(options);
+}
