@@ -11,8 +11,10 @@ export const addTagTypes = [
   'Health',
   'Job',
   'Ledger',
-  'Building',
+  'Request',
   'Unit',
+  'Visit',
+  'Building',
   'Party',
   'Floor',
   'Auth',
@@ -474,6 +476,181 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ['Ledger'],
+      }),
+      listRequests: build.query<ListRequestsApiResponse, ListRequestsApiArg>({
+        query: (queryArg) => ({
+          url: `/requests`,
+          params: {
+            unitId: queryArg.unitId,
+            buildingId: queryArg.buildingId,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            status: queryArg.status,
+            type: queryArg['type'],
+            assigneeId: queryArg.assigneeId,
+          },
+        }),
+        providesTags: ['Request'],
+      }),
+      createRequest: build.mutation<CreateRequestApiResponse, CreateRequestApiArg>({
+        query: (queryArg) => ({ url: `/requests`, method: 'POST', body: queryArg.requestInput }),
+        invalidatesTags: ['Request'],
+      }),
+      getRequest: build.query<GetRequestApiResponse, GetRequestApiArg>({
+        query: (queryArg) => ({ url: `/requests/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Request'],
+      }),
+      updateRequest: build.mutation<UpdateRequestApiResponse, UpdateRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.requestUpdate,
+        }),
+        invalidatesTags: ['Request'],
+      }),
+      deleteRequest: build.mutation<DeleteRequestApiResponse, DeleteRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Request'],
+      }),
+      startRequest: build.mutation<StartRequestApiResponse, StartRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.id))}/start`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Request'],
+      }),
+      completeRequest: build.mutation<CompleteRequestApiResponse, CompleteRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.id))}/complete`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Request'],
+      }),
+      reopenRequest: build.mutation<ReopenRequestApiResponse, ReopenRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.id))}/reopen`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Request'],
+      }),
+      listRequestComments: build.query<ListRequestCommentsApiResponse, ListRequestCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.id))}/comments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Request'],
+      }),
+      createRequestComment: build.mutation<
+        CreateRequestCommentApiResponse,
+        CreateRequestCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.id))}/comments`,
+          method: 'POST',
+          body: queryArg.requestCommentInput,
+        }),
+        invalidatesTags: ['Request'],
+      }),
+      listTargets: build.query<ListTargetsApiResponse, ListTargetsApiArg>({
+        query: (queryArg) => ({
+          url: `/targets`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['Unit'],
+      }),
+      listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/visits`,
+          params: {
+            unitId: queryArg.unitId,
+            buildingId: queryArg.buildingId,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            status: queryArg.status,
+            isBooked: queryArg.isBooked,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            requestId: queryArg.requestId,
+            technicianId: queryArg.technicianId,
+          },
+        }),
+        providesTags: ['Visit'],
+      }),
+      createVisit: build.mutation<CreateVisitApiResponse, CreateVisitApiArg>({
+        query: (queryArg) => ({ url: `/visits`, method: 'POST', body: queryArg.visitInput }),
+        invalidatesTags: ['Visit'],
+      }),
+      getVisitCalendar: build.query<GetVisitCalendarApiResponse, GetVisitCalendarApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/calendar`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ['Visit'],
+      }),
+      listVisitConflicts: build.query<ListVisitConflictsApiResponse, ListVisitConflictsApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/conflicts`,
+          params: {
+            start: queryArg.start,
+          },
+        }),
+        providesTags: ['Visit'],
+      }),
+      getVisit: build.query<GetVisitApiResponse, GetVisitApiArg>({
+        query: (queryArg) => ({ url: `/visits/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Visit'],
+      }),
+      updateVisit: build.mutation<UpdateVisitApiResponse, UpdateVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.visitUpdate,
+        }),
+        invalidatesTags: ['Visit'],
+      }),
+      confirmVisit: build.mutation<ConfirmVisitApiResponse, ConfirmVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/confirm`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Visit'],
+      }),
+      rescheduleVisit: build.mutation<RescheduleVisitApiResponse, RescheduleVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/reschedule`,
+          method: 'POST',
+          body: queryArg.visitRescheduleInput,
+        }),
+        invalidatesTags: ['Visit'],
+      }),
+      cancelVisit: build.mutation<CancelVisitApiResponse, CancelVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Visit'],
+      }),
+      completeVisit: build.mutation<CompleteVisitApiResponse, CompleteVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${encodeURIComponent(String(queryArg.id))}/complete`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Visit'],
       }),
       listBuildings: build.query<ListBuildingsApiResponse, ListBuildingsApiArg>({
         query: (queryArg) => ({
@@ -1024,6 +1201,119 @@ export type ReverseJournalEntryApiResponse =
 export type ReverseJournalEntryApiArg = {
   id: string;
   body: JournalReversalInput | null;
+};
+export type ListRequestsApiResponse = /** status 200 Successful Response */ PageRequestSummary;
+export type ListRequestsApiArg = {
+  unitId?: string | null;
+  buildingId?: string | null;
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  status?: ('open' | 'in_progress' | 'done') | null;
+  type?: ('maintenance' | 'material' | 'other') | null;
+  assigneeId?: string | null;
+};
+export type CreateRequestApiResponse = /** status 201 Successful Response */ RequestDetail;
+export type CreateRequestApiArg = {
+  requestInput: RequestInput;
+};
+export type GetRequestApiResponse = /** status 200 Successful Response */ RequestDetail;
+export type GetRequestApiArg = {
+  id: string;
+};
+export type UpdateRequestApiResponse = /** status 200 Successful Response */ RequestDetail;
+export type UpdateRequestApiArg = {
+  id: string;
+  requestUpdate: RequestUpdate;
+};
+export type DeleteRequestApiResponse = unknown;
+export type DeleteRequestApiArg = {
+  id: string;
+};
+export type StartRequestApiResponse = /** status 200 Successful Response */ RequestDetail;
+export type StartRequestApiArg = {
+  id: string;
+};
+export type CompleteRequestApiResponse = /** status 200 Successful Response */ RequestDetail;
+export type CompleteRequestApiArg = {
+  id: string;
+};
+export type ReopenRequestApiResponse = /** status 200 Successful Response */ RequestDetail;
+export type ReopenRequestApiArg = {
+  id: string;
+};
+export type ListRequestCommentsApiResponse =
+  /** status 200 Successful Response */ PageRequestCommentResponse;
+export type ListRequestCommentsApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string | null;
+};
+export type CreateRequestCommentApiResponse =
+  /** status 201 Successful Response */ RequestCommentResponse;
+export type CreateRequestCommentApiArg = {
+  id: string;
+  requestCommentInput: RequestCommentInput;
+};
+export type ListTargetsApiResponse = /** status 200 Successful Response */ PageTargetResponse;
+export type ListTargetsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+};
+export type ListVisitsApiResponse = /** status 200 Successful Response */ PageVisitSummary;
+export type ListVisitsApiArg = {
+  unitId?: string | null;
+  buildingId?: string | null;
+  limit?: number;
+  cursor?: string | null;
+  status?: ('requested' | 'confirmed' | 'rescheduled' | 'cancelled' | 'done') | null;
+  /** Neither cancelled nor done. */
+  isBooked?: boolean | null;
+  dateFrom?: string | null;
+  dateTo?: string | null;
+  requestId?: string | null;
+  technicianId?: string | null;
+};
+export type CreateVisitApiResponse = /** status 201 Successful Response */ VisitDetail;
+export type CreateVisitApiArg = {
+  visitInput: VisitInput;
+};
+export type GetVisitCalendarApiResponse = /** status 200 Successful Response */ VisitCalendar;
+export type GetVisitCalendarApiArg = {
+  month: string;
+};
+export type ListVisitConflictsApiResponse = /** status 200 Successful Response */ VisitConflicts;
+export type ListVisitConflictsApiArg = {
+  start: string;
+};
+export type GetVisitApiResponse = /** status 200 Successful Response */ VisitDetail;
+export type GetVisitApiArg = {
+  id: string;
+};
+export type UpdateVisitApiResponse = /** status 200 Successful Response */ VisitDetail;
+export type UpdateVisitApiArg = {
+  id: string;
+  visitUpdate: VisitUpdate;
+};
+export type ConfirmVisitApiResponse = /** status 200 Successful Response */ VisitDetail;
+export type ConfirmVisitApiArg = {
+  id: string;
+  body: VisitConfirmationInput | null;
+};
+export type RescheduleVisitApiResponse = /** status 200 Successful Response */ VisitDetail;
+export type RescheduleVisitApiArg = {
+  id: string;
+  visitRescheduleInput: VisitRescheduleInput;
+};
+export type CancelVisitApiResponse = /** status 200 Successful Response */ VisitDetail;
+export type CancelVisitApiArg = {
+  id: string;
+  body: VisitCancellationInput | null;
+};
+export type CompleteVisitApiResponse = /** status 200 Successful Response */ VisitDetail;
+export type CompleteVisitApiArg = {
+  id: string;
 };
 export type ListBuildingsApiResponse = /** status 200 Successful Response */ PageBuildingResponse;
 export type ListBuildingsApiArg = {
@@ -1735,6 +2025,196 @@ export type JournalPostingInput = {
 export type JournalReversalInput = {
   date?: string | null;
 };
+export type RequestSummary = {
+  buildingId: string;
+  buildingName: string;
+  unitId: string | null;
+  unitCode: string | null;
+  id: string;
+  /** Shown as R-0042. */
+  number: number;
+  targetType: 'unit' | 'building';
+  targetId: string;
+  type: 'maintenance' | 'material' | 'other';
+  description: string;
+  status: 'open' | 'in_progress' | 'done';
+  createdAt: string;
+};
+export type PageRequestSummary = {
+  items: RequestSummary[];
+  nextCursor: string | null;
+};
+export type RequestDetail = {
+  buildingId: string;
+  buildingName: string;
+  unitId: string | null;
+  unitCode: string | null;
+  id: string;
+  /** Shown as R-0042. */
+  number: number;
+  targetType: 'unit' | 'building';
+  targetId: string;
+  type: 'maintenance' | 'material' | 'other';
+  description: string;
+  status: 'open' | 'in_progress' | 'done';
+  createdAt: string;
+  /** Null for a customer. */
+  assigneeId: string | null;
+  /** Null for a customer. */
+  assigneeName: string | null;
+  /** The tenant who sees the request. */
+  partyId: string | null;
+  partyName: string | null;
+  createdByName: string;
+  startedAt: string | null;
+  completedAt: string | null;
+  version: number;
+};
+export type RequestInput = {
+  targetType: 'unit' | 'building';
+  targetId: string;
+  type: 'maintenance' | 'material' | 'other';
+  description: string;
+  assigneeId?: string | null;
+  /** Staff only: show the record to the unit's current tenant. */
+  shareWithTenant?: boolean;
+};
+export type RequestUpdate = {
+  version?: number | null;
+  type?: ('maintenance' | 'material' | 'other') | null;
+  description?: string | null;
+  assigneeId?: string | null;
+};
+export type RequestCommentResponse = {
+  id: string;
+  requestId: string;
+  text: string;
+  isShared: boolean;
+  createdBy: string;
+  createdByName: string;
+  createdAt: string;
+};
+export type PageRequestCommentResponse = {
+  items: RequestCommentResponse[];
+  nextCursor: string | null;
+};
+export type RequestCommentInput = {
+  text: string;
+  /** Always true for a customer's comment. */
+  isShared?: boolean;
+};
+export type TargetResponse = {
+  targetType: 'unit' | 'building';
+  id: string;
+  buildingName: string;
+  unitCode: string | null;
+  unitType: ('flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other') | null;
+};
+export type PageTargetResponse = {
+  items: TargetResponse[];
+  nextCursor: string | null;
+};
+export type VisitSummary = {
+  buildingId: string;
+  buildingName: string;
+  unitId: string | null;
+  unitCode: string | null;
+  id: string;
+  start: string;
+  status: 'requested' | 'confirmed' | 'rescheduled' | 'cancelled' | 'done';
+  technicianName: string | null;
+  requestId: string | null;
+  /** Null without access to the request. */
+  requestDescription: string | null;
+};
+export type PageVisitSummary = {
+  items: VisitSummary[];
+  nextCursor: string | null;
+};
+export type VisitDetail = {
+  buildingId: string;
+  buildingName: string;
+  unitId: string | null;
+  unitCode: string | null;
+  id: string;
+  start: string;
+  status: 'requested' | 'confirmed' | 'rescheduled' | 'cancelled' | 'done';
+  technicianName: string | null;
+  requestId: string | null;
+  /** Null without access to the request. */
+  requestDescription: string | null;
+  /** Null for a customer. */
+  technicianId: string | null;
+  requestNumber: number | null;
+  /** Null without access to the request. */
+  requestType: ('maintenance' | 'material' | 'other') | null;
+  buildingAddress: string | null;
+  floorLabel: string | null;
+  /** The tenant who sees the visit. */
+  partyId: string | null;
+  partyName: string | null;
+  /** The staff's notes. Null for a customer. */
+  notes: string | null;
+  customerNotes: string | null;
+  cancellationReason: string | null;
+  previousStart: string | null;
+  createdAt: string;
+  confirmedAt: string | null;
+  rescheduledAt: string | null;
+  closedAt: string | null;
+  version: number;
+};
+export type VisitInput = {
+  start: string;
+  unitId?: string | null;
+  buildingId?: string | null;
+  requestId?: string | null;
+  technicianId?: string | null;
+  notes?: string | null;
+  /** Accept a weekend or a holiday. It has no effect for a customer. */
+  allowNonWorkingDay?: boolean;
+  /** Staff only: show the record to the unit's current tenant. */
+  shareWithTenant?: boolean;
+};
+export type VisitCalendarDay = {
+  date: string;
+  hasRequestedVisit: boolean;
+};
+export type VisitCalendar = {
+  /** The days with a visit that is not cancelled. */
+  days: VisitCalendarDay[];
+};
+export type VisitConflict = {
+  buildingId: string;
+  buildingName: string;
+  unitId: string | null;
+  unitCode: string | null;
+  id: string;
+  start: string;
+  technicianId: string;
+};
+export type VisitConflicts = {
+  items: VisitConflict[];
+};
+export type VisitUpdate = {
+  version?: number | null;
+  notes?: string | null;
+};
+export type VisitConfirmationInput = {
+  /** Absent keeps the technician, and null removes them. */
+  technicianId?: string | null;
+};
+export type VisitRescheduleInput = {
+  /** Absent keeps the technician, and null removes them. */
+  technicianId?: string | null;
+  start: string;
+  /** Accept a weekend or a holiday. It has no effect for a customer. */
+  allowNonWorkingDay?: boolean;
+};
+export type VisitCancellationInput = {
+  /** The customer sees it. */
+  reason?: string | null;
+};
 export type BuildingResponse = {
   unitCount: number;
   vacantUnitCount: number;
@@ -2065,6 +2545,35 @@ export const {
   useDeleteJournalEntryMutation,
   usePostJournalEntryMutation,
   useReverseJournalEntryMutation,
+  useListRequestsQuery,
+  useLazyListRequestsQuery,
+  useCreateRequestMutation,
+  useGetRequestQuery,
+  useLazyGetRequestQuery,
+  useUpdateRequestMutation,
+  useDeleteRequestMutation,
+  useStartRequestMutation,
+  useCompleteRequestMutation,
+  useReopenRequestMutation,
+  useListRequestCommentsQuery,
+  useLazyListRequestCommentsQuery,
+  useCreateRequestCommentMutation,
+  useListTargetsQuery,
+  useLazyListTargetsQuery,
+  useListVisitsQuery,
+  useLazyListVisitsQuery,
+  useCreateVisitMutation,
+  useGetVisitCalendarQuery,
+  useLazyGetVisitCalendarQuery,
+  useListVisitConflictsQuery,
+  useLazyListVisitConflictsQuery,
+  useGetVisitQuery,
+  useLazyGetVisitQuery,
+  useUpdateVisitMutation,
+  useConfirmVisitMutation,
+  useRescheduleVisitMutation,
+  useCancelVisitMutation,
+  useCompleteVisitMutation,
   useListBuildingsQuery,
   useLazyListBuildingsQuery,
   useCreateBuildingMutation,

@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime, time, timedelta
 
-from sqlalchemy import ColumnElement, Text, cast, or_, select
+from sqlalchemy import ColumnElement, Text, cast, exists, or_, select
 
 from liwan.audit.changes import add_changes
 from liwan.audit.models import AuditEvent
@@ -12,6 +12,8 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import list_models
 from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import get_record
+from liwan.maintenance.models import Visit
+from liwan.maintenance.visibility import build_visit_condition, is_restricted_technician
 
 SELECT_EVENTS = select(
     AuditEvent.id,
@@ -35,12 +37,23 @@ def list_visible_entities(context: CompanyContext) -> list[str]:
     return sorted(e.name for e in entities if e.screen and context.has_permission(e.screen))
 
 
+def build_hidden_visit_condition(context: CompanyContext) -> ColumnElement[bool]:
+    """Match the events of visits that the member may not see, and of the records under them."""
+    return exists().where(
+        Visit.company_id == context.company.id,
+        Visit.id.in_([AuditEvent.entity_id, AuditEvent.parent_id]),
+        build_visit_condition(context).is_not(True),
+    )
+
+
 async def fetch_events(
     context: CompanyContext, conditions: list[ColumnElement[bool]], query: PageQuery
 ) -> RowPage:
     statement = SELECT_EVENTS.where(AuditEvent.company_id == context.company.id, *conditions)
     if not context.is_owner_or_admin:
         statement = statement.where(AuditEvent.entity.in_(list_visible_entities(context)))
+    if is_restricted_technician(context):
+        statement = statement.where(~build_hidden_visit_condition(context))
     order_by = [AuditEvent.at, AuditEvent.sequence_number]
     page = await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
     await add_changes(context, page.items)
