@@ -1,5 +1,6 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
+  'Attachment',
   'AuditEvent',
   'Case',
   'Company',
@@ -26,6 +27,63 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAttachments: build.query<ListAttachmentsApiResponse, ListAttachmentsApiArg>({
+        query: (queryArg) => ({
+          url: `/attachments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            parentType: queryArg.parentType,
+            parentId: queryArg.parentId,
+          },
+        }),
+        providesTags: ['Attachment'],
+      }),
+      createAttachment: build.mutation<CreateAttachmentApiResponse, CreateAttachmentApiArg>({
+        query: (queryArg) => ({
+          url: `/attachments`,
+          method: 'POST',
+          body: queryArg.attachmentForm,
+        }),
+        invalidatesTags: ['Attachment'],
+      }),
+      getAttachment: build.query<GetAttachmentApiResponse, GetAttachmentApiArg>({
+        query: (queryArg) => ({ url: `/attachments/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Attachment'],
+      }),
+      updateAttachment: build.mutation<UpdateAttachmentApiResponse, UpdateAttachmentApiArg>({
+        query: (queryArg) => ({
+          url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.attachmentUpdate,
+        }),
+        invalidatesTags: ['Attachment'],
+      }),
+      deleteAttachment: build.mutation<DeleteAttachmentApiResponse, DeleteAttachmentApiArg>({
+        query: (queryArg) => ({
+          url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Attachment'],
+      }),
+      getAttachmentContent: build.query<
+        GetAttachmentContentApiResponse,
+        GetAttachmentContentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments/${encodeURIComponent(String(queryArg.id))}/content`,
+        }),
+        providesTags: ['Attachment'],
+      }),
+      getAttachmentThumbnail: build.query<
+        GetAttachmentThumbnailApiResponse,
+        GetAttachmentThumbnailApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments/${encodeURIComponent(String(queryArg.id))}/thumbnail`,
+        }),
+        providesTags: ['Attachment'],
+      }),
       listAuditEvents: build.query<ListAuditEventsApiResponse, ListAuditEventsApiArg>({
         query: (queryArg) => ({
           url: `/audit-events`,
@@ -906,6 +964,52 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type ListAttachmentsApiResponse =
+  /** status 200 Successful Response */ PageAttachmentResponse;
+export type ListAttachmentsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  parentType:
+    'contract' | 'unit' | 'building' | 'party' | 'cheque' | 'journal_entry' | 'case' | 'request';
+  parentId: string;
+};
+export type CreateAttachmentApiResponse = /** status 201 Successful Response */ AttachmentResponse;
+export type CreateAttachmentApiArg = {
+  attachmentForm: {
+    batchId: string;
+    parentType:
+      'contract' | 'unit' | 'building' | 'party' | 'cheque' | 'journal_entry' | 'case' | 'request';
+    parentId: string;
+    description?: string | null;
+    /** Orders the batch. Sending a file to its index again returns the first record. */
+    batchIndex?: number | null;
+    /** Replaces the name of the `file` part. */
+    fileName?: string | null;
+    isShared?: boolean;
+    file: Blob;
+  };
+};
+export type GetAttachmentApiResponse = /** status 200 Successful Response */ AttachmentResponse;
+export type GetAttachmentApiArg = {
+  id: string;
+};
+export type UpdateAttachmentApiResponse = /** status 200 Successful Response */ AttachmentResponse;
+export type UpdateAttachmentApiArg = {
+  id: string;
+  attachmentUpdate: AttachmentUpdate;
+};
+export type DeleteAttachmentApiResponse = unknown;
+export type DeleteAttachmentApiArg = {
+  id: string;
+};
+export type GetAttachmentContentApiResponse = /** status 200 Successful Response */ Blob;
+export type GetAttachmentContentApiArg = {
+  id: string;
+};
+export type GetAttachmentThumbnailApiResponse = /** status 200 Successful Response */ Blob;
+export type GetAttachmentThumbnailApiArg = {
+  id: string;
+};
 export type ListAuditEventsApiResponse =
   /** status 200 Successful Response */ PageAuditEventResponse;
 export type ListAuditEventsApiArg = {
@@ -1485,29 +1589,26 @@ export type UpdateMeApiResponse = /** status 200 Successful Response */ CurrentU
 export type UpdateMeApiArg = {
   userUpdate: UserUpdate;
 };
-export type AuditChange = {
-  field: string;
-  valueType:
-    'text' | 'amount' | 'date' | 'datetime' | 'boolean' | 'number' | 'enum' | 'list' | 'reference';
-  oldValue: string | null;
-  newValue: string | null;
-};
-export type AuditEventResponse = {
+export type AttachmentResponse = {
   id: string;
-  entity: string;
-  entityId: string;
-  parentId: string | null;
-  /** The record's name, code or number. */
-  label: string | null;
-  action: 'create' | 'update' | 'delete';
-  at: string;
-  source: 'mobile' | 'web' | 'system';
-  userId: string | null;
-  userName: string | null;
-  changes: AuditChange[];
+  parentType:
+    'contract' | 'unit' | 'building' | 'party' | 'cheque' | 'journal_entry' | 'case' | 'request';
+  parentId: string;
+  batchId: string;
+  batchIndex: number;
+  fileName: string;
+  mime: string;
+  size: number;
+  hasThumbnail: boolean;
+  description: string | null;
+  isShared: boolean;
+  createdAt: string;
+  /** Null for a customer. */
+  createdByName: string | null;
+  canDelete: boolean;
 };
-export type PageAuditEventResponse = {
-  items: AuditEventResponse[];
+export type PageAttachmentResponse = {
+  items: AttachmentResponse[];
   nextCursor: string | null;
 };
 export type FieldError = {
@@ -1570,6 +1671,34 @@ export type ErrorBody = {
   params: {
     [key: string]: string | number | null;
   };
+};
+export type AttachmentUpdate = {
+  isShared: boolean;
+};
+export type AuditChange = {
+  field: string;
+  valueType:
+    'text' | 'amount' | 'date' | 'datetime' | 'boolean' | 'number' | 'enum' | 'list' | 'reference';
+  oldValue: string | null;
+  newValue: string | null;
+};
+export type AuditEventResponse = {
+  id: string;
+  entity: string;
+  entityId: string;
+  parentId: string | null;
+  /** The record's name, code or number. */
+  label: string | null;
+  action: 'create' | 'update' | 'delete';
+  at: string;
+  source: 'mobile' | 'web' | 'system';
+  userId: string | null;
+  userName: string | null;
+  changes: AuditChange[];
+};
+export type PageAuditEventResponse = {
+  items: AuditEventResponse[];
+  nextCursor: string | null;
 };
 export type CaseSummary = {
   id: string;
@@ -2460,6 +2589,17 @@ export type UserUpdate = {
   locale?: ('ar' | 'en') | null;
 };
 export const {
+  useListAttachmentsQuery,
+  useLazyListAttachmentsQuery,
+  useCreateAttachmentMutation,
+  useGetAttachmentQuery,
+  useLazyGetAttachmentQuery,
+  useUpdateAttachmentMutation,
+  useDeleteAttachmentMutation,
+  useGetAttachmentContentQuery,
+  useLazyGetAttachmentContentQuery,
+  useGetAttachmentThumbnailQuery,
+  useLazyGetAttachmentThumbnailQuery,
   useListAuditEventsQuery,
   useLazyListAuditEventsQuery,
   useListContractActivityQuery,

@@ -21,7 +21,7 @@ from liwan.auth.access import BearerCredentials, get_token
 from liwan.companies.access import AccessRule
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError
-from liwan.core.idempotency import claim_idempotency_key
+from liwan.core.idempotency import claim_idempotency_key, is_repeated_request
 from liwan.core.multipart import (
     FILE_FIELD_NAME,
     MAX_FIELD_BYTES,
@@ -103,7 +103,9 @@ class UploadRule(AccessRule):
             return
         runtime = await get_runtime(request)
         async with runtime.begin_transaction() as session:
-            await self.check_form(await self.authorize_request(request, session, token), form)
+            context = await self.authorize_request(request, session, token)
+            if not await is_repeated_request(request, session, context.user_id, context.company.id):
+                await self.check_form(context, form)
 
     async def open_context(
         self, request: Request, session: AsyncSession, token: str | None, body_digest: bytes

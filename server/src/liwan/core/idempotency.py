@@ -40,6 +40,23 @@ class ClaimedKey:
     key_hash: bytes
 
 
+def build_key_hash(
+    request: Request, user_id: uuid.UUID | None, company_id: uuid.UUID | None
+) -> bytes | None:
+    key = request.headers.get("Idempotency-Key")
+    path = request.scope["path"]
+    if key is None or request.method != "POST" or path.startswith("/auth/"):
+        return None
+    return hashlib.sha256(f"{user_id}:{company_id}:{path}:{key}".encode()).digest()
+
+
+async def is_repeated_request(
+    request: Request, session: AsyncSession, user_id: uuid.UUID | None, company_id: uuid.UUID
+) -> bool:
+    key_hash = build_key_hash(request, user_id, company_id)
+    return key_hash is not None and await session.get(IdempotencyKey, key_hash) is not None
+
+
 async def claim_idempotency_key(
     request: Request,
     session: AsyncSession,
@@ -51,11 +68,9 @@ async def claim_idempotency_key(
 
     `body_digest` replaces the body of a request that was streamed.
     """
-    key = request.headers.get("Idempotency-Key")
-    path = request.scope["path"]
-    if key is None or request.method != "POST" or path.startswith("/auth/"):
+    key_hash = build_key_hash(request, user_id, company_id)
+    if key_hash is None:
         return
-    key_hash = hashlib.sha256(f"{user_id}:{company_id}:{path}:{key}".encode()).digest()
     body = body_digest or await request.body()
     request_hash = hashlib.sha256(request.scope["query_string"] + body).digest()
 
