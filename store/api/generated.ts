@@ -11,6 +11,8 @@ export const addTagTypes = [
   'Dashboard',
   'Health',
   'Job',
+  'SchedulePreview',
+  'Receipt',
   'Ledger',
   'Request',
   'Unit',
@@ -18,6 +20,7 @@ export const addTagTypes = [
   'Building',
   'Party',
   'Floor',
+  'Charge',
   'Auth',
   'Me',
 ] as const;
@@ -343,7 +346,7 @@ const injectedRtkApi = api
         providesTags: ['Contract'],
       }),
       createContract: build.mutation<CreateContractApiResponse, CreateContractApiArg>({
-        query: (queryArg) => ({ url: `/contracts`, method: 'POST', body: queryArg.contractInput }),
+        query: (queryArg) => ({ url: `/contracts`, method: 'POST', body: queryArg.leaseInput }),
         invalidatesTags: ['Contract'],
       }),
       getContract: build.query<GetContractApiResponse, GetContractApiArg>({
@@ -354,7 +357,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/contracts/${encodeURIComponent(String(queryArg.id))}`,
           method: 'PATCH',
-          body: queryArg.contractUpdate,
+          body: queryArg.leaseUpdate,
         }),
         invalidatesTags: ['Contract'],
       }),
@@ -362,21 +365,6 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/contracts/${encodeURIComponent(String(queryArg.id))}`,
           method: 'DELETE',
-        }),
-        invalidatesTags: ['Contract'],
-      }),
-      activateContract: build.mutation<ActivateContractApiResponse, ActivateContractApiArg>({
-        query: (queryArg) => ({
-          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/activate`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['Contract'],
-      }),
-      terminateContract: build.mutation<TerminateContractApiResponse, TerminateContractApiArg>({
-        query: (queryArg) => ({
-          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/terminate`,
-          method: 'POST',
-          body: queryArg.body,
         }),
         invalidatesTags: ['Contract'],
       }),
@@ -399,6 +387,95 @@ const injectedRtkApi = api
       getJobContent: build.query<GetJobContentApiResponse, GetJobContentApiArg>({
         query: (queryArg) => ({ url: `/jobs/${encodeURIComponent(String(queryArg.id))}/content` }),
         providesTags: ['Job'],
+      }),
+      activateContract: build.mutation<ActivateContractApiResponse, ActivateContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/activate`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      getLeaseAccount: build.query<GetLeaseAccountApiResponse, GetLeaseAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/account`,
+        }),
+        providesTags: ['Contract'],
+      }),
+      previewRenewal: build.query<PreviewRenewalApiResponse, PreviewRenewalApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/renewal-preview`,
+        }),
+        providesTags: ['Contract'],
+      }),
+      renewContract: build.mutation<RenewContractApiResponse, RenewContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/renew`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      previewTermination: build.query<PreviewTerminationApiResponse, PreviewTerminationApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/termination-preview`,
+          params: {
+            terminationDate: queryArg.terminationDate,
+          },
+        }),
+        providesTags: ['Contract'],
+      }),
+      terminateContract: build.mutation<TerminateContractApiResponse, TerminateContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/terminate`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      previewSettlement: build.query<PreviewSettlementApiResponse, PreviewSettlementApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/settlement-preview`,
+        }),
+        providesTags: ['Contract'],
+      }),
+      settleContract: build.mutation<SettleContractApiResponse, SettleContractApiArg>({
+        query: (queryArg) => ({
+          url: `/contracts/${encodeURIComponent(String(queryArg.id))}/settle`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Contract'],
+      }),
+      previewSchedule: build.query<PreviewScheduleApiResponse, PreviewScheduleApiArg>({
+        query: (queryArg) => ({
+          url: `/schedule-preview`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            amount: queryArg.amount,
+            monthlyRent: queryArg.monthlyRent,
+            paymentIntervalMonths: queryArg.paymentIntervalMonths,
+            vatRate: queryArg.vatRate,
+            firstChequeNumber: queryArg.firstChequeNumber,
+          },
+        }),
+        providesTags: ['SchedulePreview'],
+      }),
+      createReceipt: build.mutation<CreateReceiptApiResponse, CreateReceiptApiArg>({
+        query: (queryArg) => ({ url: `/receipts`, method: 'POST', body: queryArg.receiptInput }),
+        invalidatesTags: ['Receipt'],
+      }),
+      listReceipts: build.query<ListReceiptsApiResponse, ListReceiptsApiArg>({
+        query: (queryArg) => ({
+          url: `/receipts`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            contractId: queryArg.contractId,
+            chequeId: queryArg.chequeId,
+          },
+        }),
+        providesTags: ['Receipt'],
       }),
       initializeLedger: build.mutation<InitializeLedgerApiResponse, InitializeLedgerApiArg>({
         query: (queryArg) => ({
@@ -864,6 +941,41 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Floor'],
       }),
+      listCharges: build.query<ListChargesApiResponse, ListChargesApiArg>({
+        query: (queryArg) => ({
+          url: `/charges`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            contractId: queryArg.contractId,
+          },
+        }),
+        providesTags: ['Charge'],
+      }),
+      createFee: build.mutation<CreateFeeApiResponse, CreateFeeApiArg>({
+        query: (queryArg) => ({ url: `/charges`, method: 'POST', body: queryArg.feeInput }),
+        invalidatesTags: ['Charge'],
+      }),
+      voidFee: build.mutation<VoidFeeApiResponse, VoidFeeApiArg>({
+        query: (queryArg) => ({
+          url: `/charges/${encodeURIComponent(String(queryArg.id))}/void`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Charge'],
+      }),
+      getReceipt: build.query<GetReceiptApiResponse, GetReceiptApiArg>({
+        query: (queryArg) => ({ url: `/receipts/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Receipt'],
+      }),
+      voidReceipt: build.mutation<VoidReceiptApiResponse, VoidReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/receipts/${encodeURIComponent(String(queryArg.id))}/void`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Receipt'],
+      }),
       createInvitation: build.mutation<CreateInvitationApiResponse, CreateInvitationApiArg>({
         query: (queryArg) => ({
           url: `/companies/${encodeURIComponent(String(queryArg.companyId))}/invites`,
@@ -1179,7 +1291,7 @@ export type ListContractsApiArg = {
 };
 export type CreateContractApiResponse = /** status 201 Successful Response */ ContractResponse;
 export type CreateContractApiArg = {
-  contractInput: ContractInput;
+  leaseInput: LeaseInput;
 };
 export type GetContractApiResponse = /** status 200 Successful Response */ ContractResponse;
 export type GetContractApiArg = {
@@ -1188,20 +1300,11 @@ export type GetContractApiArg = {
 export type UpdateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
 export type UpdateContractApiArg = {
   id: string;
-  contractUpdate: ContractUpdate;
+  leaseUpdate: LeaseUpdate;
 };
 export type DeleteContractApiResponse = unknown;
 export type DeleteContractApiArg = {
   id: string;
-};
-export type ActivateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
-export type ActivateContractApiArg = {
-  id: string;
-};
-export type TerminateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
-export type TerminateContractApiArg = {
-  id: string;
-  body: TerminationInput | null;
 };
 export type GetDashboardApiResponse = /** status 200 Successful Response */ Dashboard;
 export type GetDashboardApiArg = void;
@@ -1217,8 +1320,69 @@ export type GetJobContentApiResponse = unknown;
 export type GetJobContentApiArg = {
   id: string;
 };
+export type ActivateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
+export type ActivateContractApiArg = {
+  id: string;
+};
+export type GetLeaseAccountApiResponse = /** status 200 Successful Response */ LeaseAccount;
+export type GetLeaseAccountApiArg = {
+  id: string;
+};
+export type PreviewRenewalApiResponse = /** status 200 Successful Response */ RenewalPreview;
+export type PreviewRenewalApiArg = {
+  id: string;
+};
+export type RenewContractApiResponse = /** status 201 Successful Response */ ContractResponse;
+export type RenewContractApiArg = {
+  id: string;
+  body: RenewalInput | null;
+};
+export type PreviewTerminationApiResponse =
+  /** status 200 Successful Response */ TerminationPreview;
+export type PreviewTerminationApiArg = {
+  id: string;
+  /** Default: today. */
+  terminationDate?: string | null;
+};
+export type TerminateContractApiResponse = /** status 200 Successful Response */ ContractResponse;
+export type TerminateContractApiArg = {
+  id: string;
+  body: TerminationInput | null;
+};
+export type PreviewSettlementApiResponse = /** status 200 Successful Response */ SettlementPreview;
+export type PreviewSettlementApiArg = {
+  id: string;
+};
+export type SettleContractApiResponse = /** status 200 Successful Response */ ContractResponse;
+export type SettleContractApiArg = {
+  id: string;
+  body: SettlementInput | null;
+};
+export type PreviewScheduleApiResponse = /** status 200 Successful Response */ SchedulePreview;
+export type PreviewScheduleApiArg = {
+  startDate: string;
+  endDate: string;
+  amount?: string | null;
+  /** In place of `amount`. */
+  monthlyRent?: string | null;
+  paymentIntervalMonths?: 1 | 2 | 3 | 4 | 6 | 12;
+  vatRate?: string;
+  firstChequeNumber?: string | null;
+};
+export type CreateReceiptApiResponse = /** status 201 Successful Response */ ReceiptResponse;
+export type CreateReceiptApiArg = {
+  receiptInput: ReceiptInput;
+};
+export type ListReceiptsApiResponse = /** status 200 Successful Response */ PageReceiptSummary;
+export type ListReceiptsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  contractId?: string | null;
+  chequeId?: string | null;
+};
 export type InitializeLedgerApiResponse =
-  /** status 200 Successful Response */ LedgerSettingsResponse;
+  | (/** status 200 Successful Response */ LedgerSettingsResponse | AcceptedJob)
+  | /** status 202 Accepted */ AcceptedJob;
 export type InitializeLedgerApiArg = {
   ledgerInitializationInput: LedgerInitializationInput;
 };
@@ -1524,6 +1688,30 @@ export type UpdateFloorApiArg = {
 export type DeleteFloorApiResponse = unknown;
 export type DeleteFloorApiArg = {
   id: string;
+};
+export type ListChargesApiResponse = /** status 200 Successful Response */ PageChargeResponse;
+export type ListChargesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  contractId: string;
+};
+export type CreateFeeApiResponse = /** status 201 Successful Response */ ChargeResponse;
+export type CreateFeeApiArg = {
+  feeInput: FeeInput;
+};
+export type VoidFeeApiResponse = /** status 200 Successful Response */ ChargeResponse;
+export type VoidFeeApiArg = {
+  id: string;
+  body: VoidInput | null;
+};
+export type GetReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
+export type GetReceiptApiArg = {
+  id: string;
+};
+export type VoidReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
+export type VoidReceiptApiArg = {
+  id: string;
+  body: VoidInput | null;
 };
 export type CreateInvitationApiResponse = /** status 201 Successful Response */ MembershipResponse;
 export type CreateInvitationApiArg = {
@@ -1966,9 +2154,25 @@ export type ContractResponse = {
   depositAmount: string;
   notes: string | null;
   terminationReason: string | null;
+  /** The contract that this renews. */
+  previousContractId: string | null;
+  previousContractNumber: number | null;
+  successorContractId: string | null;
+  successorContractNumber: number | null;
   version: number;
 };
-export type ContractInput = {
+export type InstallmentWithChequeInput = {
+  dueDate: string;
+  /** Before VAT. */
+  amount: string;
+  chequeNumber?: string | null;
+};
+export type LeaseInput = {
+  /** Replaces the computed schedule. Its amounts must add up to `amount`. */
+  schedule?: InstallmentWithChequeInput[] | null;
+  chequeBank?: string | null;
+  /** Counts up for each installment that has no `chequeNumber`. */
+  firstChequeNumber?: string | null;
   partyIds: string[];
   amount: string;
   startDate: string;
@@ -1980,7 +2184,12 @@ export type ContractInput = {
   depositAmount?: string;
   notes?: string | null;
 };
-export type ContractUpdate = {
+export type InstallmentInput = {
+  dueDate: string;
+  /** Before VAT. */
+  amount: string;
+};
+export type LeaseUpdate = {
   version?: number | null;
   partyIds?: string[] | null;
   amount?: string | null;
@@ -1991,10 +2200,7 @@ export type ContractUpdate = {
   vatRate?: string | null;
   depositAmount?: string | null;
   notes?: string | null;
-};
-export type TerminationInput = {
-  terminationDate?: string | null;
-  reason?: string | null;
+  schedule?: InstallmentInput[] | null;
 };
 export type Dashboard = {
   vacantUnitCount: number | null;
@@ -2016,11 +2222,212 @@ export type JobResponse = {
   fileName: string | null;
   mediaType: string | null;
 };
+export type LeaseCheque = {
+  id: string;
+  number: string;
+  bank: string;
+  amount: string;
+  dueDate: string;
+  status: 'pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled';
+  purpose: 'rent' | 'deposit' | 'guarantee' | 'other';
+};
+export type ChargeWithCheques = {
+  id: string;
+  contractId: string;
+  kind: 'rent' | 'fee' | 'adjustment';
+  dueDate: string;
+  amount: string;
+  vatAmount: string;
+  totalAmount: string;
+  unpaidAmount: string;
+  state: 'paid' | 'overdue' | 'due' | 'upcoming' | 'credit' | 'voided' | 'draft';
+  description: string | null;
+  /** Null for a customer. */
+  voidReason: string | null;
+  /** Empty without permission to view cheques. */
+  cheques: LeaseCheque[];
+};
+export type SettlementItemResponse = {
+  id: string;
+  kind:
+    | 'deposit_applied'
+    | 'deposit_moved_out'
+    | 'deposit_moved_in'
+    | 'refund'
+    | 'write_off'
+    | 'write_off_reversal';
+  date: string;
+  amount: string;
+  paymentMethod: ('cash' | 'transfer' | 'card' | 'cheque' | 'opening') | null;
+};
+export type LeaseAccount = {
+  paidAmount: string;
+  overdueAmount: string;
+  /** Includes what is due today. */
+  notYetDueAmount: string;
+  /** What the tenant owes today. A credit is negative. */
+  balance: string;
+  depositHeld: string;
+  /** The part of the agreed deposit not yet received. */
+  depositDue: string;
+  hasEnded: boolean;
+  isSettled: boolean;
+  /** If true, the tenant and the unit are fixed. */
+  hasReceipts: boolean;
+  charges: ChargeWithCheques[];
+  /** Those that pay no rent charge. */
+  otherCheques: LeaseCheque[];
+  settlementItems: SettlementItemResponse[];
+};
+export type RenewalPreview = {
+  startDate: string;
+  endDate: string;
+  amount: string;
+  paymentIntervalMonths: 1 | 2 | 3 | 4 | 6 | 12;
+  vatRate: string;
+  depositAmount: string;
+  /** Null without permission to view payments. */
+  depositHeld: string | null;
+  /** Null without permission to view payments. */
+  balance: string | null;
+};
+export type RenewalInput = {
+  /** Replaces the computed schedule. Its amounts must add up to `amount`. */
+  schedule?: InstallmentWithChequeInput[] | null;
+  chequeBank?: string | null;
+  /** Counts up for each installment that has no `chequeNumber`. */
+  firstChequeNumber?: string | null;
+  partyIds?: string[] | null;
+  amount?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  status?: 'draft' | 'active';
+  paymentIntervalMonths?: (1 | 2 | 3 | 4 | 6 | 12) | null;
+  vatRate?: string | null;
+  depositAmount?: string | null;
+  notes?: string | null;
+};
+export type TerminationFigures = {
+  earnedAmount: string;
+  /** The rent charges due through the date. */
+  chargedAmount: string;
+  adjustmentAmount: string;
+  adjustmentVatAmount: string;
+  droppedChargeCount: number;
+  droppedAmount: string;
+  /** After the termination. */
+  balance: string;
+  depositHeld: string;
+};
+export type TerminationPreview = {
+  terminationDate: string;
+  /** Null without a unit, or without permission to view payments. */
+  figures: TerminationFigures | null;
+  /** Empty without permission to view cheques. */
+  pendingCheques: LeaseCheque[];
+};
+export type TerminationInput = {
+  /** Default: today. */
+  terminationDate?: string | null;
+  reason?: string | null;
+  cancelChequeIds?: string[];
+};
+export type SettlementPreview = {
+  balance: string;
+  depositHeld: string;
+  /** Refund cheques that have not cleared. */
+  pendingRefundAmount: string;
+  /** balance - depositHeld + pendingRefundAmount. */
+  netBalance: string;
+  refundAmount: string;
+  debtAmount: string;
+  earliestDate: string;
+};
+export type SettlementInput = {
+  /** Default: today. */
+  date?: string | null;
+  /** How a credit is refunded. */
+  paymentMethod?: 'cash' | 'transfer' | 'cheque';
+  bankAccountId?: string | null;
+  chequeNumber?: string | null;
+  /** Default: the bank account's bank. */
+  chequeBank?: string | null;
+  /** Whether a remaining debt is written off. */
+  writeOff?: boolean;
+  /** The preview's `netBalance`. If it has changed, `stale_version`. */
+  expectedNetBalance?: string | null;
+};
+export type InstallmentResponse = {
+  dueDate: string;
+  amount: string;
+  vatAmount: string;
+  totalAmount: string;
+  chequeNumber: string | null;
+};
+export type SchedulePreview = {
+  amount: string;
+  monthlyRent: string;
+  vatAmount: string;
+  totalAmount: string;
+  installments: InstallmentResponse[];
+};
+export type ReceiptResponse = {
+  id: string;
+  /** Shown as RV-0042. */
+  number: number;
+  contractId: string;
+  date: string;
+  amount: string;
+  paymentMethod: 'cash' | 'transfer' | 'card' | 'cheque' | 'opening';
+  purpose: 'rent' | 'deposit';
+  reference: string | null;
+  voidedAt: string | null;
+  contractNumber: number;
+  tenantName: string;
+  unitCode: string;
+  buildingName: string;
+  chequeId: string | null;
+  bankAccountId: string | null;
+  /** Null for a customer. */
+  notes: string | null;
+  /** Null for a customer. */
+  voidReason: string | null;
+};
+export type ReceiptInput = {
+  contractId: string;
+  date: string;
+  amount: string;
+  paymentMethod: 'cash' | 'transfer' | 'card';
+  purpose?: 'rent' | 'deposit';
+  /** For a transfer or a card. */
+  bankAccountId?: string | null;
+  reference?: string | null;
+  notes?: string | null;
+};
+export type ReceiptSummary = {
+  id: string;
+  /** Shown as RV-0042. */
+  number: number;
+  contractId: string;
+  date: string;
+  amount: string;
+  paymentMethod: 'cash' | 'transfer' | 'card' | 'cheque' | 'opening';
+  purpose: 'rent' | 'deposit';
+  reference: string | null;
+  voidedAt: string | null;
+};
+export type PageReceiptSummary = {
+  items: ReceiptSummary[];
+  nextCursor: string | null;
+};
 export type LedgerSettingsResponse = {
   ledgerStartDate: string | null;
   lockDate: string | null;
   fiscalYearStartMonth: number;
   version: number;
+};
+export type AcceptedJob = {
+  jobId: string;
 };
 export type LedgerInitializationInput = {
   ledgerStartDate: string;
@@ -2462,6 +2869,35 @@ export type FloorUpdate = {
   label?: string | null;
   level?: number | null;
 };
+export type ChargeResponse = {
+  id: string;
+  contractId: string;
+  kind: 'rent' | 'fee' | 'adjustment';
+  dueDate: string;
+  amount: string;
+  vatAmount: string;
+  totalAmount: string;
+  unpaidAmount: string;
+  state: 'paid' | 'overdue' | 'due' | 'upcoming' | 'credit' | 'voided' | 'draft';
+  description: string | null;
+  /** Null for a customer. */
+  voidReason: string | null;
+};
+export type PageChargeResponse = {
+  items: ChargeResponse[];
+  nextCursor: string | null;
+};
+export type FeeInput = {
+  contractId: string;
+  kind?: 'fee';
+  amount: string;
+  /** Today or earlier. Default: today. */
+  dueDate?: string | null;
+  description?: string | null;
+};
+export type VoidInput = {
+  reason?: string | null;
+};
 export type MembershipResponse = {
   id: string;
   companyId: string;
@@ -2651,8 +3087,6 @@ export const {
   useLazyGetContractQuery,
   useUpdateContractMutation,
   useDeleteContractMutation,
-  useActivateContractMutation,
-  useTerminateContractMutation,
   useGetDashboardQuery,
   useLazyGetDashboardQuery,
   useGetHealthQuery,
@@ -2663,6 +3097,23 @@ export const {
   useLazyGetJobQuery,
   useGetJobContentQuery,
   useLazyGetJobContentQuery,
+  useActivateContractMutation,
+  useGetLeaseAccountQuery,
+  useLazyGetLeaseAccountQuery,
+  usePreviewRenewalQuery,
+  useLazyPreviewRenewalQuery,
+  useRenewContractMutation,
+  usePreviewTerminationQuery,
+  useLazyPreviewTerminationQuery,
+  useTerminateContractMutation,
+  usePreviewSettlementQuery,
+  useLazyPreviewSettlementQuery,
+  useSettleContractMutation,
+  usePreviewScheduleQuery,
+  useLazyPreviewScheduleQuery,
+  useCreateReceiptMutation,
+  useListReceiptsQuery,
+  useLazyListReceiptsQuery,
   useInitializeLedgerMutation,
   useGetLedgerSettingsQuery,
   useLazyGetLedgerSettingsQuery,
@@ -2745,6 +3196,13 @@ export const {
   useLazyGetFloorQuery,
   useUpdateFloorMutation,
   useDeleteFloorMutation,
+  useListChargesQuery,
+  useLazyListChargesQuery,
+  useCreateFeeMutation,
+  useVoidFeeMutation,
+  useGetReceiptQuery,
+  useLazyGetReceiptQuery,
+  useVoidReceiptMutation,
   useCreateInvitationMutation,
   useListMembershipsQuery,
   useLazyListMembershipsQuery,

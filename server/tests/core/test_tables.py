@@ -9,7 +9,16 @@ from liwan.core.models import list_models
 from tests.support.factories import create_party
 
 # Derived and technical tables. Every other company table must have an audit trigger.
-UNAUDITED_TABLES = {"account_totals", "audit_events", "counters", "daily_task_runs", "jobs"}
+UNAUDITED_TABLES = {
+    "account_totals",
+    "audit_events",
+    "counters",
+    "daily_task_runs",
+    "jobs",
+    "lease_balances",
+    "monthly_collections",
+    "unpaid_items",
+}
 
 
 def list_names(server, query):

@@ -7,10 +7,12 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 
 from liwan.contracts.models import Contract
-from liwan.contracts.schemas import ContractInput, ContractUpdate, TerminationInput
-from liwan.contracts.service import create_contract, terminate_contract, update_contract
 from liwan.core.context import CompanyContext
 from liwan.core.countries import COUNTRIES
+from liwan.leasing.changes import update_lease
+from liwan.leasing.creation import create_lease
+from liwan.leasing.schemas import LeaseInput, LeaseUpdate, TerminationInput
+from liwan.leasing.termination import terminate_lease
 from liwan.parties.schemas import PartyInput
 from liwan.parties.service import create_party
 from liwan.properties.models import Unit
@@ -74,8 +76,8 @@ async def add_demo_data(context: CompanyContext) -> None:
         end_date = context.today + timedelta(days=remaining_days)
         leases.append(await add_lease(context, unit, party.id, end_date))
 
-    await update_contract(
-        context, leases[0].id, ContractUpdate(notes="Includes one covered parking space.")
+    await update_lease(
+        context, leases[0].id, LeaseUpdate(notes="Includes one covered parking space.")
     )
     await add_vacant_unit_history(context, vacant_units[0])
 
@@ -89,7 +91,7 @@ async def add_vacant_unit_history(context: CompanyContext, unit: Unit) -> None:
     termination = TerminationInput(
         termination_date=today - timedelta(days=20), reason="انتقل المستأجر إلى مدينة أخرى"
     )
-    await terminate_contract(context, lease.id, termination)
+    await terminate_lease(context, lease.id, termination)
     applicant = await create_party(context, PartyInput(name="Samira Khalil", kind="person"))
     await add_lease(context, unit, applicant.id, today + timedelta(days=386), status="draft")
 
@@ -100,7 +102,7 @@ async def add_lease(
     country = context.company.country
     monthly_rent = Decimal(MONTHLY_RENTS[country][unit.type])
     is_residential = unit.type == "flat"
-    body = ContractInput(
+    body = LeaseInput(
         party_ids=[party_id],
         unit_id=unit.id,
         amount=monthly_rent * 12,
@@ -111,4 +113,4 @@ async def add_lease(
         vat_rate=0 if is_residential else COUNTRIES[country].commercial_vat_rate,
         deposit_amount=monthly_rent,
     )
-    return await create_contract(context, body)
+    return await create_lease(context, body)

@@ -1,9 +1,20 @@
 import uuid
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
-from typing import Literal
+from typing import Any, Literal
 
-from sqlalchemy import CheckConstraint, Index, Numeric, Text, UniqueConstraint, column, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Index,
+    Numeric,
+    Text,
+    UniqueConstraint,
+    and_,
+    column,
+    func,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -26,6 +37,7 @@ class Contract(Versioned, CompanyRecord):
         build_reference("unit_id", "units"),
         build_reference("building_id", "buildings"),
         build_reference("tenant_party_id", "parties"),
+        build_reference("previous_contract_id", "contracts"),
         build_choice_check("status", ContractStatus),
         CheckConstraint("end_date > start_date", name="term"),
         CheckConstraint("amount > 0", name="amount"),
@@ -43,6 +55,7 @@ class Contract(Versioned, CompanyRecord):
         Index(None, "company_id", "status", "number"),
         Index(None, "company_id", "tenant_party_id"),
         Index(None, "company_id", "building_id"),
+        Index(None, "company_id", "previous_contract_id"),
         Index(None, "company_id", "unit_id", "end_date"),
         Index(
             "contracts_active_by_end_date_index",
@@ -78,8 +91,34 @@ class Contract(Versioned, CompanyRecord):
     notes: Mapped[str | None]
     termination_date: Mapped[date | None]
     termination_reason: Mapped[str | None]
+    # The contract that this one renews.
+    previous_contract_id: Mapped[uuid.UUID | None]
     # Triggers write it from the number and the parties.
     search_text: Mapped[str] = mapped_column(Text(collation="C"), server_default="", deferred=True)
+
+    @property
+    def is_lease(self) -> bool:
+        return self.unit_id is not None
+
+    @property
+    def last_charged_date(self) -> date:
+        return self.termination_date or self.end_date
+
+    @property
+    def last_occupied_date(self) -> date:
+        return self.termination_date - timedelta(days=1) if self.termination_date else self.end_date
+
+    def has_ended(self, today: date) -> bool:
+        return self.status == "terminated" or (self.status != "draft" and self.end_date < today)
+
+
+def build_successor_condition(successor: Any, contract: Any) -> ColumnElement[bool]:
+    """Match the renewal of `contract`. One that was terminated before its start does not count."""
+    return and_(
+        successor.company_id == contract.company_id,
+        successor.previous_contract_id == contract.id,
+        func.coalesce(successor.termination_date, successor.start_date) >= successor.start_date,
+    )
 
 
 class ContractParty(CompanyRecord):

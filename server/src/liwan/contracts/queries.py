@@ -4,8 +4,9 @@ import uuid
 from typing import Any
 
 from sqlalchemy import Select, null, select
+from sqlalchemy.orm import aliased
 
-from liwan.contracts.models import Contract, ContractParty
+from liwan.contracts.models import Contract, ContractParty, build_successor_condition
 from liwan.contracts.schemas import ContractQuery
 from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
@@ -32,7 +33,15 @@ SELECT_SUMMARIES = select(
     select_label(Building.name, Contract.building_id).label("building_name"),
 )
 
+OtherContract = aliased(Contract)
+IS_PREVIOUS = join_on(OtherContract, Contract, Contract.previous_contract_id)
+IS_SUCCESSOR = build_successor_condition(OtherContract, Contract)
+
 SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
+    Contract.previous_contract_id,
+    select(OtherContract.number).where(IS_PREVIOUS).label("previous_contract_number"),
+    select(OtherContract.id).where(IS_SUCCESSOR).label("successor_contract_id"),
+    select(OtherContract.number).where(IS_SUCCESSOR).label("successor_contract_number"),
     Contract.payment_interval_months,
     Contract.vat_rate,
     Contract.deposit_amount,

@@ -62,11 +62,6 @@ class ContractUpdate(Update):
     notes: OptionalLongText = None
 
 
-class TerminationInput(Input):
-    termination_date: CalendarDate | None = None
-    reason: OptionalLongText = None
-
-
 class ContractQuery(SearchQuery):
     status: ContractStatus | None = None
     unit_id: uuid.UUID | None = None
@@ -108,4 +103,8 @@ class ContractResponse(ContractSummary):
     deposit_amount: Amount
     notes: str | None
     termination_reason: str | None
+    previous_contract_id: uuid.UUID | None = Field(description="The contract that this renews.")
+    previous_contract_number: int | None
+    successor_contract_id: uuid.UUID | None
+    successor_contract_number: int | None
     version: int

@@ -1,29 +1,29 @@
-"""Writes of contracts: terms, parties and status."""
+"""Writes of contracts: terms, parties and status. The caller locks a contract that it passes."""
 
 import uuid
+from collections import defaultdict
+from collections.abc import Collection, Sequence
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import func, literal_column, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm.attributes import flag_modified
 
-from liwan.contracts.models import OCCUPIED_DATES, Contract, ContractParty, ContractStatus
-from liwan.contracts.schemas import ContractInput, ContractUpdate, TerminationInput
+from liwan.contracts.models import Contract, ContractParty, ContractStatus
+from liwan.contracts.schemas import ContractInput, ContractUpdate
 from liwan.core.context import CompanyContext
 from liwan.core.counters import allocate_numbers
 from liwan.core.errors import ApiError, InvalidFieldError, InvalidTransitionError
 from liwan.core.records import (
     apply_changes,
     check_version,
-    delete_record,
-    get_record,
-    get_referenced_record,
-    insert_record,
 )
 from liwan.parties.models import Party
 from liwan.properties.models import Unit
 
 MAX_TERM_YEARS = 50
+# The input fields that are columns of the contract.
+TERM_NAMES = frozenset(ContractInput.model_fields) - {"party_ids"}
 
 
 def validate_term(start_date: date, end_date: date) -> None:
@@ -45,32 +45,54 @@ def get_signed_status(context: CompanyContext, end_date: date) -> ContractStatus
     return "expired" if end_date < context.today else "active"
 
 
-async def create_contract(context: CompanyContext, body: ContractInput) -> Contract:
-    await check_parties_exist(context, body.party_ids)
-    contract = Contract(
-        **body.model_dump(include=set(ContractInput.model_fields) - {"party_ids"}),
-        id=uuid.uuid4(),
-        tenant_party_id=body.party_ids[0],
-        currency=context.company.currency,
+async def create_contracts(
+    context: CompanyContext,
+    bodies: Sequence[ContractInput],
+    previous_contract_id: uuid.UUID | None = None,
+) -> list[Contract]:
+    """Create contracts with a fixed number of statements. `liwan.leasing` adds their schedules."""
+    await check_parties_exist(context, {party_id for body in bodies for party_id in body.party_ids})
+    contracts = [
+        Contract(
+            **{name: getattr(body, name) for name in TERM_NAMES},
+            company_id=context.company.id,
+            id=uuid.uuid4(),
+            tenant_party_id=body.party_ids[0],
+            currency=context.company.currency,
+            previous_contract_id=previous_contract_id,
+        )
+        for body in bodies
+    ]
+    await prepare_terms(context, contracts)
+    numbers = await allocate_numbers(context, "contract", len(contracts))
+    for contract, number in zip(contracts, numbers, strict=True):
+        contract.number = number
+    context.session.add_all(contracts)
+    await context.session.flush()
+    context.session.add_all(
+        ContractParty(
+            company_id=context.company.id,
+            contract_id=contract.id,
+            party_id=party_id,
+            sort_index=sort_index,
+        )
+        for contract, body in zip(contracts, bodies, strict=True)
+        for sort_index, party_id in enumerate(body.party_ids)
     )
-    await prepare_terms(context, contract)
-    [contract.number] = await allocate_numbers(context, "contract")
-    await insert_record(context, contract)
-    await replace_parties(context, contract, body.party_ids)
-    return contract
+    await context.session.flush()
+    return contracts
 
 
 async def update_contract(
-    context: CompanyContext, contract_id: uuid.UUID, body: ContractUpdate
-) -> Contract:
-    contract = await get_record(context, Contract, contract_id, for_update=True)
+    context: CompanyContext, contract: Contract, body: ContractUpdate
+) -> None:
     check_version(contract, body.version)
-    changes = body.get_changes("party_ids")
+    changes = {name: value for name, value in body.get_changes().items() if name in TERM_NAMES}
     if contract.status == "terminated":
         if body.model_fields_set - {"version", "notes"}:
             raise InvalidTransitionError("contract", contract.status, "edit the terms of")
         apply_changes(contract, changes)
-        return contract
+        return
 
     if body.party_ids:
         await check_parties_exist(context, body.party_ids)
@@ -79,32 +101,26 @@ async def update_contract(
         # The version also covers the parties after the first.
         flag_modified(contract, "tenant_party_id")
     apply_changes(contract, changes)
-    await prepare_terms(context, contract)
+    await prepare_terms(context, [contract])
     await context.session.flush()
-    return contract
 
 
-async def activate_contract(context: CompanyContext, contract_id: uuid.UUID) -> Contract:
-    contract = await get_record(context, Contract, contract_id, for_update=True)
+async def activate_contract(context: CompanyContext, contract: Contract) -> None:
     if contract.status != "draft":
         raise InvalidTransitionError("contract", contract.status, "activate")
     contract.status = "active"
-    await prepare_terms(context, contract)
+    await prepare_terms(context, [contract])
     await context.session.flush()
-    return contract
 
 
 async def terminate_contract(
-    context: CompanyContext, contract_id: uuid.UUID, body: TerminationInput
-) -> Contract:
-    contract = await get_record(context, Contract, contract_id, for_update=True)
-    termination_date = body.termination_date or context.today
+    context: CompanyContext, contract: Contract, termination_date: date, reason: str | None
+) -> None:
     validate_termination(context, contract, termination_date)
     contract.status = "terminated"
     contract.termination_date = termination_date
-    contract.termination_reason = body.reason
+    contract.termination_reason = reason
     await context.session.flush()
-    return contract
 
 
 def validate_termination(
@@ -122,62 +138,101 @@ def validate_termination(
         )
 
 
-async def delete_contract(context: CompanyContext, contract_id: uuid.UUID) -> None:
-    await delete_record(context, await get_record(context, Contract, contract_id, for_update=True))
-
-
 async def expire_contracts(context: CompanyContext) -> None:
-    await context.session.execute(
-        update(Contract)
+    # Number order is the order of every lock on several contracts, which prevents deadlocks.
+    ended_ids = (
+        select(Contract.id)
         .filter_by(company_id=context.company.id, status="active")
         .where(Contract.end_date < context.today)
+        .order_by(Contract.number)
+        .with_for_update(key_share=True)
+        .correlate(None)
+    )
+    await context.session.execute(
+        update(Contract)
+        .where(Contract.company_id == context.company.id, Contract.id.in_(ended_ids))
         .values(status="expired", version=Contract.version + 1)
     )
 
 
-async def prepare_terms(context: CompanyContext, contract: Contract) -> None:
-    """Validate the unsaved terms of `contract`, and set the columns that follow from them."""
-    validate_term(contract.start_date, contract.end_date)
-    if contract.status != "draft":
-        contract.status = get_signed_status(context, contract.end_date)
-    if contract.unit_id is None:
-        contract.building_id = None
-        return
-    with context.session.no_autoflush:
-        # The lock orders concurrent leases of one unit, so that the second finds the first.
-        unit = await get_referenced_record(
-            context, Unit, contract.unit_id, "unitId", for_update=True
-        )
-        contract.building_id = unit.building_id
+async def prepare_terms(context: CompanyContext, contracts: Sequence[Contract]) -> None:
+    """Validate the unsaved terms of `contracts`, and set the columns that follow from them."""
+    for contract in contracts:
+        validate_term(contract.start_date, contract.end_date)
         if contract.status != "draft":
-            await check_no_overlap(context, contract)
+            contract.status = get_signed_status(context, contract.end_date)
+    with context.session.no_autoflush:
+        building_ids = await lock_units(context, {c.unit_id for c in contracts if c.unit_id})
+        for contract in contracts:
+            contract.building_id = building_ids[contract.unit_id] if contract.unit_id else None
+        await check_no_overlap(context, contracts)
 
 
-async def check_no_overlap(context: CompanyContext, contract: Contract) -> None:
-    """Name the lease that `contract` overlaps. The exclusion constraint backs this check."""
-    term = func.daterange(contract.start_date, contract.end_date, "[]")
-    other = await context.session.scalar(
-        select(Contract)
-        .filter_by(company_id=context.company.id, unit_id=contract.unit_id)
-        .where(Contract.id != contract.id, Contract.status != "draft")
-        .where(literal_column(OCCUPIED_DATES).bool_op("&&")(term))
-        .limit(1)
+async def lock_units(
+    context: CompanyContext, unit_ids: set[uuid.UUID]
+) -> dict[uuid.UUID, uuid.UUID]:
+    """Return the building of each unit. The lock makes a concurrent lease wait, and find ours."""
+    if not unit_ids:
+        return {}
+    rows = await context.session.execute(
+        select(Unit.id, Unit.building_id)
+        .where(Unit.company_id == context.company.id, Unit.id.in_(unit_ids))
+        .order_by(Unit.id)
+        .with_for_update(key_share=True)
     )
-    if other is not None:
+    building_ids = {unit.id: unit.building_id for unit in rows}
+    if missing_ids := unit_ids - building_ids.keys():
+        raise InvalidFieldError("unitId", "not_found", f"unitId={min(missing_ids)} does not exist")
+    return building_ids
+
+
+async def find_overlaps(
+    context: CompanyContext, contracts: Sequence[Contract]
+) -> dict[int, Contract]:
+    """Map the index of each unsaved lease to a stored or earlier lease that it overlaps."""
+    leases = {i: c for i, c in enumerate(contracts) if c.is_lease and c.status != "draft"}
+    if not leases:
+        return {}
+    stored_leases = await context.session.scalars(
+        select(Contract).where(
+            Contract.company_id == context.company.id,
+            Contract.unit_id.in_({lease.unit_id for lease in leases.values()}),
+            Contract.status != "draft",
+        )
+    )
+    own_ids = {contract.id for contract in contracts}
+    leases_by_unit_id = defaultdict(list)
+    for stored_lease in stored_leases:
+        if stored_lease.id not in own_ids:
+            leases_by_unit_id[stored_lease.unit_id].append(stored_lease)
+
+    overlaps = {}
+    for index, lease in leases.items():
+        for other in leases_by_unit_id[lease.unit_id]:
+            first_shared_date = max(lease.start_date, other.start_date)
+            if first_shared_date <= min(lease.end_date, other.last_occupied_date):
+                overlaps[index] = other
+        leases_by_unit_id[lease.unit_id].append(lease)
+    return overlaps
+
+
+async def check_no_overlap(context: CompanyContext, contracts: Sequence[Contract]) -> None:
+    """Name a lease that one of `contracts` overlaps. The exclusion constraint backs this check."""
+    for other in (await find_overlaps(context, contracts)).values():
         raise ApiError(
             "contract_overlap",
-            f"unitId={contract.unit_id} is leased by contract {other.id} within the term",
+            f"unitId={other.unit_id} is leased by contract {other.id} within the term",
             fields={"unitId": "overlap"},
             params={
                 "contractId": str(other.id),
                 "number": other.number,
                 "startDate": other.start_date.isoformat(),
-                "endDate": (other.termination_date or other.end_date).isoformat(),
+                "endDate": other.last_charged_date.isoformat(),
             },
         )
 
 
-async def check_parties_exist(context: CompanyContext, party_ids: list[uuid.UUID]) -> None:
+async def check_parties_exist(context: CompanyContext, party_ids: Collection[uuid.UUID]) -> None:
     found_ids = await context.session.scalars(
         select(Party.id).where(Party.company_id == context.company.id, Party.id.in_(party_ids))
     )

@@ -5,7 +5,7 @@ from fastapi import Query
 
 from liwan.core.paging import Page
 from liwan.core.routing import create_router
-from liwan.ledger import account_ledger, accounts, chart, entries, journal, periods, settings
+from liwan.ledger import account_ledger, accounts, entries, journal, periods, settings
 from liwan.ledger.access import CanCreate, CanDelete, CanEdit, CanView
 from liwan.ledger.schemas import (
     AccountInput,
@@ -21,7 +21,6 @@ from liwan.ledger.schemas import (
     JournalEntryUpdate,
     JournalPostingInput,
     JournalReversalInput,
-    LedgerInitializationInput,
     LedgerSettingsResponse,
     LedgerSettingsUpdate,
 )
@@ -31,12 +30,6 @@ ledger_router = create_router("/ledger", "Ledger")
 account_router = create_router("/accounts", "Ledger")
 entry_router = create_router("/journal-entries", "Ledger")
 ROUTERS = [ledger_router, account_router, entry_router]
-
-
-@ledger_router.post("/initialize", response_model=LedgerSettingsResponse)
-async def initialize_ledger(context: CanCreate, body: LedgerInitializationInput) -> object:
-    await chart.initialize_ledger(context, body.ledger_start_date)
-    return await periods.load_ledger_periods(context)
 
 
 @ledger_router.get("/settings", response_model=LedgerSettingsResponse)

@@ -1,0 +1,3 @@
+from liwan.leasing.initialization import BACKFILL_JOB
+
+TASKS = [BACKFILL_JOB]

@@ -1,0 +1,30 @@
+from collections.abc import Sequence
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import text
+
+from liwan.core.context import CompanyContext
+from liwan.core.models import CompanyRecord, get_current_time
+
+
+async def insert_rows(
+    context: CompanyContext, model: type[CompanyRecord], rows: Sequence[dict[str, Any]]
+) -> None:
+    """Insert `rows`, which all have the same keys, with one statement and one JSON parameter."""
+    if not rows:
+        return
+    table_name = model.__tablename__
+    column_names = ", ".join(rows[0])
+    await context.session.execute(
+        text(
+            f"INSERT INTO {table_name} (company_id, created_at, {column_names}) "
+            f"SELECT :company_id, :created_at, {column_names} "
+            f"FROM json_populate_recordset(NULL::{table_name}, CAST(:rows AS json))"
+        ),
+        {
+            "company_id": context.company.id,
+            "created_at": get_current_time(),
+            "rows": to_json(rows).decode(),
+        },
+    )

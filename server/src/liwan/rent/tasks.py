@@ -1,0 +1,4 @@
+from liwan.core.task_registry import DailyTask
+from liwan.rent.backfill import post_due_entries
+
+TASKS = [DailyTask("post_lease_entries", post_due_entries)]
