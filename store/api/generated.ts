@@ -976,6 +976,57 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Receipt'],
       }),
+      getTrialBalance: build.query<GetTrialBalanceApiResponse, GetTrialBalanceApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/trial-balance`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['Ledger'],
+      }),
+      getAccountStatement: build.query<GetAccountStatementApiResponse, GetAccountStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/account-statement`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ['Ledger'],
+      }),
+      getIncomeStatement: build.query<GetIncomeStatementApiResponse, GetIncomeStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/income-statement`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            buildingId: queryArg.buildingId,
+          },
+        }),
+        providesTags: ['Ledger'],
+      }),
+      getBalanceSheet: build.query<GetBalanceSheetApiResponse, GetBalanceSheetApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/balance-sheet`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['Ledger'],
+      }),
       createInvitation: build.mutation<CreateInvitationApiResponse, CreateInvitationApiArg>({
         query: (queryArg) => ({
           url: `/companies/${encodeURIComponent(String(queryArg.companyId))}/invites`,
@@ -1712,6 +1763,44 @@ export type VoidReceiptApiResponse = /** status 200 Successful Response */ Recei
 export type VoidReceiptApiArg = {
   id: string;
   body: VoidInput | null;
+};
+export type GetTrialBalanceApiResponse = /** status 200 Successful Response */ TrialBalance;
+export type GetTrialBalanceApiArg = {
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  /** Default: the fiscal year's start. */
+  dateFrom?: string | null;
+  /** Default: today. */
+  dateTo?: string | null;
+};
+export type GetAccountStatementApiResponse = /** status 200 Successful Response */ AccountStatement;
+export type GetAccountStatementApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  /** Default: the fiscal year's start. */
+  dateFrom?: string | null;
+  /** Default: today. */
+  dateTo?: string | null;
+  accountId: string;
+};
+export type GetIncomeStatementApiResponse = /** status 200 Successful Response */ IncomeStatement;
+export type GetIncomeStatementApiArg = {
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  /** Default: the fiscal year's start. */
+  dateFrom?: string | null;
+  /** Default: today. */
+  dateTo?: string | null;
+  buildingId?: string | null;
+};
+export type GetBalanceSheetApiResponse = /** status 200 Successful Response */ BalanceSheet;
+export type GetBalanceSheetApiArg = {
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  /** Default: today. */
+  dateTo?: string | null;
 };
 export type CreateInvitationApiResponse = /** status 201 Successful Response */ MembershipResponse;
 export type CreateInvitationApiArg = {
@@ -2898,6 +2987,73 @@ export type FeeInput = {
 export type VoidInput = {
   reason?: string | null;
 };
+export type TrialBalanceRow = {
+  /** Null for the result of earlier years. */
+  accountId: string | null;
+  code: string;
+  name: string;
+  type: 'asset' | 'liability' | 'equity' | 'income' | 'expense';
+  openingBalance: string;
+  debit: string;
+  credit: string;
+  closingBalance: string;
+};
+export type TrialBalanceTotals = {
+  openingDebit: string;
+  openingCredit: string;
+  debit: string;
+  credit: string;
+  closingDebit: string;
+  closingCredit: string;
+};
+export type TrialBalance = {
+  dateFrom: string;
+  dateTo: string;
+  rows: TrialBalanceRow[];
+  totals: TrialBalanceTotals;
+};
+export type AccountStatement = {
+  items: LedgerRow[];
+  nextCursor: string | null;
+  accountId: string;
+  code: string;
+  name: string;
+  type: 'asset' | 'liability' | 'equity' | 'income' | 'expense';
+  openingBalance: string;
+  debit: string;
+  credit: string;
+  closingBalance: string;
+  lineCount: number;
+  dateFrom: string;
+  dateTo: string;
+};
+export type StatementRow = {
+  /** Null for a computed result. */
+  accountId: string | null;
+  code: string;
+  name: string;
+  amount: string;
+};
+export type StatementSection = {
+  rows: StatementRow[];
+  total: string;
+};
+export type IncomeStatement = {
+  dateFrom: string;
+  dateTo: string;
+  buildingName: string | null;
+  income: StatementSection;
+  expenses: StatementSection;
+  netIncome: string;
+};
+export type BalanceSheet = {
+  dateTo: string;
+  fiscalYearStart: string;
+  assets: StatementSection;
+  liabilities: StatementSection;
+  equity: StatementSection;
+  totalLiabilitiesAndEquity: string;
+};
 export type MembershipResponse = {
   id: string;
   companyId: string;
@@ -3203,6 +3359,14 @@ export const {
   useGetReceiptQuery,
   useLazyGetReceiptQuery,
   useVoidReceiptMutation,
+  useGetTrialBalanceQuery,
+  useLazyGetTrialBalanceQuery,
+  useGetAccountStatementQuery,
+  useLazyGetAccountStatementQuery,
+  useGetIncomeStatementQuery,
+  useLazyGetIncomeStatementQuery,
+  useGetBalanceSheetQuery,
+  useLazyGetBalanceSheetQuery,
   useCreateInvitationMutation,
   useListMembershipsQuery,
   useLazyListMembershipsQuery,
