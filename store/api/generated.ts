@@ -95,9 +95,25 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             entity: queryArg.entity,
             entityId: queryArg.entityId,
+            recordId: queryArg.recordId,
             userId: queryArg.userId,
             dateFrom: queryArg.dateFrom,
             dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['AuditEvent'],
+      }),
+      listAuditEntities: build.query<ListAuditEntitiesApiResponse, ListAuditEntitiesApiArg>({
+        query: () => ({ url: `/audit-events/entities` }),
+        providesTags: ['AuditEvent'],
+      }),
+      listAuditAuthors: build.query<ListAuditAuthorsApiResponse, ListAuditAuthorsApiArg>({
+        query: (queryArg) => ({
+          url: `/audit-events/users`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
           },
         }),
         providesTags: ['AuditEvent'],
@@ -1115,12 +1131,68 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/logout`, method: 'POST' }),
         invalidatesTags: ['Auth'],
       }),
+      requestEmailVerification: build.mutation<
+        RequestEmailVerificationApiResponse,
+        RequestEmailVerificationApiArg
+      >({
+        query: () => ({ url: `/auth/email-verifications`, method: 'POST' }),
+        invalidatesTags: ['Auth'],
+      }),
+      confirmEmailVerification: build.mutation<
+        ConfirmEmailVerificationApiResponse,
+        ConfirmEmailVerificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/email-verifications/confirm`,
+          method: 'POST',
+          body: queryArg.codeInput,
+        }),
+        invalidatesTags: ['Auth', 'Me'],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-resets`,
+          method: 'POST',
+          body: queryArg.passwordResetInput,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      confirmPasswordReset: build.mutation<
+        ConfirmPasswordResetApiResponse,
+        ConfirmPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-resets/confirm`,
+          method: 'POST',
+          body: queryArg.passwordResetConfirmation,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['Me'],
       }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: (queryArg) => ({ url: `/me`, method: 'DELETE', body: queryArg.accountDeletion }),
+        invalidatesTags: ['Me'],
+      }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.userUpdate }),
+        invalidatesTags: ['Me'],
+      }),
+      replacePassword: build.mutation<ReplacePasswordApiResponse, ReplacePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: 'PUT',
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ['Me'],
+      }),
+      replaceEmail: build.mutation<ReplaceEmailApiResponse, ReplaceEmailApiArg>({
+        query: (queryArg) => ({ url: `/me/email`, method: 'PUT', body: queryArg.emailChange }),
         invalidatesTags: ['Me'],
       }),
     }),
@@ -1180,9 +1252,19 @@ export type ListAuditEventsApiArg = {
   cursor?: string | null;
   entity?: string | null;
   entityId?: string | null;
+  /** Selects the events of a record and of the records under it. */
+  recordId?: string | null;
   userId?: string | null;
   dateFrom?: string | null;
   dateTo?: string | null;
+};
+export type ListAuditEntitiesApiResponse = /** status 200 Successful Response */ PageStr;
+export type ListAuditEntitiesApiArg = void;
+export type ListAuditAuthorsApiResponse = /** status 200 Successful Response */ PageAuditAuthor;
+export type ListAuditAuthorsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
 };
 export type ListContractActivityApiResponse =
   /** status 200 Successful Response */ PageAuditEventResponse;
@@ -1860,11 +1942,37 @@ export type CreateSessionApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
+export type RequestEmailVerificationApiResponse = unknown;
+export type RequestEmailVerificationApiArg = void;
+export type ConfirmEmailVerificationApiResponse = unknown;
+export type ConfirmEmailVerificationApiArg = {
+  codeInput: CodeInput;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetInput: PasswordResetInput;
+};
+export type ConfirmPasswordResetApiResponse = /** status 200 Successful Response */ SessionToken;
+export type ConfirmPasswordResetApiArg = {
+  passwordResetConfirmation: PasswordResetConfirmation;
+};
 export type GetMeApiResponse = /** status 200 Successful Response */ CurrentUser;
 export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = {
+  accountDeletion: AccountDeletion;
+};
 export type UpdateMeApiResponse = /** status 200 Successful Response */ CurrentUser;
 export type UpdateMeApiArg = {
   userUpdate: UserUpdate;
+};
+export type ReplacePasswordApiResponse = unknown;
+export type ReplacePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type ReplaceEmailApiResponse = unknown;
+export type ReplaceEmailApiArg = {
+  emailChange: EmailChange;
 };
 export type AttachmentResponse = {
   id: string;
@@ -1964,6 +2072,7 @@ export type AuditEventResponse = {
   entity: string;
   entityId: string;
   parentId: string | null;
+  parentLabel: string | null;
   /** The record's name, code or number. */
   label: string | null;
   action: 'create' | 'update' | 'delete';
@@ -1975,6 +2084,18 @@ export type AuditEventResponse = {
 };
 export type PageAuditEventResponse = {
   items: AuditEventResponse[];
+  nextCursor: string | null;
+};
+export type PageStr = {
+  items: string[];
+  nextCursor: string | null;
+};
+export type AuditAuthor = {
+  id: string;
+  displayName: string;
+};
+export type PageAuditAuthor = {
+  items: AuditAuthor[];
   nextCursor: string | null;
 };
 export type CaseSummary = {
@@ -3156,6 +3277,17 @@ export type SignInInput = {
   email: string;
   password: string;
 };
+export type CodeInput = {
+  code: string;
+};
+export type PasswordResetInput = {
+  email: string;
+};
+export type PasswordResetConfirmation = {
+  email: string;
+  code: string;
+  password: string;
+};
 export type OwnMembership = {
   id: string;
   companyId: string;
@@ -3176,9 +3308,20 @@ export type CurrentUser = {
   isEmailVerified: boolean;
   memberships: OwnMembership[];
 };
+export type AccountDeletion = {
+  password: string;
+};
 export type UserUpdate = {
   displayName?: string | null;
   locale?: ('ar' | 'en') | null;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type EmailChange = {
+  email: string;
+  password: string;
 };
 export const {
   useListAttachmentsQuery,
@@ -3194,6 +3337,10 @@ export const {
   useLazyGetAttachmentThumbnailQuery,
   useListAuditEventsQuery,
   useLazyListAuditEventsQuery,
+  useListAuditEntitiesQuery,
+  useLazyListAuditEntitiesQuery,
+  useListAuditAuthorsQuery,
+  useLazyListAuditAuthorsQuery,
   useListContractActivityQuery,
   useLazyListContractActivityQuery,
   useListCasesQuery,
@@ -3383,7 +3530,14 @@ export const {
   useCreateUserMutation,
   useCreateSessionMutation,
   useDeleteSessionMutation,
+  useRequestEmailVerificationMutation,
+  useConfirmEmailVerificationMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
   useGetMeQuery,
   useLazyGetMeQuery,
+  useDeleteMeMutation,
   useUpdateMeMutation,
+  useReplacePasswordMutation,
+  useReplaceEmailMutation,
 } = injectedRtkApi;

@@ -4,10 +4,7 @@ import time_machine
 
 from tests.support.actor import get_error, get_field_errors
 from tests.support.server import PASSWORD, generate_email
-
-
-def sign_in(server, email, password=PASSWORD):
-    return server.client.post("/auth/login", json={"email": email, "password": password})
+from tests.support.team import sign_in
 
 
 def sign_up(server, email, password=PASSWORD):

@@ -1,19 +1,17 @@
 """Turns the stored diff of an event into typed changes, with labels in place of ids."""
 
 import json
-import uuid
 from dataclasses import dataclass
 from decimal import Decimal
 from functools import cache
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ARRAY, CheckConstraint, Column, Table, Uuid, bindparam, func, select
+from sqlalchemy import CheckConstraint, Column, Table
 from sqlalchemy import types as sql_types
 
-from liwan.audit.models import AuditEvent
+from liwan.audit.labels import fetch_labels
 from liwan.audit.schemas import ValueType
-from liwan.auth.models import User
 from liwan.core.context import CompanyContext
 from liwan.core.models import AMOUNT_TYPE, Base, list_models
 from liwan.core.money import format_amount
@@ -27,20 +25,6 @@ VALUE_TYPE_BY_SQL_TYPE: dict[type, ValueType] = {
     sql_types.Numeric: "number",
     sql_types.ARRAY: "list",
 }
-
-REFERENCED_ID = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).column_valued("referenced_id")
-# The log itself holds the last label of every record, deleted ones included.
-LAST_LABEL = (
-    select(AuditEvent.label)
-    .where(AuditEvent.company_id == bindparam("company_id"), AuditEvent.entity_id == REFERENCED_ID)
-    .order_by(AuditEvent.at.desc())
-    .limit(1)
-    .correlate_except(AuditEvent)
-)
-USER_NAME = select(User.display_name).where(User.id == REFERENCED_ID).correlate_except(User)
-SELECT_LABELS = select(
-    REFERENCED_ID, func.coalesce(LAST_LABEL.scalar_subquery(), USER_NAME.scalar_subquery())
-)
 
 
 @dataclass(frozen=True)
@@ -109,17 +93,22 @@ def parse_changes(entity: str, diff_json: str) -> list[dict[str, Any]]:
 
 
 async def add_changes(context: CompanyContext, events: list[dict[str, Any]]) -> None:
-    """Set `changes` on each event row from its `diff_json`."""
+    """Set `changes` and `parent_label` on each event row, and the `label` of a membership."""
     for event in events:
         event["changes"] = parse_changes(event["entity"], event["diff_json"])
     references = [c for event in events for c in event["changes"] if c["value_type"] == "reference"]
-    ids = {change[side] for change in references for side in ("old_value", "new_value")} - {None}
-    if not ids:
-        return
+    membership_events = [event for event in events if event["entity"] == "membership"]
+    ids = [
+        *(change[side] for change in references for side in ("old_value", "new_value")),
+        *(event["parent_id"] for event in events),
+        *(event["entity_id"] for event in membership_events),
+    ]
+    labels = await fetch_labels(context, {str(record_id) for record_id in ids if record_id})
 
-    parameters = {"company_id": context.company.id, "ids": [uuid.UUID(text) for text in ids]}
-    rows = await context.session.execute(SELECT_LABELS, parameters)
-    labels = {str(record_id): label for record_id, label in rows}
     for change in references:
         change["old_value"] = labels.get(change["old_value"])
         change["new_value"] = labels.get(change["new_value"])
+    for event in events:
+        event["parent_label"] = labels.get(str(event["parent_id"]))
+    for event in membership_events:
+        event["label"] = labels[str(event["entity_id"])]

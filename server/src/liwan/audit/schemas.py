@@ -17,6 +17,9 @@ ValueType = Literal[
 class AuditQuery(PageQuery):
     entity: Identifier | None = None
     entity_id: uuid.UUID | None = None
+    record_id: uuid.UUID | None = Field(
+        default=None, description="Selects the events of a record and of the records under it."
+    )
     user_id: uuid.UUID | None = None
     date_from: CalendarDate | None = None
     date_to: CalendarDate | None = None
@@ -36,6 +39,7 @@ class AuditEventResponse(Schema):
     entity: str
     entity_id: uuid.UUID
     parent_id: uuid.UUID | None
+    parent_label: str | None
     label: str | None = Field(description="The record's name, code or number.")
     action: AuditAction
     at: datetime
@@ -43,3 +47,8 @@ class AuditEventResponse(Schema):
     user_id: uuid.UUID | None
     user_name: str | None
     changes: list[AuditChange]
+
+
+class AuditAuthor(Schema):
+    id: uuid.UUID
+    display_name: str

@@ -66,6 +66,10 @@ async def list_audit_events(context: CompanyContext, query: AuditQuery) -> RowPa
         conditions.append(AuditEvent.entity == query.entity)
     if query.entity_id:
         conditions.append(AuditEvent.entity_id == query.entity_id)
+    if query.record_id:
+        conditions.append(
+            or_(AuditEvent.entity_id == query.record_id, AuditEvent.parent_id == query.record_id)
+        )
     if query.user_id:
         conditions.append(AuditEvent.user_id == query.user_id)
     if query.date_from:

@@ -65,3 +65,12 @@ async def authenticate_user(
 
 
 SignedInUser = Annotated[UserContext, Depends(authenticate_user)]
+
+
+async def release_connection(context: SignedInUser) -> UserContext:
+    await context.session.commit()
+    return context
+
+
+# For a route that opens its own transactions, to count failures or to hash a password between them.
+DetachedUser = Annotated[UserContext, Depends(release_connection)]

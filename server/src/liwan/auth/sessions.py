@@ -48,6 +48,14 @@ async def end_session(session: AsyncSession, session_id: uuid.UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == session_id))
 
 
+async def end_user_sessions(
+    session: AsyncSession, user_id: uuid.UUID, *, kept_session_id: uuid.UUID | None = None
+) -> None:
+    await session.execute(
+        delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
+    )
+
+
 def decode_session_id(settings: Settings, token: str | None) -> uuid.UUID:
     try:
         claims = jwt.decode(token or "", load_signing_key(settings), [TOKEN_ALGORITHM])

@@ -6,7 +6,7 @@ from pydantic import StringConstraints
 from liwan.companies.schemas import CompanyResponse, ScreenPermission
 from liwan.core.countries import Locale
 from liwan.core.permissions import MembershipStatus, Role
-from liwan.core.schemas import Email, Input, Name, NoNul, OptionalName, Schema
+from liwan.core.schemas import Email, Identifier, Input, Name, NoNul, OptionalName, Schema
 
 Password = Annotated[str, StringConstraints(min_length=1, max_length=200), NoNul]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=200), NoNul]
@@ -26,6 +26,34 @@ class SignInInput(Input):
 
 class SessionToken(Schema):
     token: str
+
+
+class CodeInput(Input):
+    code: Identifier
+
+
+class PasswordResetInput(Input):
+    email: Email
+
+
+class PasswordResetConfirmation(Input):
+    email: Email
+    code: Identifier
+    password: NewPassword
+
+
+class PasswordChange(Input):
+    current_password: Password
+    new_password: NewPassword
+
+
+class EmailChange(Input):
+    email: Email
+    password: Password
+
+
+class AccountDeletion(Input):
+    password: Password
 
 
 class UserUpdate(Input):

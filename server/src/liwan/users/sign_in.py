@@ -7,10 +7,14 @@ from sqlalchemy import select
 from liwan.auth.models import User
 from liwan.auth.passwords import hash_password, verify_password
 from liwan.auth.sessions import start_session
+from liwan.core.database import Source, configure_transaction
 from liwan.core.errors import ApiError
 from liwan.core.rate_limits import RateLimit, count_attempt, reset_attempts
 from liwan.core.runtime import Runtime
+from liwan.team.accounts import accept_invitations
+from liwan.team.rules import lock_email
 from liwan.users.schemas import SignInInput, SignUpInput
+from liwan.users.verification import mail_code
 
 SIGN_UP_BY_CLIENT = RateLimit("sign_up_by_client", 100, timedelta(hours=1))
 SIGN_IN_BY_CLIENT = RateLimit("sign_in_by_client", 300, timedelta(minutes=15))
@@ -19,7 +23,7 @@ SIGN_IN_BY_EMAIL_AND_CLIENT = RateLimit("sign_in_by_email_and_client", 10, timed
 SIGN_IN_BY_EMAIL = RateLimit("sign_in_by_email", 100, timedelta(hours=1))
 
 
-async def sign_up(runtime: Runtime, body: SignUpInput, client_address: str) -> str:
+async def sign_up(runtime: Runtime, body: SignUpInput, client_address: str, source: Source) -> str:
     async with runtime.begin_transaction() as session:
         await count_attempt(session, SIGN_UP_BY_CLIENT, client_address)
 
@@ -30,8 +34,12 @@ async def sign_up(runtime: Runtime, body: SignUpInput, client_address: str) -> s
         locale=body.locale,
     )
     async with runtime.begin_transaction() as session:
+        await lock_email(session, body.email)
         session.add(user)
         await session.flush()
+        await configure_transaction(session, company_id=None, user_id=user.id, source=source)
+        await accept_invitations(session, user.id, body.email)
+        await mail_code(session, runtime.settings, body.email, "email_verification")
         return await start_session(session, runtime.settings, user.id)
 
 
