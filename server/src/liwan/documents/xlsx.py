@@ -49,7 +49,7 @@ class SheetWriter:
                 dimension.number_format = TEXT_FORMAT
 
     def write_header(self, title_lines: Sequence[Sequence[Cell]] = ()) -> None:
-        """Write `title_lines` and then the column labels, which stay in view and repeat in print."""
+        """Write `title_lines`, then the column labels, which stay in view and repeat in print."""
         header_row_number = len(title_lines) + 1
         self.sheet.freeze_panes = f"A{header_row_number + 1}"
         self.sheet.print_title_rows = f"{header_row_number}:{header_row_number}"

@@ -50,7 +50,7 @@ async def sum_building_lines(
         .where(JournalLine.entry_date.between(period.date_from, period.date_to))
         .group_by(JournalLine.account_id)
     )
-    return {account_id: balance for account_id, balance in rows}
+    return dict(rows.all())
 
 
 async def build_document(context: CompanyContext, query: IncomeStatementQuery) -> TableDocument:
