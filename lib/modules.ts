@@ -23,8 +23,8 @@ export interface AppModule {
   group: 'work' | 'company' | 'personal';
   /** Defaults to staff only. */
   audiences?: Audience[];
-  /** The screen that staff must be able to view. */
-  screen?: PermissionScreen;
+  /** The screen that staff must be able to view, or a list of which one is enough. */
+  screen?: PermissionScreen | PermissionScreen[];
   roles?: OwnMembership['role'][];
 }
 
@@ -36,6 +36,7 @@ const MODULES: AppModule[] = [
   { name: 'properties', labelKey: 'properties.title', icon: 'business-outline', tone: 'info', group: 'work', screen: 'properties' },
   { name: 'contracts', labelKey: 'contracts.title', icon: 'document-text-outline', tone: 'info', group: 'work', screen: 'contracts' },
 
+  { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart-outline', tone: 'success', group: 'work', screen: ['accounting', 'payments'] },
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 
   { name: 'settings', labelKey: 'settings.title', icon: 'settings-outline', tone: 'neutral', group: 'personal', audiences: EVERYONE },
@@ -55,7 +56,8 @@ function isPermitted(
 ): boolean {
   const audience = getAudience(membership);
   if (!audiences.includes(audience) || (roles && !roles.includes(membership.role))) return false;
-  return audience !== 'staff' || !screen || getPermission(membership, screen).canView;
+  if (audience !== 'staff' || !screen) return true;
+  return [screen].flat().some((name) => getPermission(membership, name).canView);
 }
 
 export function getModules(membership: OwnMembership) {

@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/lib/device';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { saveBrowserFile } from './saveBrowserFile';
 
 const TOKEN_KEY = 'previewToken';
 const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
@@ -9,6 +10,7 @@ export const browserServices: DeviceServices = {
   // Playwright sets `previewApiUrl`, so that one export works with a server on any port.
   apiUrl: localStorage.getItem('previewApiUrl') ?? `http://${location.hostname}:${apiPort}`,
   clientSource: 'web',
+  shareFile: saveBrowserFile,
   tokenStore: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),

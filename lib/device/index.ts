@@ -2,6 +2,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import { API_URL } from '@/lib/config';
 
+import { type ShareFile, shareFile } from './fileSharing';
 import { type DateTimePickerProps, NativeDateTimePicker } from './NativeDateTimePicker';
 import { secureTokenStore, type TokenStore } from './tokenStore';
 
@@ -12,6 +13,7 @@ export interface DeviceServices {
   apiUrl: string;
   clientSource: 'mobile' | 'web';
   tokenStore: TokenStore;
+  shareFile: ShareFile;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
@@ -19,6 +21,7 @@ export const phoneServices: DeviceServices = {
   apiUrl: API_URL,
   clientSource: 'mobile',
   tokenStore: secureTokenStore,
+  shareFile,
   DateTimePicker: NativeDateTimePicker,
 };
 
