@@ -11,6 +11,8 @@ export function useSwitchCompany(): (companyId: string) => void {
     const previousCompanyId = store.getState().session.companyId;
     if (companyId === previousCompanyId) return;
     store.dispatch(companySelected(companyId));
-    if (previousCompanyId) router.dismissTo('/');
+    if (!previousCompanyId) return;
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
   };
 }

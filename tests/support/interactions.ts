@@ -4,10 +4,17 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 
+/** Does not await the handler's promise, which may itself wait for the answer to a dialog. */
+async function dispatchEvent(element, eventName: string, ...eventArguments: unknown[]) {
+  await act(async () => {
+    fireEvent(element, eventName, ...eventArguments);
+  });
+}
+
 /** Presses the last match, which is the one in an open sheet or dialog. */
 export async function press(name: string | RegExp, role = 'button') {
   const elements = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(elements.at(-1)));
+  await dispatchEvent(elements.at(-1), 'press');
 }
 
 export const pressTab = (name: string) => press(name, 'tab');
@@ -21,32 +28,32 @@ export async function pressMenuAction(name: string) {
 
 export async function confirmDialog(name: string) {
   const dialog = within(await screen.findByTestId('confirm-dialog'));
-  await act(async () => fireEvent.press(dialog.getByRole('button', { name })));
+  await dispatchEvent(dialog.getByRole('button', { name }), 'press');
 }
 
 export async function fillField(label: string, text: string) {
   const inputs = await screen.findAllByLabelText(label);
-  await act(async () => fireEvent.changeText(inputs.at(-1), text));
+  await dispatchEvent(inputs.at(-1), 'changeText', text);
 }
 
 /** Picks `YYYY-MM-DD` in a `DateField` or `HH:mm` in a `TimeField`. */
 export async function pickDateTime(label: string, value: string) {
   await press(label);
   const date = parseISO(value.includes(':') ? `2000-01-01T${value}` : value);
-  await act(async () => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date));
+  await dispatchEvent(screen.getByTestId('date-time-picker'), 'confirm', date);
 }
 
 export async function pickRecord(label: string, recordName: string | RegExp) {
   await press(label);
   const sheet = within(await screen.findByTestId('bottom-sheet'));
   const row = await sheet.findByRole('button', { name: recordName });
-  await act(async () => fireEvent.press(row));
+  await dispatchEvent(row, 'press');
 }
 
 export async function selectOption(label: string, value: string | number) {
   if (Platform.OS === 'ios') await press(label);
   const picker = await screen.findByTestId(`select-${label}`);
-  await act(async () => fireEvent(picker, 'valueChange', String(value)));
+  await dispatchEvent(picker, 'valueChange', String(value));
   if (Platform.OS === 'ios') await press('Done');
 }
 

@@ -1,6 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- mock factories cannot use imports */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { globalAgent } from 'node:http';
 import { I18nManager } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -37,8 +38,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// A slow render can outlast the server's keep-alive timeout, and the reused socket then resets.
+globalAgent.keepAlive = false;
+
 beforeEach(async () => {
   jest.clearAllMocks();
-  I18nManager.isRTL = false;
+  Object.assign(I18nManager, { isRTL: false, allowRTL: jest.fn(), forceRTL: jest.fn() });
   await AsyncStorage.clear();
 });
