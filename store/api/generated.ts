@@ -2,7 +2,11 @@ import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'Attachment',
   'AuditEvent',
+  'BankAccount',
+  'Bank',
   'Case',
+  'Cheque',
+  'DepositBatch',
   'Company',
   'Country',
   'Membership',
@@ -21,6 +25,7 @@ export const addTagTypes = [
   'Party',
   'Floor',
   'Charge',
+  'RentReport',
   'Auth',
   'Me',
 ] as const;
@@ -130,6 +135,47 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['AuditEvent'],
+      }),
+      listBankAccounts: build.query<ListBankAccountsApiResponse, ListBankAccountsApiArg>({
+        query: (queryArg) => ({
+          url: `/bank-accounts`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['BankAccount'],
+      }),
+      createBankAccount: build.mutation<CreateBankAccountApiResponse, CreateBankAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/bank-accounts`,
+          method: 'POST',
+          body: queryArg.bankAccountInput,
+        }),
+        invalidatesTags: ['BankAccount'],
+      }),
+      getBankAccount: build.query<GetBankAccountApiResponse, GetBankAccountApiArg>({
+        query: (queryArg) => ({ url: `/bank-accounts/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['BankAccount'],
+      }),
+      updateBankAccount: build.mutation<UpdateBankAccountApiResponse, UpdateBankAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/bank-accounts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.bankAccountUpdate,
+        }),
+        invalidatesTags: ['BankAccount'],
+      }),
+      deleteBankAccount: build.mutation<DeleteBankAccountApiResponse, DeleteBankAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/bank-accounts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['BankAccount'],
+      }),
+      listBanks: build.query<ListBanksApiResponse, ListBanksApiArg>({
+        query: () => ({ url: `/banks` }),
+        providesTags: ['Bank'],
       }),
       listCases: build.query<ListCasesApiResponse, ListCasesApiArg>({
         query: (queryArg) => ({
@@ -246,6 +292,165 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['Case'],
+      }),
+      listCheques: build.query<ListChequesApiResponse, ListChequesApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            direction: queryArg.direction,
+            status: queryArg.status,
+            state: queryArg.state,
+            bank: queryArg.bank,
+            dueFrom: queryArg.dueFrom,
+            dueTo: queryArg.dueTo,
+            contractId: queryArg.contractId,
+            partyId: queryArg.partyId,
+            depositBatchId: queryArg.depositBatchId,
+            order: queryArg.order,
+          },
+        }),
+        providesTags: ['Cheque'],
+      }),
+      createCheque: build.mutation<CreateChequeApiResponse, CreateChequeApiArg>({
+        query: (queryArg) => ({ url: `/cheques`, method: 'POST', body: queryArg.chequeInput }),
+        invalidatesTags: ['Cheque'],
+      }),
+      getChequeTotals: build.query<GetChequeTotalsApiResponse, GetChequeTotalsApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/totals`,
+          params: {
+            search: queryArg.search,
+            direction: queryArg.direction,
+            status: queryArg.status,
+            state: queryArg.state,
+            bank: queryArg.bank,
+            dueFrom: queryArg.dueFrom,
+            dueTo: queryArg.dueTo,
+            contractId: queryArg.contractId,
+            partyId: queryArg.partyId,
+            depositBatchId: queryArg.depositBatchId,
+          },
+        }),
+        providesTags: ['Cheque'],
+      }),
+      listChequeBanks: build.query<ListChequeBanksApiResponse, ListChequeBanksApiArg>({
+        query: () => ({ url: `/cheques/banks` }),
+        providesTags: ['Cheque'],
+      }),
+      listDuplicateCheques: build.query<
+        ListDuplicateChequesApiResponse,
+        ListDuplicateChequesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cheques/duplicates`,
+          params: {
+            number: queryArg['number'],
+            bank: queryArg.bank,
+          },
+        }),
+        providesTags: ['Cheque'],
+      }),
+      clearCheques: build.mutation<ClearChequesApiResponse, ClearChequesApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/clear`,
+          method: 'POST',
+          body: queryArg.batchClearingInput,
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      getCheque: build.query<GetChequeApiResponse, GetChequeApiArg>({
+        query: (queryArg) => ({ url: `/cheques/${encodeURIComponent(String(queryArg.id))}` }),
+        providesTags: ['Cheque'],
+      }),
+      updateCheque: build.mutation<UpdateChequeApiResponse, UpdateChequeApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.chequeUpdate,
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      deleteCheque: build.mutation<DeleteChequeApiResponse, DeleteChequeApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      depositCheque: build.mutation<DepositChequeApiResponse, DepositChequeApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/${encodeURIComponent(String(queryArg.id))}/deposit`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      clearCheque: build.mutation<ClearChequeApiResponse, ClearChequeApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/${encodeURIComponent(String(queryArg.id))}/clear`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      bounceCheque: build.mutation<BounceChequeApiResponse, BounceChequeApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/${encodeURIComponent(String(queryArg.id))}/bounce`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      cancelCheque: build.mutation<CancelChequeApiResponse, CancelChequeApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      dismissBounce: build.mutation<DismissBounceApiResponse, DismissBounceApiArg>({
+        query: (queryArg) => ({
+          url: `/cheques/${encodeURIComponent(String(queryArg.id))}/dismiss`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Cheque'],
+      }),
+      listDepositBatches: build.query<ListDepositBatchesApiResponse, ListDepositBatchesApiArg>({
+        query: (queryArg) => ({
+          url: `/deposit-batches`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['DepositBatch'],
+      }),
+      createDepositBatch: build.mutation<CreateDepositBatchApiResponse, CreateDepositBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/deposit-batches`,
+          method: 'POST',
+          body: queryArg.depositBatchInput,
+        }),
+        invalidatesTags: ['DepositBatch'],
+      }),
+      getDepositBatch: build.query<GetDepositBatchApiResponse, GetDepositBatchApiArg>({
+        query: (queryArg) => ({
+          url: `/deposit-batches/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['DepositBatch'],
+      }),
+      getDepositSlip: build.query<GetDepositSlipApiResponse, GetDepositSlipApiArg>({
+        query: (queryArg) => ({
+          url: `/deposit-batches/${encodeURIComponent(String(queryArg.id))}/slip`,
+          params: {
+            westernDigits: queryArg.westernDigits,
+          },
+        }),
+        providesTags: ['DepositBatch'],
       }),
       listCompanies: build.query<ListCompaniesApiResponse, ListCompaniesApiArg>({
         query: (queryArg) => ({
@@ -992,6 +1197,83 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Receipt'],
       }),
+      getTenantStatement: build.query<GetTenantStatementApiResponse, GetTenantStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/tenant-statement`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            contractId: queryArg.contractId,
+            partyId: queryArg.partyId,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['RentReport'],
+      }),
+      getAgeing: build.query<GetAgeingApiResponse, GetAgeingApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/ageing`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            buildingId: queryArg.buildingId,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['RentReport'],
+      }),
+      getAgeingTotals: build.query<GetAgeingTotalsApiResponse, GetAgeingTotalsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/ageing/totals`,
+          params: {
+            buildingId: queryArg.buildingId,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['RentReport'],
+      }),
+      getRentRoll: build.query<GetRentRollApiResponse, GetRentRollApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/rent-roll`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            buildingId: queryArg.buildingId,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['RentReport'],
+      }),
+      getRentRollTotals: build.query<GetRentRollTotalsApiResponse, GetRentRollTotalsApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/rent-roll/totals`,
+          params: {
+            buildingId: queryArg.buildingId,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['RentReport'],
+      }),
+      getChequesOnHand: build.query<GetChequesOnHandApiResponse, GetChequesOnHandApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/cheques-on-hand`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            direction: queryArg.direction,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+          },
+        }),
+        providesTags: ['RentReport'],
+      }),
       getTrialBalance: build.query<GetTrialBalanceApiResponse, GetTrialBalanceApiArg>({
         query: (queryArg) => ({
           url: `/reports/trial-balance`,
@@ -1273,6 +1555,33 @@ export type ListContractActivityApiArg = {
   limit?: number;
   cursor?: string | null;
 };
+export type ListBankAccountsApiResponse =
+  /** status 200 Successful Response */ PageBankAccountResponse;
+export type ListBankAccountsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type CreateBankAccountApiResponse =
+  /** status 201 Successful Response */ BankAccountResponse;
+export type CreateBankAccountApiArg = {
+  bankAccountInput: BankAccountInput;
+};
+export type GetBankAccountApiResponse = /** status 200 Successful Response */ BankAccountResponse;
+export type GetBankAccountApiArg = {
+  id: string;
+};
+export type UpdateBankAccountApiResponse =
+  /** status 200 Successful Response */ BankAccountResponse;
+export type UpdateBankAccountApiArg = {
+  id: string;
+  bankAccountUpdate: BankAccountUpdate;
+};
+export type DeleteBankAccountApiResponse = unknown;
+export type DeleteBankAccountApiArg = {
+  id: string;
+};
+export type ListBanksApiResponse = /** status 200 Successful Response */ BankResponse[];
+export type ListBanksApiArg = void;
 export type ListCasesApiResponse = /** status 200 Successful Response */ PageCaseSummary;
 export type ListCasesApiArg = {
   limit?: number;
@@ -1351,6 +1660,110 @@ export type UpdateHearingApiArg = {
 export type DeleteHearingApiResponse = unknown;
 export type DeleteHearingApiArg = {
   id: string;
+};
+export type ListChequesApiResponse = /** status 200 Successful Response */ PageChequeListItem;
+export type ListChequesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  search?: string | null;
+  direction?: ('in' | 'out') | null;
+  status?: ('pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled') | null;
+  /** `open` is pending, deposited, or bounced and in need of action. */
+  state?: ('open' | 'due_soon' | 'to_deposit' | 'needs_action') | null;
+  bank?: string | null;
+  dueFrom?: string | null;
+  dueTo?: string | null;
+  contractId?: string | null;
+  partyId?: string | null;
+  depositBatchId?: string | null;
+  /** By due date. */
+  order?: 'asc' | 'desc';
+};
+export type CreateChequeApiResponse = /** status 201 Successful Response */ ChequeResponse;
+export type CreateChequeApiArg = {
+  chequeInput: ChequeInput;
+};
+export type GetChequeTotalsApiResponse = /** status 200 Successful Response */ ChequeTotals;
+export type GetChequeTotalsApiArg = {
+  search?: string | null;
+  direction?: ('in' | 'out') | null;
+  status?: ('pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled') | null;
+  /** `open` is pending, deposited, or bounced and in need of action. */
+  state?: ('open' | 'due_soon' | 'to_deposit' | 'needs_action') | null;
+  bank?: string | null;
+  dueFrom?: string | null;
+  dueTo?: string | null;
+  contractId?: string | null;
+  partyId?: string | null;
+  depositBatchId?: string | null;
+};
+export type ListChequeBanksApiResponse = /** status 200 Successful Response */ string[];
+export type ListChequeBanksApiArg = void;
+export type ListDuplicateChequesApiResponse = /** status 200 Successful Response */ ChequeSummary[];
+export type ListDuplicateChequesApiArg = {
+  number: string;
+  bank: string;
+};
+export type ClearChequesApiResponse = /** status 200 Successful Response */ BatchClearingResponse;
+export type ClearChequesApiArg = {
+  batchClearingInput: BatchClearingInput;
+};
+export type GetChequeApiResponse = /** status 200 Successful Response */ ChequeResponse;
+export type GetChequeApiArg = {
+  id: string;
+};
+export type UpdateChequeApiResponse = /** status 200 Successful Response */ ChequeResponse;
+export type UpdateChequeApiArg = {
+  id: string;
+  chequeUpdate: ChequeUpdate;
+};
+export type DeleteChequeApiResponse = unknown;
+export type DeleteChequeApiArg = {
+  id: string;
+};
+export type DepositChequeApiResponse = /** status 200 Successful Response */ ChequeResponse;
+export type DepositChequeApiArg = {
+  id: string;
+  body: TransitionInput | null;
+};
+export type ClearChequeApiResponse = /** status 200 Successful Response */ ChequeResponse;
+export type ClearChequeApiArg = {
+  id: string;
+  body: TransitionInput | null;
+};
+export type BounceChequeApiResponse = /** status 200 Successful Response */ ChequeResponse;
+export type BounceChequeApiArg = {
+  id: string;
+  body: TransitionInput | null;
+};
+export type CancelChequeApiResponse = /** status 200 Successful Response */ ChequeResponse;
+export type CancelChequeApiArg = {
+  id: string;
+  body: TransitionInput | null;
+};
+export type DismissBounceApiResponse = /** status 200 Successful Response */ ChequeResponse;
+export type DismissBounceApiArg = {
+  id: string;
+};
+export type ListDepositBatchesApiResponse =
+  /** status 200 Successful Response */ PageDepositBatchResponse;
+export type ListDepositBatchesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type CreateDepositBatchApiResponse =
+  /** status 201 Successful Response */ DepositBatchResponse;
+export type CreateDepositBatchApiArg = {
+  depositBatchInput: DepositBatchInput;
+};
+export type GetDepositBatchApiResponse = /** status 200 Successful Response */ DepositBatchResponse;
+export type GetDepositBatchApiArg = {
+  id: string;
+};
+export type GetDepositSlipApiResponse = /** status 200 Successful Response */ Blob;
+export type GetDepositSlipApiArg = {
+  id: string;
+  westernDigits?: boolean;
 };
 export type ListCompaniesApiResponse = /** status 200 Successful Response */ PageCompanyResponse;
 export type ListCompaniesApiArg = {
@@ -1846,6 +2259,61 @@ export type VoidReceiptApiArg = {
   id: string;
   body: VoidInput | null;
 };
+export type GetTenantStatementApiResponse = /** status 200 Successful Response */ TenantStatement;
+export type GetTenantStatementApiArg = {
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  contractId?: string | null;
+  /** Covers all leases of the tenant. */
+  partyId?: string | null;
+  dateFrom?: string | null;
+  /** Default and latest: today. */
+  dateTo?: string | null;
+};
+export type GetAgeingApiResponse = /** status 200 Successful Response */ PageAgeingRow;
+export type GetAgeingApiArg = {
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  limit?: number;
+  cursor?: string | null;
+  buildingId?: string | null;
+  /** Default and latest: today. */
+  dateTo?: string | null;
+};
+export type GetAgeingTotalsApiResponse = /** status 200 Successful Response */ AgeingTotals;
+export type GetAgeingTotalsApiArg = {
+  buildingId?: string | null;
+  /** Default and latest: today. */
+  dateTo?: string | null;
+};
+export type GetRentRollApiResponse = /** status 200 Successful Response */ PageRentRollRow;
+export type GetRentRollApiArg = {
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  limit?: number;
+  cursor?: string | null;
+  buildingId?: string | null;
+  /** Default and latest: today. */
+  dateTo?: string | null;
+};
+export type GetRentRollTotalsApiResponse = /** status 200 Successful Response */ RentRollTotals;
+export type GetRentRollTotalsApiArg = {
+  buildingId?: string | null;
+  /** Default and latest: today. */
+  dateTo?: string | null;
+};
+export type GetChequesOnHandApiResponse = /** status 200 Successful Response */ PageChequeListItem;
+export type GetChequesOnHandApiArg = {
+  format?: 'json' | 'pdf' | 'xlsx';
+  westernDigits?: boolean;
+  limit?: number;
+  cursor?: string | null;
+  direction?: 'in' | 'out';
+  /** The first due date. */
+  dateFrom?: string | null;
+  /** The last due date. */
+  dateTo?: string | null;
+};
 export type GetTrialBalanceApiResponse = /** status 200 Successful Response */ TrialBalance;
 export type GetTrialBalanceApiArg = {
   format?: 'json' | 'pdf' | 'xlsx';
@@ -2098,6 +2566,38 @@ export type PageAuditAuthor = {
   items: AuditAuthor[];
   nextCursor: string | null;
 };
+export type BankAccountResponse = {
+  id: string;
+  name: string;
+  bank: string;
+  iban: string | null;
+  accountId: string | null;
+  accountCode: string | null;
+  accountName: string | null;
+  accountNameAr: string | null;
+  version: number;
+};
+export type PageBankAccountResponse = {
+  items: BankAccountResponse[];
+  nextCursor: string | null;
+};
+export type BankAccountInput = {
+  name: string;
+  bank: string;
+  iban?: string | null;
+  accountId?: string | null;
+};
+export type BankAccountUpdate = {
+  version?: number | null;
+  name?: string | null;
+  bank?: string | null;
+  iban?: string | null;
+  accountId?: string | null;
+};
+export type BankResponse = {
+  nameEn: string;
+  nameAr: string;
+};
 export type CaseSummary = {
   id: string;
   title: string;
@@ -2202,6 +2702,160 @@ export type HearingUpdate = {
   dateTime?: string | null;
   court?: string | null;
   notes?: string | null;
+};
+export type ChequeListItem = {
+  id: string;
+  direction: 'in' | 'out';
+  number: string;
+  bank: string;
+  amount: string;
+  dueDate: string;
+  status: 'pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled';
+  purpose: 'rent' | 'deposit' | 'guarantee' | 'other';
+  contractId: string | null;
+  partyId: string | null;
+  partyName: string | null;
+  /** `overdue`, `today`, `week`, or a month as YYYY-MM. */
+  dueGroup: string;
+};
+export type PageChequeListItem = {
+  items: ChequeListItem[];
+  nextCursor: string | null;
+};
+export type LinkedCheque = {
+  id: string;
+  number: string;
+  amount: string;
+  dueDate: string;
+  status: 'pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled';
+};
+export type ChequeResponse = {
+  id: string;
+  direction: 'in' | 'out';
+  number: string;
+  bank: string;
+  amount: string;
+  dueDate: string;
+  status: 'pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled';
+  purpose: 'rent' | 'deposit' | 'guarantee' | 'other';
+  contractId: string | null;
+  partyId: string | null;
+  partyName: string | null;
+  contractNumber: number | null;
+  unitCode: string | null;
+  buildingName: string | null;
+  chargeDueDate: string | null;
+  accountId: string | null;
+  accountCode: string | null;
+  accountName: string | null;
+  accountNameAr: string | null;
+  bankAccountId: string | null;
+  bankAccountName: string | null;
+  depositBatchId: string | null;
+  depositBatchNumber: number | null;
+  replacedChequeId: string | null;
+  replacedChequeNumber: string | null;
+  replacements: LinkedCheque[];
+  depositDate: string | null;
+  clearingDate: string | null;
+  bounceDate: string | null;
+  bounceReason: string | null;
+  /** Null while a bounced cheque needs action. */
+  bounceResolution: ('replaced' | 'case_opened' | 'dismissed' | 'paid') | null;
+  cancellationDate: string | null;
+  cancellationReason: string | null;
+  notes: string | null;
+  /** Whether another cheque has its number and bank. */
+  hasDuplicate: boolean;
+  createdAt: string;
+  version: number;
+};
+export type ChequeInput = {
+  direction: 'in' | 'out';
+  number: string;
+  bank: string;
+  amount: string;
+  dueDate: string;
+  contractId?: string | null;
+  /** Default: the contract's first party. */
+  partyId?: string | null;
+  /** Default: `rent` for an inward cheque of a lease, else `other`. */
+  purpose?: ('rent' | 'deposit' | 'guarantee' | 'other') | null;
+  /** The due date of the rent charge that the cheque pays. */
+  chargeDueDate?: string | null;
+  accountId?: string | null;
+  bankAccountId?: string | null;
+  /** A bounced cheque. */
+  replacedChequeId?: string | null;
+  notes?: string | null;
+};
+export type DueGroupTotal = {
+  dueGroup: string;
+  chequeCount: number;
+  amount: string;
+};
+export type ChequeTotals = {
+  chequeCount: number;
+  amount: string;
+  groups: DueGroupTotal[];
+};
+export type ChequeSummary = {
+  id: string;
+  direction: 'in' | 'out';
+  number: string;
+  bank: string;
+  amount: string;
+  dueDate: string;
+  status: 'pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled';
+  purpose: 'rent' | 'deposit' | 'guarantee' | 'other';
+  contractId: string | null;
+  partyId: string | null;
+  partyName: string | null;
+};
+export type BatchClearingResponse = {
+  chequeCount: number;
+  amount: string;
+};
+export type BatchClearingInput = {
+  chequeIds: string[];
+  date?: string | null;
+};
+export type ChequeUpdate = {
+  version?: number | null;
+  number?: string | null;
+  bank?: string | null;
+  amount?: string | null;
+  dueDate?: string | null;
+  contractId?: string | null;
+  partyId?: string | null;
+  purpose?: ('rent' | 'deposit' | 'guarantee' | 'other') | null;
+  accountId?: string | null;
+  bankAccountId?: string | null;
+  notes?: string | null;
+};
+export type TransitionInput = {
+  /** Default: today. */
+  date?: string | null;
+  reason?: string | null;
+  bankAccountId?: string | null;
+};
+export type DepositBatchResponse = {
+  chequeCount: number;
+  amount: string;
+  id: string;
+  number: number;
+  depositDate: string;
+  bankAccountId: string;
+  bankAccountName: string;
+};
+export type PageDepositBatchResponse = {
+  items: DepositBatchResponse[];
+  nextCursor: string | null;
+};
+export type DepositBatchInput = {
+  chequeIds: string[];
+  date?: string | null;
+  bankAccountId: string;
 };
 export type CompanyResponse = {
   id: string;
@@ -3108,6 +3762,96 @@ export type FeeInput = {
 export type VoidInput = {
   reason?: string | null;
 };
+export type TenantStatementRow = {
+  id: string;
+  date: string;
+  kind:
+    | 'rent'
+    | 'fee'
+    | 'adjustment'
+    | 'rent_receipt'
+    | 'deposit_receipt'
+    | 'deposit_applied'
+    | 'deposit_moved_out'
+    | 'deposit_moved_in'
+    | 'refund'
+    | 'write_off'
+    | 'write_off_reversal';
+  contractId: string;
+  contractNumber: number;
+  receiptNumber: number | null;
+  paymentMethod: ('cash' | 'transfer' | 'card' | 'cheque' | 'opening') | null;
+  description: string | null;
+  balanceChange: string;
+  depositChange: string;
+  balance: string;
+};
+export type TenantStatement = {
+  tenantName: string;
+  contractNumber: number | null;
+  buildingName: string | null;
+  unitCode: string | null;
+  dateFrom: string | null;
+  dateTo: string;
+  openingBalance: string;
+  debit: string;
+  credit: string;
+  closingBalance: string;
+  depositHeld: string;
+  rows: TenantStatementRow[];
+};
+export type AgeingRow = {
+  overdueUpTo30: string;
+  overdueUpTo60: string;
+  overdueUpTo90: string;
+  overdueOver90: string;
+  amount: string;
+  /** The lease's id. */
+  id: string;
+  contractNumber: number;
+  tenantName: string;
+  buildingName: string;
+  unitCode: string;
+  oldestDueDate: string;
+};
+export type PageAgeingRow = {
+  items: AgeingRow[];
+  nextCursor: string | null;
+};
+export type AgeingTotals = {
+  overdueUpTo30: string;
+  overdueUpTo60: string;
+  overdueUpTo90: string;
+  overdueOver90: string;
+  amount: string;
+  date: string;
+  leaseCount: number;
+};
+export type RentRollRow = {
+  id: string;
+  unitCode: string;
+  unitType: 'flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other';
+  buildingId: string;
+  buildingName: string;
+  contractId: string | null;
+  contractNumber: number | null;
+  tenantName: string | null;
+  startDate: string | null;
+  endDate: string | null;
+  monthlyRent: string | null;
+  depositHeld: string | null;
+  balance: string | null;
+};
+export type PageRentRollRow = {
+  items: RentRollRow[];
+  nextCursor: string | null;
+};
+export type RentRollTotals = {
+  date: string;
+  unitCount: number;
+  leasedUnitCount: number;
+  monthlyRent: string;
+};
 export type TrialBalanceRow = {
   /** Null for the result of earlier years. */
   accountId: string | null;
@@ -3343,6 +4087,15 @@ export const {
   useLazyListAuditAuthorsQuery,
   useListContractActivityQuery,
   useLazyListContractActivityQuery,
+  useListBankAccountsQuery,
+  useLazyListBankAccountsQuery,
+  useCreateBankAccountMutation,
+  useGetBankAccountQuery,
+  useLazyGetBankAccountQuery,
+  useUpdateBankAccountMutation,
+  useDeleteBankAccountMutation,
+  useListBanksQuery,
+  useLazyListBanksQuery,
   useListCasesQuery,
   useLazyListCasesQuery,
   useCreateCaseMutation,
@@ -3363,6 +4116,32 @@ export const {
   useLazyGetHearingQuery,
   useUpdateHearingMutation,
   useDeleteHearingMutation,
+  useListChequesQuery,
+  useLazyListChequesQuery,
+  useCreateChequeMutation,
+  useGetChequeTotalsQuery,
+  useLazyGetChequeTotalsQuery,
+  useListChequeBanksQuery,
+  useLazyListChequeBanksQuery,
+  useListDuplicateChequesQuery,
+  useLazyListDuplicateChequesQuery,
+  useClearChequesMutation,
+  useGetChequeQuery,
+  useLazyGetChequeQuery,
+  useUpdateChequeMutation,
+  useDeleteChequeMutation,
+  useDepositChequeMutation,
+  useClearChequeMutation,
+  useBounceChequeMutation,
+  useCancelChequeMutation,
+  useDismissBounceMutation,
+  useListDepositBatchesQuery,
+  useLazyListDepositBatchesQuery,
+  useCreateDepositBatchMutation,
+  useGetDepositBatchQuery,
+  useLazyGetDepositBatchQuery,
+  useGetDepositSlipQuery,
+  useLazyGetDepositSlipQuery,
   useListCompaniesQuery,
   useLazyListCompaniesQuery,
   useCreateCompanyMutation,
@@ -3506,6 +4285,18 @@ export const {
   useGetReceiptQuery,
   useLazyGetReceiptQuery,
   useVoidReceiptMutation,
+  useGetTenantStatementQuery,
+  useLazyGetTenantStatementQuery,
+  useGetAgeingQuery,
+  useLazyGetAgeingQuery,
+  useGetAgeingTotalsQuery,
+  useLazyGetAgeingTotalsQuery,
+  useGetRentRollQuery,
+  useLazyGetRentRollQuery,
+  useGetRentRollTotalsQuery,
+  useLazyGetRentRollTotalsQuery,
+  useGetChequesOnHandQuery,
+  useLazyGetChequesOnHandQuery,
   useGetTrialBalanceQuery,
   useLazyGetTrialBalanceQuery,
   useGetAccountStatementQuery,

@@ -7,6 +7,7 @@ from liwan.core.models import (
     CompanyRecord,
     Entity,
     Versioned,
+    build_reference,
     build_search_column,
 )
 
@@ -15,7 +16,10 @@ class BankAccount(Versioned, CompanyRecord):
     """One of the company's own accounts at a bank."""
 
     __tablename__ = "bank_accounts"
-    __table_args__ = (UniqueConstraint("company_id", "search_text", info={"column": "name"}),)
+    __table_args__ = (
+        build_reference("account_id", "accounts"),
+        UniqueConstraint("company_id", "search_text", info={"column": "name"}),
+    )
     audited_entity = Entity("bank_account", screen="cheques")
 
     name: Mapped[str]

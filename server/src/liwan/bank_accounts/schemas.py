@@ -57,6 +57,7 @@ class BankAccountResponse(Schema):
     account_id: uuid.UUID | None
     account_code: str | None
     account_name: str | None
+    account_name_ar: str | None
     version: int
 
 

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import exists, update
 from sqlalchemy.orm import aliased
 
+from liwan.cheques.conditions import IS_PAID_OTHERWISE
 from liwan.cheques.models import BounceResolution, Cheque
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidTransitionError
@@ -57,4 +58,27 @@ async def reopen_unreplaced_bounces(
         .filter_by(company_id=context.company.id, bounce_resolution="replaced")
         .where(Cheque.id.in_(bounced_ids), ~has_replacement)
         .values(bounce_resolution=None, version=Cheque.version + 1)
+    )
+
+
+async def store_paid_bounces(context: CompanyContext) -> None:
+    """Store `paid` as the resolution where it holds, and clear it where a void has undone it.
+
+    Reads derive it for the bounces without a resolution, so this keeps those few.
+    """
+    statement = (
+        update(Cheque)
+        .filter_by(company_id=context.company.id, direction="in", status="bounced")
+        .values(version=Cheque.version + 1)
+        .execution_options(synchronize_session=False)
+    )
+    await context.session.execute(
+        statement.where(Cheque.bounce_resolution.is_(None), IS_PAID_OTHERWISE).values(
+            bounce_resolution="paid"
+        )
+    )
+    await context.session.execute(
+        statement.where(Cheque.bounce_resolution == "paid", ~IS_PAID_OTHERWISE).values(
+            bounce_resolution=None
+        )
     )

@@ -2,30 +2,82 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import Boolean, ColumnElement, and_, literal_column
+from sqlalchemy import (
+    BindParameter,
+    Boolean,
+    ColumnElement,
+    and_,
+    case,
+    exists,
+    func,
+    literal_column,
+    select,
+)
 
-from liwan.cheques.models import IS_UNRESOLVED_BOUNCE, Cheque
+from liwan.cheques.models import IS_OPEN, IS_UNRESOLVED_BOUNCE, Cheque
+from liwan.contracts.models import Contract
+from liwan.core.models import join_on
+from liwan.rent.models import Receipt, UnpaidItem
+
+DateValue = date | BindParameter[date]
 
 DUE_SOON_DAY_COUNT = 7
 
 IS_PAYABLE_ON_DUE_DATE = and_(
     Cheque.status == literal_column("'pending'"), Cheque.purpose != literal_column("'guarantee'")
 )
-NEEDS_ACTION: ColumnElement[bool] = literal_column(f"({IS_UNRESOLVED_BOUNCE})", Boolean)
+
+IS_LEASE_CHEQUE = (Cheque.direction == literal_column("'in'")) & exists().where(
+    join_on(Contract, Cheque, Cheque.contract_id), Contract.unit_id.is_not(None)
+).correlate(Cheque)
+# Charges that fell due after the bounce do not count, or each of them would reopen it.
+HAS_UNPAID_RENT = (
+    exists()
+    .where(
+        UnpaidItem.company_id == Cheque.company_id,
+        UnpaidItem.contract_id == Cheque.contract_id,
+        UnpaidItem.due_date <= func.greatest(Cheque.bounce_date, Cheque.due_date),
+    )
+    .correlate(Cheque)
+)
+DEPOSIT_RECEIVED_SINCE_DUE = (
+    select(func.coalesce(func.sum(Receipt.amount), literal_column("0")))
+    .where(
+        Receipt.company_id == Cheque.company_id,
+        Receipt.contract_id == Cheque.contract_id,
+        Receipt.purpose == literal_column("'deposit'"),
+        Receipt.voided_at.is_(None),
+        Receipt.date >= func.least(Cheque.bounce_date, Cheque.due_date),
+    )
+    .correlate(Cheque)
+    .scalar_subquery()
+)
+# Whether the tenant has paid what a bounced cheque was for in another way.
+IS_PAID_OTHERWISE = IS_LEASE_CHEQUE & case(
+    (Cheque.purpose == literal_column("'deposit'"), Cheque.amount <= DEPOSIT_RECEIVED_SINCE_DUE),
+    else_=~HAS_UNPAID_RENT,
+)
+NEEDS_ACTION = literal_column(f"({IS_UNRESOLVED_BOUNCE})", Boolean) & ~IS_PAID_OTHERWISE
+IS_OUTSTANDING = literal_column(IS_OPEN, Boolean) & (
+    (Cheque.status != literal_column("'bounced'")) | ~IS_PAID_OTHERWISE
+)
 
 
-def build_due_soon_condition(today: date) -> ColumnElement[bool]:
-    """Match the pending cheques due from `today` through 7 days later, guarantees aside."""
-    last_date = today + timedelta(days=DUE_SOON_DAY_COUNT)
+def build_due_between_condition(first_date: DateValue, last_date: DateValue) -> ColumnElement[bool]:
+    """Match the pending cheques of both directions in a range of due dates, guarantees aside."""
     return and_(
         # Listing both directions lets the index skip its second column.
         Cheque.direction.in_([literal_column("'in'"), literal_column("'out'")]),
         IS_PAYABLE_ON_DUE_DATE,
-        Cheque.due_date.between(today, last_date),
+        Cheque.due_date.between(first_date, last_date),
     )
 
 
-def build_to_deposit_condition(today: date) -> ColumnElement[bool]:
+def build_due_soon_condition(today: date) -> ColumnElement[bool]:
+    return build_due_between_condition(today, today + timedelta(days=DUE_SOON_DAY_COUNT))
+
+
+def build_to_deposit_condition(today: DateValue) -> ColumnElement[bool]:
     """Match the pending inward cheques whose due date has come, guarantees aside."""
     return and_(
         Cheque.direction == literal_column("'in'"), IS_PAYABLE_ON_DUE_DATE, Cheque.due_date <= today

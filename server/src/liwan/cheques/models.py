@@ -31,6 +31,7 @@ class Cheque(Versioned, CompanyRecord):
     __table_args__ = (
         build_reference("contract_id", "contracts"),
         build_reference("party_id", "parties"),
+        build_reference("account_id", "accounts"),
         build_reference("bank_account_id", "bank_accounts"),
         build_reference("deposit_batch_id", "deposit_batches"),
         build_reference("replaced_cheque_id", "cheques"),
@@ -46,6 +47,7 @@ class Cheque(Versioned, CompanyRecord):
             "AND (cancellation_date IS NOT NULL) = (status = 'cancelled')",
             name="step_dates",
         ),
+        Index(None, "company_id", *LIST_ORDER),
         Index(None, "company_id", "direction", *LIST_ORDER, postgresql_include=FILTER_COLUMNS),
         Index(
             "cheques_by_status_index",

@@ -155,6 +155,7 @@ class ChequeResponse(ChequeSummary):
     account_id: uuid.UUID | None
     account_code: str | None
     account_name: str | None
+    account_name_ar: str | None
     bank_account_id: uuid.UUID | None
     bank_account_name: str | None
     deposit_batch_id: uuid.UUID | None
@@ -172,7 +173,6 @@ class ChequeResponse(ChequeSummary):
     cancellation_date: date | None
     cancellation_reason: str | None
     notes: str | None
-    is_stale: bool = Field(description="Whether it is unpaid 6 months after its due date.")
     has_duplicate: bool = Field(description="Whether another cheque has its number and bank.")
     created_at: datetime
     version: int

@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select
 
+from liwan.bank_accounts.service import validate_posting_account
 from liwan.cheques.bounces import reopen_unreplaced_bounces, resolve_bounce
 from liwan.cheques.models import Cheque
 from liwan.cheques.schemas import ChequeInput, ChequeUpdate
@@ -35,6 +36,7 @@ async def create_cheques(context: CompanyContext, inputs: Sequence[ChequeInput])
 
 
 async def create_cheque(context: CompanyContext, body: ChequeInput) -> uuid.UUID:
+    await validate_posting_account(context, body.account_id)
     if body.replaced_cheque_id is not None:
         body = await prepare_replacement(context, body, body.replaced_cheque_id)
     [cheque_id] = await create_cheques(context, [body])
@@ -100,6 +102,7 @@ async def update_cheque(context: CompanyContext, cheque_id: uuid.UUID, body: Che
     changes = {name: v for name, v in body.get_changes().items() if v != getattr(cheque, name)}
     if cheque.status != "pending" and changes.keys() - {"notes"}:
         raise InvalidTransitionError("cheque", cheque.status, "edit")
+    await validate_posting_account(context, changes.get("account_id"))
     if "contract_id" in changes:
         changes["charge_due_date"] = None
     apply_changes(cheque, changes)

@@ -21,15 +21,16 @@ PREVIOUS_STATUS: dict[ChequeStatus, ChequeStatus] = {
 }
 
 
-async def lock_cheques(context: CompanyContext, cheque_ids: Sequence[uuid.UUID]) -> list[Cheque]:
-    """Lock the cheques in id order, so that overlapping batches cannot deadlock."""
-    cheques = await context.session.scalars(
-        select(Cheque)
-        .where(Cheque.company_id == context.company.id, Cheque.id.in_(cheque_ids))
-        .order_by(Cheque.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
+async def load_cheques(
+    context: CompanyContext, cheque_ids: Sequence[uuid.UUID], *, for_update: bool = False
+) -> list[Cheque]:
+    statement = select(Cheque).where(
+        Cheque.company_id == context.company.id, Cheque.id.in_(cheque_ids)
     )
+    if for_update:
+        # Locking in id order keeps overlapping batches from deadlocking.
+        statement = statement.order_by(Cheque.id).with_for_update(key_share=True)
+    cheques = await context.session.scalars(statement.execution_options(populate_existing=True))
     cheques_by_id = {cheque.id: cheque for cheque in cheques}
     if missing_ids := set(cheque_ids) - cheques_by_id.keys():
         raise NotFoundError("cheque", min(missing_ids))
@@ -70,7 +71,7 @@ async def deposit_cheques(
     deposit_batch_id: uuid.UUID | None = None,
 ) -> list[Cheque]:
     """Without `body.bank_account_id`, use the cheque's own or the company's only bank account."""
-    cheques = await lock_cheques(context, cheque_ids)
+    cheques = await load_cheques(context, cheque_ids, for_update=True)
     deposit_date = body.date or context.today
     validate_transition(context, cheques, "deposited", deposit_date)
     default_id = None if body.bank_account_id else await find_only_bank_account_id(context)
@@ -86,7 +87,7 @@ async def deposit_cheques(
 async def bounce_cheque(
     context: CompanyContext, cheque_id: uuid.UUID, body: TransitionInput
 ) -> None:
-    [cheque] = await lock_cheques(context, [cheque_id])
+    [cheque] = await load_cheques(context, [cheque_id], for_update=True)
     bounce_date = body.date or context.today
     validate_transition(context, [cheque], "bounced", bounce_date)
     cheque.status = "bounced"
@@ -98,7 +99,7 @@ async def bounce_cheque(
 async def cancel_cheques(
     context: CompanyContext, cheque_ids: Sequence[uuid.UUID], body: TransitionInput
 ) -> None:
-    cheques = await lock_cheques(context, cheque_ids)
+    cheques = await load_cheques(context, cheque_ids, for_update=True)
     cancellation_date = body.date or context.today
     validate_transition(context, cheques, "cancelled", cancellation_date)
     for cheque in cheques:

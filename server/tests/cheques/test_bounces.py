@@ -1,0 +1,111 @@
+import pytest
+
+from tests.support.actor import get_error
+from tests.support.cheques import build_cheque_body, create_cheque, list_cheque_numbers
+from tests.support.factories import create_lease
+
+
+@pytest.fixture
+def lease(owner, travel_to):
+    travel_to("2027-01-05")
+    return create_lease(owner, startDate="2027-01-01", endDate="2027-12-31", depositAmount="450")
+
+
+@pytest.fixture
+def bounced(owner, lease):
+    return create_cheque(owner, "bounced", number="1", contractId=lease["id"], dueDate="2027-01-01")
+
+
+def record_receipt(owner, lease, amount, purpose="rent"):
+    body = {"date": "2027-01-05", "amount": amount, "paymentMethod": "cash", "purpose": purpose}
+    return owner.create("/receipts", {"contractId": lease["id"], **body})
+
+
+def list_unresolved_numbers(owner):
+    return list_cheque_numbers(owner, state="needs_action")
+
+
+def test_bounce_leaves_the_debt_and_needs_action(owner, bounced):
+    assert list_unresolved_numbers(owner) == ["1"]
+
+
+def test_replacement_resolves_the_bounce(owner, bounced):
+    create_cheque(owner, number="2", replacedChequeId=bounced["id"])
+
+    assert owner.read(f"/cheques/{bounced['id']}")["bounceResolution"] == "replaced"
+
+
+def test_replacement_pays_the_same_charge_of_the_same_lease(owner, lease, bounced):
+    replacement = create_cheque(owner, replacedChequeId=bounced["id"], dueDate="2027-01-20")
+
+    assert (replacement["contractId"], replacement["chargeDueDate"]) == (lease["id"], "2027-01-01")
+
+
+def test_presenting_the_same_cheque_again_is_no_duplicate(owner, bounced):
+    assert create_cheque(owner, number="1", replacedChequeId=bounced["id"])["hasDuplicate"] is False
+
+
+def test_cancelling_the_only_replacement_reopens_the_bounce(owner, bounced):
+    create_cheque(owner, "cancelled", number="2", replacedChequeId=bounced["id"])
+
+    assert list_unresolved_numbers(owner) == ["1"]
+
+
+def test_cancelling_one_of_two_replacements_keeps_the_bounce_resolved(owner, bounced):
+    create_cheque(owner, number="2", replacedChequeId=bounced["id"])
+
+    create_cheque(owner, "cancelled", number="3", replacedChequeId=bounced["id"])
+
+    assert list_unresolved_numbers(owner) == []
+
+
+def test_only_a_bounced_cheque_can_be_replaced(owner):
+    body = build_cheque_body(replacedChequeId=create_cheque(owner)["id"])
+
+    assert get_error(owner.post("/cheques", body)) == (409, "invalid_transition")
+
+
+def test_dismissal_resolves_the_bounce(owner, bounced):
+    owner.create(f"/cheques/{bounced['id']}/dismiss")
+
+    assert list_unresolved_numbers(owner) == []
+
+
+def test_paying_the_balance_resolves_the_bounce(owner, lease, bounced):
+    record_receipt(owner, lease, "450")
+
+    assert list_cheque_numbers(owner, state="open") == []
+
+
+def test_part_payment_leaves_the_bounce_unresolved(owner, lease, bounced):
+    record_receipt(owner, lease, "449.999")
+
+    assert list_unresolved_numbers(owner) == ["1"]
+
+
+def test_later_charge_does_not_reopen_a_paid_bounce(owner, lease, bounced, travel_to):
+    record_receipt(owner, lease, "450")
+
+    travel_to("2027-02-10")
+
+    assert list_unresolved_numbers(owner) == []
+
+
+def test_voiding_the_payment_reopens_the_bounce(server, owner, lease, bounced, travel_to):
+    receipt = record_receipt(owner, lease, "450")
+    server.run_daily_tasks(owner)
+
+    owner.create(f"/receipts/{receipt['id']}/void", {"reason": "Wrong lease"})
+    travel_to("2027-01-06")
+    server.run_daily_tasks(owner)
+
+    assert list_unresolved_numbers(owner) == ["1"]
+
+
+@pytest.mark.parametrize(("purpose", "expected_numbers"), [("rent", ["7"]), ("deposit", [])])
+def test_only_a_deposit_receipt_resolves_a_bounced_deposit(owner, lease, purpose, expected_numbers):
+    create_cheque(owner, "bounced", number="7", contractId=lease["id"], purpose="deposit")
+
+    record_receipt(owner, lease, "450", purpose)
+
+    assert list_unresolved_numbers(owner) == expected_numbers
