@@ -589,6 +589,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Contract'],
       }),
+      listCustomerLeases: build.query<ListCustomerLeasesApiResponse, ListCustomerLeasesApiArg>({
+        query: (queryArg) => ({
+          url: `/customer-leases`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Contract'],
+      }),
       getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
         query: () => ({ url: `/dashboard` }),
         providesTags: ['Dashboard'],
@@ -921,6 +931,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
             cursor: queryArg.cursor,
             search: queryArg.search,
+            targetId: queryArg.targetId,
           },
         }),
         providesTags: ['Unit'],
@@ -1852,6 +1863,11 @@ export type DeleteContractApiResponse = unknown;
 export type DeleteContractApiArg = {
   id: string;
 };
+export type ListCustomerLeasesApiResponse = /** status 200 Successful Response */ PageCustomerLease;
+export type ListCustomerLeasesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
 export type GetDashboardApiResponse = /** status 200 Successful Response */ Dashboard;
 export type GetDashboardApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
@@ -2074,6 +2090,7 @@ export type ListTargetsApiArg = {
   limit?: number;
   cursor?: string | null;
   search?: string | null;
+  targetId?: string | null;
 };
 export type ListVisitsApiResponse = /** status 200 Successful Response */ PageVisitSummary;
 export type ListVisitsApiArg = {
@@ -3065,6 +3082,29 @@ export type LeaseUpdate = {
   depositAmount?: string | null;
   notes?: string | null;
   schedule?: InstallmentInput[] | null;
+};
+export type CustomerLease = {
+  id: string;
+  /** Shown as C-0042. */
+  number: number;
+  startDate: string;
+  endDate: string;
+  unitId: string;
+  unitCode: string;
+  unitType: 'flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other';
+  buildingId: string;
+  buildingName: string;
+  /** What the tenant owes today. A credit is negative. */
+  balance: string;
+  overdueAmount: string;
+  /** The first unpaid due date from today on. */
+  nextPaymentDate: string | null;
+  /** What is unpaid on that date. */
+  nextPaymentAmount: string | null;
+};
+export type PageCustomerLease = {
+  items: CustomerLease[];
+  nextCursor: string | null;
 };
 export type Dashboard = {
   vacantUnitCount: number | null;
@@ -4169,6 +4209,8 @@ export const {
   useLazyGetContractQuery,
   useUpdateContractMutation,
   useDeleteContractMutation,
+  useListCustomerLeasesQuery,
+  useLazyListCustomerLeasesQuery,
   useGetDashboardQuery,
   useLazyGetDashboardQuery,
   useGetHealthQuery,

@@ -30,6 +30,22 @@ def test_customer_cannot_target_another_building(owner, tenant):
     assert get_field_errors(tenant.actor.post("/requests", body)) == {"targetId": "not_found"}
 
 
+def test_customer_cannot_target_the_unit_next_door(server, owner, tenant):
+    floor_id = owner.read(f"/units/{tenant.unit_id}")["floorId"]
+    unit_id = create_unit(owner, floorId=floor_id, code="102")["id"]
+    add_tenant(server, owner, unitId=unit_id)
+
+    responses = [
+        tenant.actor.post("/requests", build_request_body(unit_id)),
+        tenant.actor.post("/visits", {"unitId": unit_id, "start": MONDAY_MORNING}),
+    ]
+
+    assert list(map(get_field_errors, responses)) == [
+        {"targetId": "not_found"},
+        {"unitId": "not_found"},
+    ]
+
+
 def test_former_tenant_cannot_book_through_an_old_request(owner, tenant):
     request = create_request(tenant.actor, tenant.unit_id)
     owner.create(f"/contracts/{tenant.lease['id']}/terminate")

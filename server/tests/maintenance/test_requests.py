@@ -71,6 +71,13 @@ def test_search_finds_description_number_and_unit(owner, search):
     assert list_ids(owner, "/requests", search=search) == [request["id"]]
 
 
+def test_search_finds_a_building_request_by_the_building_name(owner):
+    building = create_building(owner, name="Salmiya Tower")
+    request = create_request(owner, building["id"], targetType="building")
+
+    assert list_ids(owner, "/requests", search="salmiya") == [request["id"]]
+
+
 def test_done_request_cannot_be_started(owner):
     path = f"/requests/{create_request(owner)['id']}"
     owner.create(f"{path}/complete")

@@ -3,7 +3,7 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, or_, select
 
 from liwan.auth.models import User
 from liwan.companies.staff import select_member_name
@@ -17,7 +17,7 @@ from liwan.maintenance.schemas import RequestQuery
 from liwan.maintenance.targets import filter_by_location, list_location_columns
 from liwan.maintenance.visibility import build_comment_condition, build_request_condition
 from liwan.parties.models import Party
-from liwan.properties.models import Unit
+from liwan.properties.models import Building, Unit
 
 SELECT_SUMMARIES = select(
     ServiceRequest.id,
@@ -56,12 +56,19 @@ def format_request_number(number: int) -> str:
 
 
 def build_request_search_condition(context: CompanyContext, search: str) -> ColumnElement[bool]:
-    """Match the request's number and description, or its unit's building name and code."""
+    """Match the request's number and description, or the name of its building or unit."""
     unit_ids = select(Unit.id).where(
         Unit.company_id == context.company.id, build_search_condition(Unit.search_text, search)
     )
-    matches_text = build_search_condition(ServiceRequest.search_text, search)
-    return matches_text | ServiceRequest.unit_id.in_(unit_ids)
+    building_ids = select(Building.id).where(
+        Building.company_id == context.company.id,
+        build_search_condition(Building.search_text, search),
+    )
+    return or_(
+        build_search_condition(ServiceRequest.search_text, search),
+        ServiceRequest.unit_id.in_(unit_ids),
+        ServiceRequest.unit_id.is_(None) & ServiceRequest.building_id.in_(building_ids),
+    )
 
 
 async def list_requests(context: CompanyContext, query: RequestQuery) -> RowPage:

@@ -5,7 +5,7 @@ from fastapi import Query
 
 from liwan.companies.access import AnyMember, require_permission
 from liwan.core.context import CompanyContext
-from liwan.core.paging import Page, PageQuery, SearchQuery
+from liwan.core.paging import Page, PageQuery
 from liwan.core.routing import create_router
 from liwan.maintenance import request_queries, request_service, targets
 from liwan.maintenance.schemas import (
@@ -16,6 +16,7 @@ from liwan.maintenance.schemas import (
     RequestQuery,
     RequestSummary,
     RequestUpdate,
+    TargetQuery,
     TargetResponse,
 )
 
@@ -30,7 +31,7 @@ CanDelete = Annotated[CompanyContext, require_permission("requests", "delete")]
 
 
 @target_router.get("", response_model=Page[TargetResponse])
-async def list_targets(context: AnyMember, query: Annotated[SearchQuery, Query()]) -> object:
+async def list_targets(context: AnyMember, query: Annotated[TargetQuery, Query()]) -> object:
     return await targets.list_targets(context, query)
 
 

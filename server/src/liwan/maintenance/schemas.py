@@ -25,6 +25,10 @@ AllowNonWorkingDay = Annotated[
 ]
 
 
+class TargetQuery(SearchQuery):
+    target_id: uuid.UUID | None = None
+
+
 class TargetResponse(Schema):
     target_type: TargetType
     id: uuid.UUID

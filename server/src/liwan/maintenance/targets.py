@@ -10,11 +10,11 @@ from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError
 from liwan.core.models import select_label
-from liwan.core.paging import RowPage, SearchQuery, fetch_page
+from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import get_referenced_record
 from liwan.core.text import build_search_condition
 from liwan.maintenance.models import ServiceRequest, TargetType, Visit
-from liwan.maintenance.schemas import LocationQuery
+from liwan.maintenance.schemas import LocationQuery, TargetQuery
 from liwan.occupancy.status import IS_CURRENT
 from liwan.properties.models import Building, Unit
 
@@ -73,7 +73,7 @@ def select_current_leases(context: CompanyContext, *columns: Any) -> Select[*tup
     )
 
 
-async def list_targets(context: CompanyContext, query: SearchQuery) -> RowPage:
+async def list_targets(context: CompanyContext, query: TargetQuery) -> RowPage:
     """List each building followed by its units. A customer gets only the ones that they rent."""
     if not context.is_customer and not context.has_permission("visits", "create"):
         context.check_permission("requests", "create")
@@ -91,8 +91,13 @@ async def list_targets(context: CompanyContext, query: SearchQuery) -> RowPage:
         )
         units = units.where(Unit.id.in_(leases))
         buildings = buildings.where(Building.id.in_(leases.with_only_columns(Contract.building_id)))
-    # A unit's sort key starts with its building's.
-    targets = union_all(buildings, units).subquery("targets")
+    if query.target_id:
+        buildings = buildings.where(Building.id == query.target_id)
+        units = units.where(Unit.id == query.target_id)
+    # A unit's sort key starts with its building's. Sorted branches are merged from their indexes.
+    targets = union_all(
+        buildings.order_by(Building.sort_key, Building.id), units.order_by(Unit.sort_key, Unit.id)
+    ).subquery("targets")
     order_by = [targets.c.sort_key, targets.c.id]
     return await fetch_page(context.session, select(targets), query, order_by=order_by)
 
