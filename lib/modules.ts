@@ -39,6 +39,7 @@ const MODULES: AppModule[] = [
   { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart-outline', tone: 'success', group: 'work', screen: ['accounting', 'payments'] },
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 
+  { name: 'audit-log', labelKey: 'audit.title', icon: 'time-outline', tone: 'neutral', group: 'company', screen: 'audit' },
   { name: 'settings', labelKey: 'settings.title', icon: 'settings-outline', tone: 'neutral', group: 'personal', audiences: EVERYONE },
 ];
 

@@ -1,7 +1,8 @@
 /**
  * Tells an audit event in sentences. A feature makes its records readable with these sections of
  * its locale files: `auditEntities.<entity>`, `auditFields.<entity>.<field>`, and optionally
- * `auditValues.<entity>.<field>` (gets `value`) and `auditSentences.<entity>.<action>` (gets `label`).
+ * `auditValues.<entity>.<field>` (gets `value`) and `auditSentences.<entity>.<action>` (gets `label`
+ * and `parentLabel`).
  */
 import type { TFunction } from 'i18next';
 
@@ -76,21 +77,28 @@ function describeChange(
   return oldValue ? t('activity.cleared', { field, oldValue }) : undefined;
 }
 
+export function describeChanges(
+  t: TFunction,
+  formatter: Formatter,
+  { entity, changes }: AuditEventResponse,
+): string[] {
+  return changes.flatMap((change) => describeChange(t, formatter, entity, change) ?? []);
+}
+
 export function describeAuditEvent(
   t: TFunction,
   formatter: Formatter,
   event: AuditEventResponse,
 ): AuditEventDescription {
-  const { entity, action, label } = event;
+  const { entity, action, label, parentLabel } = event;
   const entityName = translateCode(t, `auditEntities.${entity}`) ?? t('activity.unknownEntity');
   const record = label ? `${entityName} ${formatter.formatName(label)}` : entityName;
-  const changes = action === 'update' ? event.changes : [];
 
   return {
     title:
-      translateCode(t, `auditSentences.${entity}.${action}`, { label }) ??
+      translateCode(t, `auditSentences.${entity}.${action}`, { label, parentLabel }) ??
       t(SENTENCE_KEYS[action], { record }),
-    changes: changes.flatMap((change) => describeChange(t, formatter, entity, change) ?? []),
+    changes: action === 'update' ? describeChanges(t, formatter, event) : [],
     caption: formatter.joinDetails(
       event.userName,
       formatter.formatTimestamp(event.at),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ContractSection } from '@/components/contracts/ContractSection';
+import { useInviteCustomerAction } from '@/components/team/useInviteCustomerAction';
 import {
   type Action,
   DetailScreen,
@@ -12,6 +13,7 @@ import {
   RowGroup,
 } from '@/components/ui';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type PartyResponse, useDeletePartyMutation } from '@/store/api';
@@ -29,6 +31,8 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
   const { t } = useTranslation();
   const { formatIdentifier } = useFormatter();
   const { canEdit, canDelete } = usePermission('parties');
+  const inviteAction = useInviteCustomerAction(id);
+  const historyAction = useHistoryAction('party', id);
   const { callPhone, composeEmail } = useContactLinks();
   const [deleteParty] = useDeletePartyMutation();
 
@@ -50,7 +54,7 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
     <DetailScreen
       title={t('parties.detailTitle')}
       query={query}
-      menuActions={[canEdit && editAction, canDelete && deleteAction]}
+      menuActions={[canEdit && editAction, inviteAction, historyAction, canDelete && deleteAction]}
       footerActions={[
         !!phone && {
           label: t('parties.call'),

@@ -12,6 +12,7 @@ import {
   StackScreen,
 } from '@/components/ui';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type BuildingResponse, useDeleteBuildingMutation } from '@/store/api';
@@ -35,6 +36,7 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatter();
   const { canCreate, canEdit, canDelete } = usePermission('properties');
+  const historyAction = useHistoryAction('building', id);
   const [status, setStatus] = useState<UnitStatus>();
   const [openSheet, setOpenSheet] = useState<'building' | 'floor' | 'batch' | null>(null);
   const floorsQuery = useBuildingFloors(id, status);
@@ -74,6 +76,7 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
           icon: 'create-outline',
           onPress: () => setOpenSheet('building'),
         },
+        historyAction,
         canDelete && deleteAction,
       ]}
     >

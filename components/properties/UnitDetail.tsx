@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type UnitResponse, useDeleteUnitMutation } from '@/store/api';
@@ -34,6 +35,7 @@ export function UnitDetail({ unit, query }: UnitDetailProps) {
   const formatter = useFormatter();
   const { today } = useActiveCompany();
   const { canEdit, canDelete } = usePermission('properties');
+  const historyAction = useHistoryAction('unit', id);
   const canViewContracts = usePermission('contracts').canView;
   const [deleteUnit] = useDeleteUnitMutation();
 
@@ -56,6 +58,7 @@ export function UnitDetail({ unit, query }: UnitDetailProps) {
           icon: 'create-outline',
           onPress: () => router.push(`/units/${id}/edit`),
         },
+        historyAction,
         canDelete && deleteAction,
       ]}
     >

@@ -53,6 +53,7 @@ export function getFieldErrorMessage(
 ): string {
   const { params } = error;
   return (
+    translateCode(t, `errorReasons.${fieldError.code}.${params.reason}`, params) ??
     translateCode(t, `fieldErrorCodes.${fieldError.code}`, params) ??
     translateCode(t, `errorCodes.${fieldError.code}`, params) ??
     t('errors.fieldErrorCodes.invalid')

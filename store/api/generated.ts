@@ -492,6 +492,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             search: queryArg.search,
             isTechnician: queryArg.isTechnician,
+            screen: queryArg.screen,
           },
         }),
         providesTags: ['Membership'],
@@ -1428,7 +1429,13 @@ const injectedRtkApi = api
         RequestEmailVerificationApiResponse,
         RequestEmailVerificationApiArg
       >({
-        query: () => ({ url: `/auth/email-verifications`, method: 'POST' }),
+        query: (queryArg) => ({
+          url: `/auth/email-verifications`,
+          method: 'POST',
+          params: {
+            keepRecentCode: queryArg.keepRecentCode,
+          },
+        }),
         invalidatesTags: ['Auth'],
       }),
       confirmEmailVerification: build.mutation<
@@ -1802,6 +1809,21 @@ export type ListStaffApiArg = {
   cursor?: string | null;
   search?: string | null;
   isTechnician?: boolean | null;
+  /** Selects those who can view it. */
+  screen?:
+    | (
+        | 'contracts'
+        | 'properties'
+        | 'parties'
+        | 'payments'
+        | 'cheques'
+        | 'accounting'
+        | 'cases'
+        | 'requests'
+        | 'visits'
+        | 'audit'
+      )
+    | null;
 };
 export type ListHolidaysApiResponse = /** status 200 Successful Response */ PageHolidayResponse;
 export type ListHolidaysApiArg = {
@@ -2428,7 +2450,10 @@ export type CreateSessionApiArg = {
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
 export type RequestEmailVerificationApiResponse = unknown;
-export type RequestEmailVerificationApiArg = void;
+export type RequestEmailVerificationApiArg = {
+  /** Send nothing if the last code lasts 5 more minutes. */
+  keepRecentCode?: boolean;
+};
 export type ConfirmEmailVerificationApiResponse = unknown;
 export type ConfirmEmailVerificationApiArg = {
   codeInput: CodeInput;

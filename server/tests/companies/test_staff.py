@@ -1,4 +1,5 @@
 import uuid
+from functools import partial
 
 import pytest
 
@@ -45,3 +46,18 @@ def test_removed_member_is_no_assignee(server, owner):
 
     with pytest.raises(InvalidFieldError, match="not active staff"):
         server.call_service(owner, get_assignee, uuid.UUID(member.membership_id))
+
+
+def test_directory_filters_the_viewers_of_a_screen(server, owner):
+    viewer = server.add_member(owner, permissions={"cases": ["view"]})
+    server.add_member(owner, permissions={"cheques": ["view"]})
+
+    assert list_staff_ids(owner, screen="cases") == {owner.membership_id, viewer.membership_id}
+
+
+def test_assignee_must_be_able_to_view_the_screen(server, owner):
+    server.add_member(owner, permissions={"cases": ["view"]})
+    member_id = uuid.UUID(server.add_member(owner).membership_id)
+
+    with pytest.raises(InvalidFieldError, match="cannot view"):
+        server.call_service(owner, partial(get_assignee, screen="cases"), member_id)

@@ -64,6 +64,14 @@ def test_new_code_replaces_the_previous_one(server):
     assert get_field_errors(confirm_code(user, first_code)) == INCORRECT_CODE
 
 
+def test_recent_code_is_kept_on_request(server):
+    user = sign_up(server, generate_email())
+
+    user.post("/auth/email-verifications?keepRecentCode=true")
+
+    assert len(list_mail(server, user.email)) == 1
+
+
 def test_ten_failures_block_even_a_new_correct_code(server):
     user = server.create_user(is_verified=False)
     for _ in range(10):

@@ -9,12 +9,13 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.auth.models import CodePurpose, EmailCode, User
-from liwan.core.errors import InvalidFieldError
+from liwan.core.errors import ErrorParams, InvalidFieldError
 from liwan.core.models import get_current_time
 from liwan.core.settings import Settings
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=15)
+ERROR_PARAMS: ErrorParams = {"reason": "email_code"}
 
 
 def hash_code(settings: Settings, user: User, purpose: CodePurpose, code: str) -> bytes:
@@ -39,6 +40,12 @@ async def issue_code(
     return code
 
 
+async def has_recent_code(session: AsyncSession, user_id: uuid.UUID, purpose: CodePurpose) -> bool:
+    """Return whether the user has a code with a third of its lifetime left."""
+    row = await session.get(EmailCode, (user_id, purpose))
+    return row is not None and row.expires_at - get_current_time() > CODE_LIFETIME / 3
+
+
 async def redeem_code(
     session: AsyncSession, settings: Settings, user: User | None, purpose: CodePurpose, code: str
 ) -> User:
@@ -49,9 +56,13 @@ async def redeem_code(
         and row
         and hmac.compare_digest(row.code_hash, hash_code(settings, user, purpose, code))
     ):
-        raise InvalidFieldError("code", "incorrect", "code is not the newest code of the address")
+        raise InvalidFieldError(
+            "code", "incorrect", "code is not the newest code of the address", ERROR_PARAMS
+        )
     if row.expires_at <= get_current_time():
-        raise InvalidFieldError("code", "expired", f"code is older than {CODE_LIFETIME}")
+        raise InvalidFieldError(
+            "code", "expired", f"code is older than {CODE_LIFETIME}", ERROR_PARAMS
+        )
     await session.delete(row)
     user.email_verified_at = user.email_verified_at or get_current_time()
     return user

@@ -87,6 +87,7 @@ class ScreenPermission(Schema):
 
 class StaffQuery(SearchQuery):
     is_technician: bool | None = None
+    screen: Screen | None = Field(default=None, description="Selects those who can view it.")
 
 
 class StaffResponse(Schema):

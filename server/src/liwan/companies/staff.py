@@ -3,19 +3,28 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import ScalarSelect, Text, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, Text, exists, func, select
 
 from liwan.auth.models import User
-from liwan.companies.models import Membership
+from liwan.companies.models import Membership, Permission
 from liwan.companies.schemas import StaffQuery
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError
 from liwan.core.models import join_on
 from liwan.core.paging import RowPage, fetch_page
+from liwan.core.permissions import Screen
 from liwan.core.records import get_referenced_record
 from liwan.core.text import build_search_condition
 
 NORMALIZED_NAME = func.normalize_text(User.display_name, type_=Text).label("normalized_name")
+
+
+def build_viewer_condition(screen: Screen) -> ColumnElement[bool]:
+    return Membership.role.in_(["owner", "admin"]) | exists().where(
+        join_on(Membership, Permission, Permission.membership_id),
+        Permission.screen == screen,
+        Permission.can_view,
+    )
 
 
 async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
@@ -38,6 +47,8 @@ async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
     )
     if query.is_technician is not None:
         statement = statement.where(Membership.is_technician == query.is_technician)
+    if query.screen:
+        statement = statement.where(build_viewer_condition(query.screen))
     order_by = [NORMALIZED_NAME, Membership.id]
     return await fetch_page(context.session, statement, query, order_by=order_by)
 
@@ -48,6 +59,7 @@ async def get_assignee(
     field: str = "assigneeId",
     *,
     require_technician: bool = False,
+    screen: Screen | None = None,
 ) -> Membership:
     """Return the active staff membership that the body's `field` names, or raise a field error."""
     membership = await get_referenced_record(context, Membership, membership_id, field)
@@ -55,6 +67,12 @@ async def get_assignee(
         raise InvalidFieldError(field, "not_found", f"{field}={membership_id} is not active staff")
     if require_technician and not membership.is_technician:
         raise InvalidFieldError(field, "not_allowed", f"{field}={membership_id} is no technician")
+    if screen and not await context.session.scalar(
+        select(build_viewer_condition(screen)).where(
+            Membership.company_id == context.company.id, Membership.id == membership_id
+        )
+    ):
+        raise InvalidFieldError(field, "not_allowed", f"{field} cannot view screen={screen}")
     return membership
 
 

@@ -107,5 +107,8 @@ def check_date_range(holiday: Holiday) -> None:
         raise InvalidFieldError("endDate", "not_after_start", "endDate must not precede date")
     if day_count > MAX_DAY_COUNT:
         raise InvalidFieldError(
-            "endDate", "too_large", f"a holiday has at most {MAX_DAY_COUNT} days, not {day_count}"
+            "endDate",
+            "too_large",
+            f"a holiday has at most {MAX_DAY_COUNT} days, not {day_count}",
+            {"reason": "holiday_length", "maxDayCount": MAX_DAY_COUNT},
         )

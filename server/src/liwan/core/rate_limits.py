@@ -58,7 +58,10 @@ async def count_attempt(session: AsyncSession, limit: RateLimit, subject: str) -
         raise ApiError(
             "rate_limited",
             f"{limit.name} allows {limit.max_attempt_count} attempts in {limit.window}",
-            params={"retryAfterSeconds": math.ceil((expires_at - now).total_seconds())},
+            params={
+                "reason": limit.name,
+                "retryAfterSeconds": math.ceil((expires_at - now).total_seconds()),
+            },
         )
 
 

@@ -5,7 +5,7 @@ import uuid
 from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from liwan.companies.models import Company, Membership
+from liwan.companies.models import Membership
 from liwan.core.errors import ApiError
 from liwan.team.rules import is_last_owner, lock_team
 
@@ -63,11 +63,10 @@ async def close_team(session: AsyncSession, owner: Membership) -> None:
     """Withdraw the invitations of a company whose only active member is `owner`."""
     is_colleague = (Membership.company_id == owner.company_id) & (Membership.id != owner.id)
     if await session.scalar(select(exists().where(is_colleague, Membership.status == "active"))):
-        company = await session.get_one(Company, owner.company_id)
         raise ApiError(
             "last_owner",
-            f"the user is the last owner of company {company.id}, which has other members",
-            params={"companyNameAr": company.name_ar, "companyNameEn": company.name_en},
+            f"the user is the last owner of company {owner.company_id}, which has other members",
+            params={"reason": "account_deletion", "companyId": str(owner.company_id)},
         )
     await session.execute(
         update(Membership)

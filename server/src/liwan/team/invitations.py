@@ -43,6 +43,7 @@ async def create_membership(context: CompanyContext, body: InvitationInput) -> M
             "duplicate_record",
             f"email already has a membership with status={membership.status}",
             fields={"email": "duplicate"},
+            params={"reason": "membership"},
         )
     membership.user_id = user_id
     membership.invite_email = body.email

@@ -1,4 +1,6 @@
-from fastapi import Request
+from typing import Annotated
+
+from fastapi import Query, Request
 
 from liwan.auth.access import DetachedUser, SignedInUser, get_client_source
 from liwan.auth.sessions import end_session
@@ -16,6 +18,7 @@ from liwan.users.schemas import (
     SignInInput,
     SignUpInput,
     UserUpdate,
+    VerificationQuery,
 )
 from liwan.users.sign_in import sign_in, sign_up
 
@@ -47,8 +50,10 @@ async def delete_session(context: SignedInUser) -> None:
 
 
 @auth_router.post("/email-verifications", status_code=204)
-async def request_email_verification(context: SignedInUser) -> None:
-    await verification.request_verification(context)
+async def request_email_verification(
+    context: SignedInUser, query: Annotated[VerificationQuery, Query()]
+) -> None:
+    await verification.request_verification(context, keep_recent_code=query.keep_recent_code)
 
 
 @auth_router.post("/email-verifications/confirm", status_code=204, tags=["Me"])

@@ -1,7 +1,7 @@
 import uuid
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from liwan.companies.schemas import CompanyResponse, ScreenPermission
 from liwan.core.countries import Locale
@@ -26,6 +26,12 @@ class SignInInput(Input):
 
 class SessionToken(Schema):
     token: str
+
+
+class VerificationQuery(Schema):
+    keep_recent_code: bool = Field(
+        default=False, description="Send nothing if the last code lasts 5 more minutes."
+    )
 
 
 class CodeInput(Input):

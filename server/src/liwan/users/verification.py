@@ -10,7 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.auth.access import UserContext
-from liwan.auth.codes import issue_code, redeem_code, revoke_codes
+from liwan.auth.codes import has_recent_code, issue_code, redeem_code, revoke_codes
 from liwan.auth.models import CodePurpose, User
 from liwan.auth.passwords import hash_password
 from liwan.auth.sessions import end_user_sessions, start_session
@@ -41,10 +41,13 @@ async def mail_code(
         await queue_mail(session, email, user.locale, build_code_mail(user.locale, purpose, code))
 
 
-async def request_verification(context: UserContext) -> None:
-    if not context.is_email_verified:
-        settings = context.runtime.settings
-        await mail_code(context.session, settings, context.email, "email_verification")
+async def request_verification(context: UserContext, *, keep_recent_code: bool) -> None:
+    session = context.session
+    if context.is_email_verified:
+        return
+    if keep_recent_code and await has_recent_code(session, context.user_id, "email_verification"):
+        return
+    await mail_code(session, context.runtime.settings, context.email, "email_verification")
 
 
 async def confirm_verification(context: UserContext, code: str) -> None:
