@@ -8,10 +8,11 @@ from sqlalchemy import exists, or_, select
 from liwan.contracts import service as contracts
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
-from liwan.core.errors import InvalidFieldError, NotFoundError
+from liwan.core.errors import ApiError, InvalidFieldError, NotFoundError
 from liwan.core.records import delete_record, get_record
 from liwan.leasing.payment_plans import resolve_schedule
 from liwan.leasing.schemas import LeaseUpdate
+from liwan.ledger.models import JournalEntry
 from liwan.rent.charges import list_rent_charges, replace_schedule
 from liwan.rent.deposits import delete_planned_move, plan_deposit_moves
 from liwan.rent.leases import lock_contracts, synchronize_leases
@@ -135,6 +136,15 @@ async def delete_lease(context: CompanyContext, contract_id: uuid.UUID) -> None:
         await delete_planned_move(context, previous.id)
     await context.session.flush()
     await delete_record(context, contract)
+    is_own_entry = (JournalEntry.company_id == context.company.id) & (
+        JournalEntry.group_id == contract_id
+    )
+    if await has_rows(context, is_own_entry):
+        raise ApiError(
+            "record_in_use",
+            f"contract {contract_id} has posted entries",
+            params={"usedBy": "journal_entry"},
+        )
     if previous and previous.is_lease:
         await synchronize_leases(context, [previous])
 
