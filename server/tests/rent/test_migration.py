@@ -5,13 +5,15 @@ from alembic.script import ScriptDirectory
 from dev.server.databases import build_alembic_config, create_temporary_database, migrate_database
 
 INSERT_COMPANY = """
-INSERT INTO users (email, password_hash, display_name, locale) VALUES ('a@example.com', '', '', 'en');
+INSERT INTO users (email, password_hash, display_name, locale)
+VALUES ('a@example.com', '', '', 'en');
 INSERT INTO companies (
     name_ar, name_en, country, currency, time_zone, weekend_days, default_locale, created_by
 ) SELECT 'خور', 'Khor', 'AE', 'AED', 'Asia/Dubai', '{6,7}', 'en', id FROM users;
 INSERT INTO parties (company_id, name, kind) SELECT id, 'Dana', 'company' FROM companies;
 INSERT INTO buildings (company_id, name) SELECT id, 'Tower' FROM companies;
-INSERT INTO floors (company_id, building_id, label, level) SELECT company_id, id, '1', 1 FROM buildings;
+INSERT INTO floors (company_id, building_id, label, level)
+SELECT company_id, id, '1', 1 FROM buildings;
 INSERT INTO units (company_id, building_id, floor_id, code, type)
 SELECT company_id, building_id, id, code::text, 'shop' FROM floors, generate_series(1, 3) code;
 INSERT INTO contracts (

@@ -1,13 +1,15 @@
 import uuid
 from typing import Annotated
 
-from fastapi import Query
+from fastapi import Query, Response
 
 from liwan.companies.access import require_permission
 from liwan.core.context import CompanyContext
 from liwan.core.paging import Page
 from liwan.core.routing import create_router
-from liwan.rent import charges, queries, receipts
+from liwan.documents.pdf import PDF_MEDIA_TYPE
+from liwan.documents.reports import build_file_response
+from liwan.rent import charges, queries, receipts, voucher
 from liwan.rent.schemas import (
     ChargeQuery,
     ChargeResponse,
@@ -58,3 +60,10 @@ async def get_receipt(context: CanView, id: uuid.UUID) -> object:
 async def void_receipt(context: CanEdit, id: uuid.UUID, body: VoidInput | None = None) -> object:
     await receipts.void_receipt(context, id, body.reason if body else None)
     return await queries.get_receipt(context, id)
+
+
+@receipt_router.get(
+    "/{id}/voucher", response_class=Response, responses={200: {"content": {PDF_MEDIA_TYPE: {}}}}
+)
+async def get_receipt_voucher(context: CanView, id: uuid.UUID) -> Response:
+    return build_file_response(await voucher.render_voucher(context, id))
