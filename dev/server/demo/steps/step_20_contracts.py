@@ -1,4 +1,5 @@
 import uuid
+import zlib
 from datetime import date, timedelta
 from decimal import Decimal
 from itertools import cycle
@@ -48,6 +49,7 @@ COMPANY_NAMES = [
     "Sanad Typing",
 ]
 PHONE_PREFIXES = {"KW": "+965 5550 ", "AE": "+971 50 555 "}
+BANK_NAMES = {"KW": ["NBK", "KFH", "Gulf Bank"], "AE": ["FAB", "Emirates NBD", "ADCB"]}
 MONTHLY_RENTS = {
     "KW": {"flat": 380, "office": 450, "shop": 750},
     "AE": {"flat": 5000, "office": 7500},
@@ -74,7 +76,7 @@ async def add_demo_data(context: CompanyContext) -> None:
             ),
         )
         end_date = context.today + timedelta(days=remaining_days)
-        leases.append(await add_lease(context, unit, party.id, end_date))
+        leases.append(await add_lease(context, unit, party.id, end_date, accepts_cheques=True))
 
     await update_lease(
         context, leases[0].id, LeaseUpdate(notes="Includes one covered parking space.")
@@ -97,11 +99,21 @@ async def add_vacant_unit_history(context: CompanyContext, unit: Unit) -> None:
 
 
 async def add_lease(
-    context: CompanyContext, unit: Unit, party_id: uuid.UUID, end_date: date, status: str = "active"
+    context: CompanyContext,
+    unit: Unit,
+    party_id: uuid.UUID,
+    end_date: date,
+    *,
+    status: str = "active",
+    accepts_cheques: bool = False,
 ) -> Contract:
     country = context.company.country
     monthly_rent = Decimal(MONTHLY_RENTS[country][unit.type])
     is_residential = unit.type == "flat"
+    is_monthly = is_residential and country == "KW"
+    has_cheques = accepts_cheques and not is_monthly
+    # Any number that differs between leases and repeats between runs.
+    seed = zlib.crc32(f"{unit.code}{(end_date - context.today).days}".encode())
     body = LeaseInput(
         party_ids=[party_id],
         unit_id=unit.id,
@@ -109,8 +121,10 @@ async def add_lease(
         start_date=end_date + timedelta(days=1) - relativedelta(years=1),
         end_date=end_date,
         status=status,
-        payment_interval_months=1 if is_residential and country == "KW" else 3,
+        payment_interval_months=1 if is_monthly else 3,
         vat_rate=0 if is_residential else COUNTRIES[country].commercial_vat_rate,
         deposit_amount=monthly_rent,
+        cheque_bank=BANK_NAMES[country][seed % 3],
+        first_cheque_number=f"{seed % 9000:06}" if has_cheques else None,
     )
     return await create_lease(context, body)
