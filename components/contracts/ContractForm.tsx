@@ -6,7 +6,7 @@ import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useInitialValue } from '@/hooks/useInitialValue';
 import { useFormatter } from '@/lib/format';
 import {
-  type ContractInput,
+  type LeaseInput,
   type ContractResponse,
   useCreateContractMutation,
   useUpdateContractMutation,
@@ -42,12 +42,12 @@ export function ContractForm({ contract, prefill }: ContractFormProps) {
       : { ...createEmptyContractInput(today), ...prefill },
   );
 
-  async function saveContract(values: ContractValues, status: ContractInput['status']) {
+  async function saveContract(values: ContractValues, status: LeaseInput['status']) {
     if (contract) {
-      await updateContract({ id: contract.id, contractUpdate: { ...values, version } }).unwrap();
+      await updateContract({ id: contract.id, leaseUpdate: { ...values, version } }).unwrap();
       goBack();
     } else {
-      const { id } = await createContract({ contractInput: { ...values, status } }).unwrap();
+      const { id } = await createContract({ leaseInput: { ...values, status } }).unwrap();
       router.replace(`/contracts/${id}`);
     }
     showSuccess(t('contracts.saved'));

@@ -703,6 +703,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
             contractId: queryArg.contractId,
             chequeId: queryArg.chequeId,
           },
@@ -1208,6 +1209,12 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ['Receipt'],
+      }),
+      getReceiptVoucher: build.query<GetReceiptVoucherApiResponse, GetReceiptVoucherApiArg>({
+        query: (queryArg) => ({
+          url: `/receipts/${encodeURIComponent(String(queryArg.id))}/voucher`,
+        }),
+        providesTags: ['Receipt'],
       }),
       getTenantStatement: build.query<GetTenantStatementApiResponse, GetTenantStatementApiArg>({
         query: (queryArg) => ({
@@ -1961,6 +1968,7 @@ export type ListReceiptsApiResponse = /** status 200 Successful Response */ Page
 export type ListReceiptsApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
   contractId?: string | null;
   chequeId?: string | null;
 };
@@ -2297,6 +2305,10 @@ export type VoidReceiptApiResponse = /** status 200 Successful Response */ Recei
 export type VoidReceiptApiArg = {
   id: string;
   body: VoidInput | null;
+};
+export type GetReceiptVoucherApiResponse = /** status 200 Successful Response */ Blob;
+export type GetReceiptVoucherApiArg = {
+  id: string;
 };
 export type GetTenantStatementApiResponse = /** status 200 Successful Response */ TenantStatement;
 export type GetTenantStatementApiArg = {
@@ -3310,9 +3322,9 @@ export type ReceiptResponse = {
   paymentMethod: 'cash' | 'transfer' | 'card' | 'cheque' | 'opening';
   purpose: 'rent' | 'deposit';
   reference: string | null;
+  tenantName: string;
   voidedAt: string | null;
   contractNumber: number;
-  tenantName: string;
   unitCode: string;
   buildingName: string;
   chequeId: string | null;
@@ -3343,6 +3355,7 @@ export type ReceiptSummary = {
   paymentMethod: 'cash' | 'transfer' | 'card' | 'cheque' | 'opening';
   purpose: 'rent' | 'deposit';
   reference: string | null;
+  tenantName: string;
   voidedAt: string | null;
 };
 export type PageReceiptSummary = {
@@ -4352,6 +4365,8 @@ export const {
   useGetReceiptQuery,
   useLazyGetReceiptQuery,
   useVoidReceiptMutation,
+  useGetReceiptVoucherQuery,
+  useLazyGetReceiptVoucherQuery,
   useGetTenantStatementQuery,
   useLazyGetTenantStatementQuery,
   useGetAgeingQuery,

@@ -59,7 +59,7 @@ def test_successor_cannot_precede_the_lease(owner, lease):
 
     response = owner.post(f"/contracts/{lease['id']}/renew", body)
 
-    assert get_field_errors(response) == {"startDate": "overlap"}
+    assert get_field_errors(response) == {"startDate": "too_small"}
 
 
 @pytest.mark.parametrize(

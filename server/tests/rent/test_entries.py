@@ -6,6 +6,7 @@ from liwan.rent.backfill import post_due_entries
 from tests.support.factories import create_lease
 from tests.support.ledger import initialize_ledger, lock_period
 from tests.support.rent import (
+    clear_cheque,
     count_entries,
     create_fee,
     create_receipt,
@@ -130,3 +131,18 @@ def test_large_initialization_posts_in_a_job(server, owner, monkeypatch):
     assert response.status_code == 202
     assert owner.read(f"/jobs/{response.json()['jobId']}")["status"] == "succeeded"
     assert read_ledger_balances(server, lease)["1200"] == 6000
+
+
+def test_initialization_posts_earlier_cheques_without_a_lease(server, owner):
+    body = {
+        "direction": "out",
+        "number": "1",
+        "bank": "NBK",
+        "amount": "5",
+        "dueDate": "2027-05-01",
+    }
+    clear_cheque(owner, owner.create("/cheques", body))
+
+    initialize_ledger(owner)
+
+    assert count_entries(server, owner) == 1

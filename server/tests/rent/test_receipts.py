@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.actor import get_error, get_field_errors
-from tests.support.factories import create_contract
+from tests.support.factories import create_contract, create_party
 from tests.support.ledger import initialize_ledger, lock_period
 from tests.support.rent import (
     build_receipt_body,
@@ -181,3 +181,14 @@ def test_monthly_collection_counts_only_valid_rent_receipts(server, owner, lease
     query = "SELECT amount FROM monthly_collections WHERE company_id = %s"
 
     assert server.database.execute(query, [owner.company_id]).fetchall() == [{"amount": 100}]
+
+
+@pytest.mark.parametrize("search", ["RV-0002", "٢", "الامل"])
+def test_search_finds_a_receipt_by_number_or_tenant(owner, lease, search):
+    other_lease = create_year_lease(owner, partyIds=[create_party(owner, name="مؤسسة الأمل")["id"]])
+    for paid_lease in (lease, other_lease):
+        post_receipt(owner, paid_lease)
+
+    assert [r["tenantName"] for r in owner.list_items("/receipts", search=search)] == [
+        "مؤسسة الأمل"
+    ]

@@ -1,6 +1,6 @@
 import { http } from 'msw';
 
-import type { AuditEventResponse, ContractInput, ContractResponse } from '@/store/api';
+import type { AuditEventResponse, LeaseInput, ContractResponse } from '@/store/api';
 
 import { createCollection, createResourceHandlers, createTransitionHandler } from '../collection';
 import { API_URL, createPageResponse } from '../http';
@@ -46,7 +46,7 @@ export const contractEvents = createCollection<AuditEventResponse>(() => ({
   changes: [],
 }));
 
-function addLabels(body: ContractInput): Partial<ContractResponse> {
+function addLabels(body: LeaseInput): Partial<ContractResponse> {
   const contractParties = body.partyIds.flatMap((id) => parties.get(id) ?? []);
   const [tenant] = contractParties;
   const unit = units.get(body.unitId);

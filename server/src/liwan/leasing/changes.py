@@ -115,7 +115,7 @@ def check_renewal_order(contract: Contract, previous: Contract | None) -> None:
     if previous and contract.start_date <= previous.last_occupied_date:
         raise InvalidFieldError(
             "startDate",
-            "overlap",
+            "too_small",
             f"startDate must be after {previous.last_occupied_date}, the renewed contract's end",
             {"reason": "before_previous_end"},
         )

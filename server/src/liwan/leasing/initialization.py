@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import func, select, union_all
 
+from liwan.cheques.entries import backfill_cheque_entries
 from liwan.cheques.models import Cheque
 from liwan.core.context import CompanyContext
 from liwan.jobs.schemas import AcceptedJob
@@ -36,6 +37,7 @@ async def initialize_with_backfill(
     leases = await lock_contracts(context, await list_due_lease_ids(context))
     await initialize_ledger(context, ledger_start_date)
     await synchronize_leases(context, list(leases.values()))
+    await backfill_cheque_entries(context)
     return None
 
 
@@ -43,6 +45,7 @@ async def run_backfill(
     context: CompanyContext, parameters: dict[str, Any], report_progress: ProgressReporter
 ) -> JobOutput:
     await post_due_entries(context, report_progress)
+    await backfill_cheque_entries(context)
     return JobOutput()
 
 

@@ -53,7 +53,7 @@ def resolve_schedule(
             "schedule",
             "mismatch",
             f"the schedule differs from amount={contract.amount} by {difference}",
-            {"difference": format_amount(difference)},
+            {"reason": "schedule_mismatch", "difference": format_amount(difference)},
         )
     return [Installment(row.due_date, row.amount) for row in rows]
 

@@ -1,10 +1,12 @@
 """Reads of charges and receipts. A customer reads only those of their own current leases."""
 
+import re
 import uuid
 from datetime import date
 from typing import Any
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
@@ -12,10 +14,14 @@ from liwan.core.errors import NotFoundError
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
+from liwan.core.schemas import normalize_identifier
+from liwan.core.text import build_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 from liwan.rent.models import Charge, Receipt, UnpaidItem
 from liwan.rent.schemas import ChargeQuery, ChargeState, ReceiptQuery
+
+RECEIPT_NUMBER_PATTERN = re.compile(r"(?:RV-?)?([0-9]{1,9})", re.IGNORECASE)
 
 SELECT_CHARGES = select(
     Charge.id,
@@ -34,6 +40,7 @@ SELECT_CHARGES = select(
 )
 CHARGE_ORDER = [Charge.due_date, Charge.created_at, Charge.id]
 
+TenantContract = aliased(Contract)
 SELECT_RECEIPTS = select(
     Receipt.id,
     Receipt.number,
@@ -44,6 +51,10 @@ SELECT_RECEIPTS = select(
     Receipt.purpose,
     Receipt.reference,
     Receipt.voided_at,
+    select(Party.name)
+    .join(TenantContract, join_on(Party, TenantContract, TenantContract.tenant_party_id))
+    .where(join_on(TenantContract, Receipt, Receipt.contract_id))
+    .label("tenant_name"),
 )
 SELECT_RECEIPT_DETAIL = SELECT_RECEIPTS.join(
     Contract, join_on(Contract, Receipt, Receipt.contract_id)
@@ -53,7 +64,6 @@ SELECT_RECEIPT_DETAIL = SELECT_RECEIPTS.join(
     Receipt.notes,
     Receipt.void_reason,
     Contract.number.label("contract_number"),
-    select_label(Party.name, Contract.tenant_party_id).label("tenant_name"),
     select_label(Unit.code, Contract.unit_id).label("unit_code"),
     select_label(Building.name, Contract.building_id).label("building_name"),
 )
@@ -135,11 +145,24 @@ async def get_charge(context: CompanyContext, charge_id: uuid.UUID) -> dict[str,
     return charge
 
 
+def build_receipt_search_condition(context: CompanyContext, search: str) -> ColumnElement[bool]:
+    """Match a receipt's number, or else a party or the number of its contract."""
+    if match := RECEIPT_NUMBER_PATTERN.fullmatch(normalize_identifier(search)):
+        return Receipt.number == int(match[1])
+    contract_ids = select(Contract.id).where(
+        Contract.company_id == context.company.id,
+        build_search_condition(Contract.search_text, search),
+    )
+    return Receipt.contract_id.in_(contract_ids)
+
+
 async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage:
     await check_customer_lease(context, query.contract_id)
     statement = restrict_to_caller(context, SELECT_RECEIPTS, Receipt)
     if query.contract_id:
         statement = statement.where(Receipt.contract_id == query.contract_id)
+    if query.search:
+        statement = statement.where(build_receipt_search_condition(context, query.search))
     if query.cheque_id:
         statement = statement.where(Receipt.cheque_id == query.cheque_id)
     return await fetch_page(

@@ -5,7 +5,7 @@ from typing import Literal
 from pydantic import Field
 
 from liwan.core.money import Amount, PositiveAmount
-from liwan.core.paging import PageQuery
+from liwan.core.paging import PageQuery, SearchQuery
 from liwan.core.schemas import (
     CalendarDate,
     Input,
@@ -47,7 +47,7 @@ class ChargeQuery(PageQuery):
     contract_id: uuid.UUID
 
 
-class ReceiptQuery(PageQuery):
+class ReceiptQuery(SearchQuery):
     contract_id: uuid.UUID | None = None
     cheque_id: uuid.UUID | None = None
 
@@ -75,12 +75,12 @@ class ReceiptSummary(Schema):
     payment_method: PaymentMethod
     purpose: ReceiptPurpose
     reference: str | None
+    tenant_name: str
     voided_at: datetime.datetime | None
 
 
 class ReceiptResponse(ReceiptSummary):
     contract_number: int
-    tenant_name: str
     unit_code: str
     building_name: str
     cheque_id: uuid.UUID | None
