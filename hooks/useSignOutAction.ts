@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { endSession } from '@/store/sessionThunks';
+import { selectUnsentFiles } from '@/store/uploads/uploadsSlice';
+import { discardOwnBatches } from '@/store/uploads/uploadThunks';
 
 import { useAction } from './useAction';
 
@@ -10,6 +12,12 @@ export function useSignOutAction(): Action {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { runAction, isRunning } = useAction();
+  const unsentCount = useAppSelector((state) => selectUnsentFiles(state).length);
+
+  function signOut() {
+    dispatch(discardOwnBatches());
+    return dispatch(endSession());
+  }
 
   return {
     label: t('auth.signOut.action'),
@@ -21,11 +29,14 @@ export function useSignOutAction(): Action {
       runAction({
         confirmation: {
           title: t('auth.signOut.title'),
-          message: t('auth.signOut.message'),
+          message:
+            unsentCount > 0
+              ? t('attachments.queue.signOutMessage', { count: unsentCount })
+              : t('auth.signOut.message'),
           confirmLabel: t('auth.signOut.action'),
           isDestructive: true,
         },
-        request: () => dispatch(endSession()),
+        request: signOut,
       }),
   };
 }

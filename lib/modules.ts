@@ -40,6 +40,8 @@ const MODULES: AppModule[] = [
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 
   { name: 'audit-log', labelKey: 'audit.title', icon: 'time-outline', tone: 'neutral', group: 'company', screen: 'audit' },
+
+  { name: 'uploads', labelKey: 'attachments.queue.title', icon: 'cloud-upload-outline', tone: 'info', group: 'personal', audiences: ['staff', 'customer'] },
   { name: 'settings', labelKey: 'settings.title', icon: 'settings-outline', tone: 'neutral', group: 'personal', audiences: EVERYONE },
 ];
 

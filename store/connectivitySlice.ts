@@ -1,13 +1,29 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+export interface ConnectivityState {
+  isOnline: boolean;
+  /** When the oldest stored response now in use was saved. Null while the server answers. */
+  savedAt: number | null;
+}
+
+const initialState: ConnectivityState = { isOnline: true, savedAt: null };
+
 export const connectivitySlice = createSlice({
   name: 'connectivity',
-  initialState: { isOnline: true },
+  initialState,
   reducers: {
     connectivityChanged: (state, { payload: isOnline }: PayloadAction<boolean>) => {
       state.isOnline = isOnline;
+      if (isOnline) state.savedAt = null;
+    },
+    cachedResponseServed: (state, { payload: savedAt }: PayloadAction<number>) => {
+      state.savedAt = Math.min(savedAt, state.savedAt ?? savedAt);
+    },
+    serverResponded: (state) => {
+      state.savedAt = null;
     },
   },
 });
 
-export const { connectivityChanged } = connectivitySlice.actions;
+export const { connectivityChanged, cachedResponseServed, serverResponded } =
+  connectivitySlice.actions;

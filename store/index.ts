@@ -11,10 +11,12 @@ import type { DeviceServices } from '@/lib/device';
 
 import { api } from './api';
 import { connectivitySlice } from './connectivitySlice';
+import { createCacheOwnerMiddleware } from './offline/cacheOwner';
 import { preferencesSlice } from './preferencesSlice';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { sessionSlice } from './sessionSlice';
 import { restoreSession } from './sessionThunks';
+import { UPLOAD_QUEUE_VERSION, uploadsSlice } from './uploads/uploadsSlice';
 
 // Without `timeout: 0`, a slow read would be given up and the stored state overwritten.
 const persistOptions = { storage: AsyncStorage, version: 1, timeout: 0 };
@@ -32,6 +34,10 @@ function createRootReducer() {
       { ...persistOptions, key: 'session', whitelist: ['user', 'companyId'] },
       sessionSlice.reducer,
     ),
+    uploads: persistReducer(
+      { ...persistOptions, key: 'uploads', version: UPLOAD_QUEUE_VERSION, whitelist: ['batches'] },
+      uploadsSlice.reducer,
+    ),
   });
 }
 
@@ -44,7 +50,11 @@ export function createAppStore(services: DeviceServices) {
         // Both checks walk the whole cache on every action, which stalls long lists.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware, createSessionMiddleware(services)),
+      }).concat(
+        api.middleware,
+        createSessionMiddleware(services),
+        createCacheOwnerMiddleware(services),
+      ),
   });
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
   return { store, persistor };

@@ -8,6 +8,7 @@ import { createAppStore } from '@/store';
 import { subscribeToDevice } from '@/store/deviceListeners';
 
 import { AppThemeProvider } from './AppThemeProvider';
+import { BackgroundSync } from './BackgroundSync';
 import { LayoutDirectionSync } from './LayoutDirectionSync';
 import { LocalizationProvider } from './LocalizationProvider';
 import { StartupGate } from './StartupGate';
@@ -26,6 +27,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
             <AppThemeProvider>
               <SnackbarProvider>
                 <ConfirmProvider>{children}</ConfirmProvider>
+                <BackgroundSync persistor={persistor} />
               </SnackbarProvider>
             </AppThemeProvider>
           </KeyboardProvider>

@@ -1,5 +1,7 @@
-import type { DeviceServices } from '@/lib/device';
+import { type DeviceServices, phoneServices } from '@/lib/device';
 
+import { browserAttachmentFiles, BrowserVideoPlayer } from './browserAttachments';
+import { browserUploadStorage } from './browserUploadStorage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { saveBrowserFile } from './saveBrowserFile';
 
@@ -17,4 +19,9 @@ export const browserServices: DeviceServices = {
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
   DateTimePicker: BrowserDateTimePicker,
+  VideoPlayer: BrowserVideoPlayer,
+  mediaPicker: phoneServices.mediaPicker,
+  uploadStorage: browserUploadStorage,
+  attachmentFiles: browserAttachmentFiles,
+  openSocket: phoneServices.openSocket,
 };

@@ -2,6 +2,10 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import { API_URL } from '@/lib/config';
 
+import { type AttachmentFiles, nativeAttachmentFiles } from './attachmentFiles';
+import { type MediaPicker, nativeMediaPicker } from './mediaPicker';
+import { NativeVideoPlayer, type VideoPlayerProps } from './NativeVideoPlayer';
+import { nativeUploadStorage, type UploadStorage } from './uploadStorage';
 import { type ShareFile, shareFile } from './fileSharing';
 import { type DateTimePickerProps, NativeDateTimePicker } from './NativeDateTimePicker';
 import { secureTokenStore, type TokenStore } from './tokenStore';
@@ -15,6 +19,11 @@ export interface DeviceServices {
   tokenStore: TokenStore;
   shareFile: ShareFile;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  mediaPicker: MediaPicker;
+  uploadStorage: UploadStorage;
+  attachmentFiles: AttachmentFiles;
+  openSocket: (url: string) => WebSocket;
 }
 
 export const phoneServices: DeviceServices = {
@@ -23,6 +32,11 @@ export const phoneServices: DeviceServices = {
   tokenStore: secureTokenStore,
   shareFile,
   DateTimePicker: NativeDateTimePicker,
+  VideoPlayer: NativeVideoPlayer,
+  mediaPicker: nativeMediaPicker,
+  uploadStorage: nativeUploadStorage,
+  attachmentFiles: nativeAttachmentFiles,
+  openSocket: (url) => new WebSocket(url),
 };
 
 export const DeviceServicesContext = createContext(phoneServices);

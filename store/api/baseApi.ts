@@ -1,12 +1,12 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
-import { sendRequest } from './baseQuery';
+import { sendCachedRequest } from '@/store/offline/cachedQuery';
 
 const STALE_AFTER_SECONDS = 30;
 const UNUSED_DATA_LIFETIME_SECONDS = 300;
 
 export const baseApi = createApi({
-  baseQuery: sendRequest,
+  baseQuery: sendCachedRequest,
   refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
   refetchOnFocus: true,
   refetchOnReconnect: true,

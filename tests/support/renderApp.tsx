@@ -7,6 +7,9 @@ import { I18nManager } from 'react-native';
 import { createStoredState, type StoredStateOptions } from '@/dev/storedState';
 import { type DeviceServices, DeviceServicesContext, phoneServices } from '@/lib/device';
 
+import { createFakeAttachmentFiles, createFakeUploadStorage } from './fakeFiles';
+import { createFakeSockets } from './fakeSocket';
+
 export interface LaunchOptions extends StoredStateOptions {
   apiUrl: string;
   path?: string;
@@ -22,10 +25,16 @@ export async function mountApp({ apiUrl, path = '/', token = null, services }: L
     writeToken: jest.fn(async () => {}),
     deleteToken: jest.fn(async () => {}),
   };
+  const fakes = {
+    tokenStore,
+    uploadStorage: createFakeUploadStorage(),
+    attachmentFiles: createFakeAttachmentFiles(),
+    openSocket: createFakeSockets().openSocket,
+  };
 
   // `renderRouter` would force fake timers, which stall HTTP requests.
   render(
-    <DeviceServicesContext value={{ ...phoneServices, apiUrl, tokenStore, ...services }}>
+    <DeviceServicesContext value={{ ...phoneServices, apiUrl, ...fakes, ...services }}>
       <ExpoRoot context={getMockContext('app')} location={path} />
     </DeviceServicesContext>,
   );

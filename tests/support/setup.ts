@@ -16,6 +16,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics');
+jest.mock('expo-video', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
 // The native picker becomes a view whose `onConfirm` prop a test can call.

@@ -1,7 +1,8 @@
 import uuid
 from datetime import datetime, time, timedelta
 
-from sqlalchemy import ColumnElement, Text, cast, exists, or_, select
+from sqlalchemy import ColumnElement, Text, case, cast, exists, or_, select
+from sqlalchemy.orm import aliased
 
 from liwan.audit.changes import add_changes
 from liwan.audit.models import AuditEvent
@@ -30,6 +31,19 @@ SELECT_EVENTS = select(
     cast(AuditEvent.diff, Text).label("diff_json"),
 )
 
+PARENT_EVENT = aliased(AuditEvent)
+PARENT_ENTITY = (
+    select(PARENT_EVENT.entity)
+    .where(
+        PARENT_EVENT.company_id == AuditEvent.company_id,
+        PARENT_EVENT.entity_id == AuditEvent.parent_id,
+    )
+    .limit(1)
+    .scalar_subquery()
+)
+# The entity whose screen shows the event. For an attachment, that is its parent.
+GOVERNING_ENTITY = case((AuditEvent.entity == "attachment", PARENT_ENTITY), else_=AuditEvent.entity)
+
 
 def list_visible_entities(context: CompanyContext) -> list[str]:
     """List the entities whose screen a member without the owner or admin role can view."""
@@ -51,7 +65,7 @@ async def fetch_events(
 ) -> RowPage:
     statement = SELECT_EVENTS.where(AuditEvent.company_id == context.company.id, *conditions)
     if not context.is_owner_or_admin:
-        statement = statement.where(AuditEvent.entity.in_(list_visible_entities(context)))
+        statement = statement.where(GOVERNING_ENTITY.in_(list_visible_entities(context)))
     if is_restricted_technician(context):
         statement = statement.where(~build_hidden_visit_condition(context))
     order_by = [AuditEvent.at, AuditEvent.sequence_number]

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useAttachmentAccess } from '@/components/attachments/useAttachmentAccess';
+import { NoAccessState, StackScreen } from '@/components/ui';
+import { UploadForm } from '@/components/uploads/UploadForm';
+import type { AttachmentParent } from '@/store/uploads/uploadsSlice';
+
+export default function NewUploadScreen() {
+  const { t } = useTranslation();
+  const { parentType, parentId } = useLocalSearchParams<AttachmentParent>();
+  const { canUpload } = useAttachmentAccess(parentType);
+
+  return canUpload ? (
+    <UploadForm parentType={parentType} parentId={parentId} />
+  ) : (
+    <StackScreen title={t('attachments.upload.title')}>
+      <NoAccessState />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,70 @@
+/** Keeps the queue's files in IndexedDB, so that they survive a reload as on the phone. */
+import axios from 'axios';
+
+import type { UploadStorage } from '@/lib/device/uploadStorage';
+import { resizePhoto } from '@/lib/uploads/resizePhoto';
+
+const STORE_NAME = 'files';
+const objectUrls = new Map<string, string>();
+
+function waitForResult<Result>(request: IDBRequest<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    request.onsuccess = () => resolve(request.result);
+    request.onerror = () => reject(request.error);
+  });
+}
+
+const openRequest = indexedDB.open('previewUploads');
+openRequest.onupgradeneeded = () => openRequest.result.createObjectStore(STORE_NAME);
+const database = waitForResult(openRequest);
+
+async function runRequest<Result>(createRequest: (store: IDBObjectStore) => IDBRequest<Result>) {
+  const transaction = (await database).transaction(STORE_NAME, 'readwrite');
+  return waitForResult(createRequest(transaction.objectStore(STORE_NAME)));
+}
+
+async function listFileIds(): Promise<string[]> {
+  return (await runRequest((store) => store.getAllKeys())).map(String);
+}
+
+function readFile(fileId: string): Promise<Blob> {
+  return runRequest((store) => store.get(fileId));
+}
+
+async function restoreObjectUrls() {
+  for (const fileId of await listFileIds()) {
+    objectUrls.set(fileId, URL.createObjectURL(await readFile(fileId)));
+  }
+}
+
+void restoreObjectUrls();
+
+export const browserUploadStorage: UploadStorage = {
+  async storeFile(fileId, { kind, uri }) {
+    const blob = await (await fetch(kind === 'photo' ? await resizePhoto(uri) : uri)).blob();
+    await runRequest((store) => store.put(blob, fileId));
+    objectUrls.set(fileId, URL.createObjectURL(blob));
+  },
+
+  getFileUri: (fileId) => objectUrls.get(fileId) ?? '',
+
+  async sendFile(fileId, { url, headers, fields, signal, onProgress }) {
+    const form = new FormData();
+    for (const [name, value] of Object.entries(fields)) form.append(name, value);
+    form.append('file', await readFile(fileId), fileId);
+    const { status, data } = await axios.post<string>(url, form, {
+      headers,
+      signal,
+      responseType: 'text',
+      validateStatus: null,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+    return { status, body: data };
+  },
+
+  async deleteFilesExcept(fileIds) {
+    for (const fileId of await listFileIds()) {
+      if (!fileIds.includes(fileId)) await runRequest((store) => store.delete(fileId));
+    }
+  },
+};

@@ -1,0 +1,63 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+
+import type { PickedFile } from '@/lib/uploads/files';
+import { resizePhoto } from '@/lib/uploads/resizePhoto';
+
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fields: Record<string, string>;
+  signal: AbortSignal;
+  /** Receives the share of the body that was sent, from 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
+
+/** Holds the queue's files by id. It stores no URI, because an iOS update changes them all. */
+export interface UploadStorage {
+  /** Copies the file out of the cache directory, which the system may empty. Resizes a photo. */
+  storeFile: (fileId: string, source: PickedFile) => Promise<void>;
+  getFileUri: (fileId: string) => string;
+  /** Posts the file as multipart. It rejects only when no response arrives. */
+  sendFile: (fileId: string, request: UploadRequest) => Promise<{ status: number; body: string }>;
+  deleteFilesExcept: (fileIds: string[]) => Promise<void>;
+}
+
+function getDirectory(): Directory {
+  return new Directory(Paths.document, 'uploads');
+}
+
+function getFile(fileId: string): File {
+  return new File(getDirectory(), fileId);
+}
+
+export const nativeUploadStorage: UploadStorage = {
+  async storeFile(fileId, { kind, uri }) {
+    getDirectory().create({ idempotent: true });
+    if (kind === 'photo') {
+      await new File(await resizePhoto(uri)).move(getFile(fileId), { overwrite: true });
+    } else {
+      await new File(uri).copy(getFile(fileId), { overwrite: true });
+    }
+  },
+
+  getFileUri: (fileId) => getFile(fileId).uri,
+
+  sendFile: (fileId, { url, headers, fields, signal, onProgress }) =>
+    getFile(fileId).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: 'application/octet-stream',
+      parameters: fields,
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, 1)),
+    }),
+
+  async deleteFilesExcept(fileIds) {
+    const directory = getDirectory();
+    if (!directory.exists) return;
+    for (const file of directory.list()) {
+      if (!fileIds.includes(file.name)) file.delete();
+    }
+  },
+};

@@ -1,0 +1,60 @@
+import type { BaseQueryFn } from '@reduxjs/toolkit/query';
+
+import type { ApiError } from '@/lib/http/apiError';
+import { type ApiRequest, sendRequest } from '@/store/api/baseQuery';
+import {
+  cachedResponseServed,
+  type ConnectivityState,
+  serverResponded,
+} from '@/store/connectivitySlice';
+import type { SessionState } from '@/store/sessionSlice';
+
+import { selectCacheOwner } from './cacheOwner';
+import { deleteResponse, readResponse, writeResponse } from './responseCache';
+
+const UNCACHED_PATH = /^\/(me|jobs|health)(\/|$)/;
+
+interface CacheState {
+  session: SessionState;
+  connectivity: ConnectivityState;
+  api: { queries: Record<string, { data?: unknown } | undefined> };
+}
+
+/** A search is left out, because its keystrokes would evict the lists. */
+function isCacheable({ method = 'GET', url, params, responseType }: ApiRequest): boolean {
+  return method === 'GET' && !responseType && !params?.search && !UNCACHED_PATH.test(url);
+}
+
+/** Stores each response, and answers with it when the phone is offline or the server is silent. */
+export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+  request,
+  queryApi,
+  extraOptions,
+) => {
+  const getState = queryApi.getState as () => CacheState;
+  const owner = selectCacheOwner(getState());
+  if (!owner || !isCacheable(request)) return sendRequest(request, queryApi, extraOptions);
+  const requestKey = JSON.stringify([request.url, request.params]);
+
+  const readCachedResult = async () => {
+    const response = await readResponse(owner, requestKey);
+    if (response) queryApi.dispatch(cachedResponseServed(response.savedAt));
+    return response && { data: response.data };
+  };
+
+  const offlineResult = !getState().connectivity.isOnline && (await readCachedResult());
+  if (offlineResult) return offlineResult;
+
+  const result = await sendRequest(request, queryApi, extraOptions);
+  if (!result.error) {
+    void writeResponse(owner, requestKey, result.data);
+    if (getState().connectivity.savedAt !== null) queryApi.dispatch(serverResponded());
+  } else if (result.error.status === 403 || result.error.status === 404) {
+    void deleteResponse(requestKey);
+  } else if (result.error.status === 0 && !queryApi.signal.aborted) {
+    // A query that has data keeps it, and its screen shows the retry banner.
+    const hasData = getState().api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
+    if (!hasData) return (await readCachedResult()) ?? result;
+  }
+  return result;
+};
