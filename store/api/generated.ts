@@ -13,6 +13,7 @@ export const addTagTypes = [
   'Holiday',
   'Contract',
   'Dashboard',
+  'NotificationSettings',
   'Health',
   'Job',
   'SchedulePreview',
@@ -603,6 +604,35 @@ const injectedRtkApi = api
       getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
         query: () => ({ url: `/dashboard` }),
         providesTags: ['Dashboard'],
+      }),
+      listActionItems: build.query<ListActionItemsApiResponse, ListActionItemsApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboard/action-items`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ['Dashboard'],
+      }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/me/notification-settings` }),
+        providesTags: ['NotificationSettings'],
+      }),
+      replaceNotificationSettings: build.mutation<
+        ReplaceNotificationSettingsApiResponse,
+        ReplaceNotificationSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-settings`,
+          method: 'PUT',
+          body: queryArg.notificationSettingsInput,
+        }),
+        invalidatesTags: ['NotificationSettings'],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -1344,6 +1374,16 @@ const injectedRtkApi = api
         }),
         providesTags: ['Ledger'],
       }),
+      searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/search`,
+          params: {
+            search: queryArg.search,
+            group: queryArg.group,
+          },
+        }),
+        providesTags: ['Dashboard'],
+      }),
       createInvitation: build.mutation<CreateInvitationApiResponse, CreateInvitationApiArg>({
         query: (queryArg) => ({
           url: `/companies/${encodeURIComponent(String(queryArg.companyId))}/invites`,
@@ -1899,6 +1939,27 @@ export type ListCustomerLeasesApiArg = {
 };
 export type GetDashboardApiResponse = /** status 200 Successful Response */ Dashboard;
 export type GetDashboardApiArg = void;
+export type ListActionItemsApiResponse = /** status 200 Successful Response */ PageActionItem;
+export type ListActionItemsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  kind:
+    | 'bounced_cheque'
+    | 'cheque_to_deposit'
+    | 'hearing'
+    | 'visit_to_confirm'
+    | 'arrears'
+    | 'ending_lease'
+    | 'unsettled_lease';
+};
+export type GetNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSettingsResponse;
+export type GetNotificationSettingsApiArg = void;
+export type ReplaceNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSettingsResponse;
+export type ReplaceNotificationSettingsApiArg = {
+  notificationSettingsInput: NotificationSettingsInput;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
@@ -2402,6 +2463,12 @@ export type GetBalanceSheetApiArg = {
   westernDigits?: boolean;
   /** Default: today. */
   dateTo?: string | null;
+};
+export type SearchRecordsApiResponse = /** status 200 Successful Response */ SearchResults;
+export type SearchRecordsApiArg = {
+  search: string;
+  /** Returns up to 50 records of one group, instead of 5 of each. */
+  group?: ('parties' | 'units' | 'contracts' | 'cheques' | 'cases') | null;
 };
 export type CreateInvitationApiResponse = /** status 201 Successful Response */ MembershipResponse;
 export type CreateInvitationApiArg = {
@@ -3143,10 +3210,83 @@ export type PageCustomerLease = {
   items: CustomerLease[];
   nextCursor: string | null;
 };
+export type MonthlyAmount = {
+  /** The first day of the month. */
+  month: string;
+  amount: string;
+};
+export type ActionItem = {
+  /** The id of the cheque, hearing, visit or lease. */
+  id: string;
+  kind:
+    | 'bounced_cheque'
+    | 'cheque_to_deposit'
+    | 'hearing'
+    | 'visit_to_confirm'
+    | 'arrears'
+    | 'ending_lease'
+    | 'unsettled_lease';
+  partyName?: string | null;
+  buildingName?: string | null;
+  unitCode?: string | null;
+  chequeNumber?: string | null;
+  chequeDirection?: ('in' | 'out') | null;
+  caseId?: string | null;
+  caseTitle?: string | null;
+  court?: string | null;
+  /** The cheque's amount, the overdue rent or the lease's balance. */
+  amount?: string | null;
+  depositHeld?: string | null;
+  /** The cheque's or oldest charge's due date, or the lease's end. */
+  date?: string | null;
+  dateTime?: string | null;
+};
+export type ActionGroup = {
+  kind:
+    | 'bounced_cheque'
+    | 'cheque_to_deposit'
+    | 'hearing'
+    | 'visit_to_confirm'
+    | 'arrears'
+    | 'ending_lease'
+    | 'unsettled_lease';
+  /** Counting stops at 100. */
+  count: number;
+  /** The most urgent ones. */
+  items: ActionItem[];
+};
+export type FirstSteps = {
+  hasUnits: boolean;
+  hasContracts: boolean;
+  hasCheques: boolean;
+  hasAccounts: boolean;
+  hasColleagues: boolean;
+};
 export type Dashboard = {
   vacantUnitCount: number | null;
   rentedUnitCount: number | null;
   renewingUnitCount: number | null;
+  dueChequeCount: number | null;
+  openCaseCount: number | null;
+  nextHearingAt: string | null;
+  overdueAmount: string | null;
+  overdueLeaseCount: number | null;
+  /** Rent collected in each of the last 6 months, oldest first. */
+  monthlyCollections: MonthlyAmount[] | null;
+  /** The permitted kinds that have items. */
+  actionGroups: ActionGroup[];
+  /** Set for a new company's owner or admin. */
+  firstSteps: FirstSteps | null;
+};
+export type PageActionItem = {
+  items: ActionItem[];
+  nextCursor: string | null;
+};
+export type NotificationSettingsResponse = {
+  isDailyEmailEnabled: boolean;
+};
+export type NotificationSettingsInput = {
+  isDailyEmailEnabled: boolean;
 };
 export type Health = {
   status: 'ok';
@@ -3997,6 +4137,32 @@ export type BalanceSheet = {
   equity: StatementSection;
   totalLiabilitiesAndEquity: string;
 };
+export type ChequeMatch = {
+  id: string;
+  number: string;
+  direction: 'in' | 'out';
+  status: 'pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled';
+  bank: string;
+  amount: string;
+  dueDate: string;
+  partyName: string | null;
+};
+export type CaseMatch = {
+  id: string;
+  title: string;
+  status: 'open' | 'in_progress' | 'closed';
+  courtNumber: string | null;
+  partyName: string | null;
+};
+export type SearchResults = {
+  parties: PartyResponse[];
+  units: UnitResponse[];
+  contracts: ContractSummary[];
+  cheques: ChequeMatch[];
+  cases: CaseMatch[];
+  /** The groups with further matches. */
+  truncatedGroups: ('parties' | 'units' | 'contracts' | 'cheques' | 'cases')[];
+};
 export type MembershipResponse = {
   id: string;
   companyId: string;
@@ -4251,6 +4417,11 @@ export const {
   useLazyListCustomerLeasesQuery,
   useGetDashboardQuery,
   useLazyGetDashboardQuery,
+  useListActionItemsQuery,
+  useLazyListActionItemsQuery,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useReplaceNotificationSettingsMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetReadinessQuery,
@@ -4387,6 +4558,8 @@ export const {
   useLazyGetIncomeStatementQuery,
   useGetBalanceSheetQuery,
   useLazyGetBalanceSheetQuery,
+  useSearchRecordsQuery,
+  useLazySearchRecordsQuery,
   useCreateInvitationMutation,
   useListMembershipsQuery,
   useLazyListMembershipsQuery,

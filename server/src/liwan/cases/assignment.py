@@ -1,30 +1,62 @@
 """Who a case can be assigned to, and the mail that tells them."""
 
 import uuid
+from functools import partial
 
 from sqlalchemy import select
 
+from liwan.cases.models import Case
 from liwan.companies.members import GRANTED_ACTIONS, build_member
 from liwan.companies.models import Membership
-from liwan.core.context import CompanyContext
+from liwan.companies.staff import get_assignee
+from liwan.core.context import CompanyContext, CompanyProfile
+from liwan.core.countries import Locale
 from liwan.core.errors import InvalidFieldError
+from liwan.documents.translations import Text
+from liwan.mail.content import Mail, MailTable
+from liwan.mail.formatting import MailFormatter
+from liwan.mail.service import queue_member_mail
+
+SUBJECT = Text("A case is assigned to you: {title}", "أُسندت إليك قضية: {title}")
+COURT_NUMBER = Text("Court number", "رقم القضية")
+CLAIM_AMOUNT = Text("Claim amount", "مبلغ المطالبة")
+FOOTNOTE = Text(
+    "Open Cases in the Liwan app for its hearings and files.",
+    "افتح القضايا في تطبيق ليوان للاطلاع على جلساتها ومرفقاتها.",
+)
 
 
 async def check_assignee(context: CompanyContext, membership_id: uuid.UUID) -> None:
-    result = await context.session.execute(
-        select(Membership, GRANTED_ACTIONS).filter_by(
-            company_id=context.company.id, id=membership_id, status="active"
-        )
+    membership = await get_assignee(context, membership_id)
+    granted_actions = await context.session.scalar(
+        select(GRANTED_ACTIONS)
+        .select_from(Membership)
+        .filter_by(company_id=context.company.id, id=membership_id)
     )
-    row = result.one_or_none()
-    if row is None:
+    if not build_member(membership, granted_actions).has_permission("cases", "view"):
         raise InvalidFieldError(
-            "assigneeId", "not_found", f"assigneeId={membership_id} is not an active membership"
+            "assigneeId", "not_allowed", f"assigneeId={membership_id} cannot view screen=cases"
         )
-    if not build_member(row.Membership, row.granted_actions).has_permission("cases", "view"):
-        raise InvalidFieldError(
-            "assigneeId",
-            "not_allowed",
-            f"assigneeId={membership_id} lacks action=view on screen=cases",
-            {"reason": "assignee_cannot_view_cases"},
-        )
+
+
+async def notify_assignee(context: CompanyContext, case: Case) -> None:
+    """Mail the assignee, unless the assignee made the change."""
+    if case.assignee_id is None or (context.member and context.member.id == case.assignee_id):
+        return
+    build_mail = partial(build_assignment_mail, case, context.company)
+    await queue_member_mail(context, case.assignee_id, build_mail, screen="cases")
+
+
+def build_assignment_mail(case: Case, company: CompanyProfile, locale: Locale) -> Mail:
+    formatter = MailFormatter(company, locale)
+    rows = []
+    if case.court_number:
+        rows.append((COURT_NUMBER.translate(locale), case.court_number))
+    if case.claim_amount:
+        rows.append((CLAIM_AMOUNT.translate(locale), formatter.format_money(case.claim_amount)))
+    return Mail(
+        SUBJECT.translate(locale, title=formatter.format_text(case.title)),
+        paragraphs=[case.description] if case.description else [],
+        tables=[MailTable(rows)] if rows else [],
+        footnote=FOOTNOTE.translate(locale),
+    )

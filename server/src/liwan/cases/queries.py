@@ -10,7 +10,7 @@ from liwan.auth.models import User
 from liwan.cases.models import IS_NOT_CLOSED, Case, CaseEvent, Hearing
 from liwan.cases.schemas import CaseQuery
 from liwan.cheques.models import Cheque
-from liwan.companies.models import Membership
+from liwan.companies.staff import select_member_name
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
@@ -34,10 +34,7 @@ SELECT_SUMMARIES = select(
     Case.party_id,
     Case.created_at,
     select_label(Party.name, Case.party_id).label("party_name"),
-    select(User.display_name)
-    .join(Membership, Membership.user_id == User.id)
-    .where(join_on(Membership, Case, Case.assignee_id))
-    .label("assignee_name"),
+    select_member_name(Case.assignee_id).label("assignee_name"),
     select(func.min(Hearing.date_time))
     .where(IS_HEARING_OF_CASE, IS_UPCOMING)
     .label("next_hearing_at"),

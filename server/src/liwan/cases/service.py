@@ -6,7 +6,7 @@ from typing import Any, Literal
 from pydantic.alias_generators import to_camel
 from sqlalchemy import exists, select
 
-from liwan.cases.assignment import check_assignee
+from liwan.cases.assignment import check_assignee, notify_assignee
 from liwan.cases.models import Case, CaseEvent, CaseStatus
 from liwan.cases.schemas import CaseInput, CaseUpdate
 from liwan.cheques.bounces import reopen_bounce, resolve_bounce
@@ -49,6 +49,7 @@ async def create_case(context: CompanyContext, body: CaseInput) -> Case:
     await add_event(context, case, status="open")
     if case.cheque_id:
         await resolve_bounce(context, case.cheque_id, "case_opened")
+    await notify_assignee(context, case)
     return case
 
 
@@ -67,6 +68,8 @@ async def update_case(context: CompanyContext, case_id: uuid.UUID, body: CaseUpd
         await release_cheque(context, previous_cheque_id)
         if case.cheque_id:
             await resolve_bounce(context, case.cheque_id, "case_opened")
+    if "assignee_id" in changes:
+        await notify_assignee(context, case)
 
 
 async def delete_case(context: CompanyContext, case_id: uuid.UUID) -> None:

@@ -1,0 +1,145 @@
+"""Builds the one statement that searches every group.
+
+Row-level security rules out LIKE and trigram indexes. Names are matched in covering indexes, and
+contracts and cheques, which grow each year, are reached by index lookups only.
+"""
+
+from functools import cache
+from typing import Any
+
+from sqlalchemy import ARRAY, Integer, Select, Text, bindparam, func, select, true, union
+
+from liwan.cases.models import Case
+from liwan.cheques.models import Cheque
+from liwan.contracts.models import Contract, ContractParty
+from liwan.contracts.queries import SELECT_SUMMARIES as SELECT_CONTRACTS
+from liwan.core.json_rows import limit_rows, select_json_rows
+from liwan.core.models import select_label
+from liwan.core.text import build_words_condition
+from liwan.occupancy.buildings import COMPANY_ID
+from liwan.occupancy.units import SELECT_UNITS
+from liwan.parties.models import Party
+from liwan.parties.service import SELECT_PARTIES
+from liwan.properties.models import Unit
+from liwan.search.schemas import SearchGroup
+
+Statement = Select[*tuple[Any, ...]]
+
+CONTRACT_NUMBER = bindparam("contract_number", type_=Integer)
+CHEQUE_PREFIXES = bindparam("cheque_prefixes", type_=ARRAY(Text))
+# Sorts after every character of a cheque number.
+LAST_CHARACTER = "\U0010ffff"
+
+
+class SearchStatements:
+    """The statement of each group, for a search of `word_count` words."""
+
+    def __init__(self, word_count: int, row_count: int) -> None:
+        self.row_count = row_count
+        self.words = [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
+        # Parties and contracts share this scan, which runs only as far as their rows need.
+        self.matching_parties = (
+            select(Party.id)
+            .where(Party.company_id == COMPANY_ID, self.match_words(Party.search_text))
+            .order_by(Party.sort_key, Party.id)
+            .cte("matching_parties")
+            .prefix_with("MATERIALIZED")
+        )
+
+    def match_words(self, search_column: Any) -> Any:
+        return build_words_condition(search_column, self.words)
+
+    def collect_ids(self, statement: Statement) -> Any:
+        """Build an array of the first ids of `statement`, which are then read by primary key."""
+        return func.any(func.array(limit_rows(statement, self.row_count).scalar_subquery()))
+
+    def select_parties(self) -> Statement:
+        ids = self.collect_ids(select(self.matching_parties.c.id))
+        statement = SELECT_PARTIES.where(Party.company_id == COMPANY_ID, Party.id == ids)
+        return statement.order_by(Party.sort_key, Party.id)
+
+    def select_units(self) -> Statement:
+        ids = self.collect_ids(
+            select(Unit.id)
+            .where(Unit.company_id == COMPANY_ID, self.match_words(Unit.search_text))
+            .order_by(Unit.sort_key, Unit.id)
+            .correlate(None)
+        )
+        statement = SELECT_UNITS.where(Unit.company_id == COMPANY_ID, Unit.id == ids)
+        return statement.order_by(Unit.sort_key, Unit.id)
+
+    def select_contracts(self) -> Statement:
+        """Select the contract with the searched number, then those of the matching parties."""
+        contracts_of_party = limit_rows(
+            select(Contract.id)
+            .join(ContractParty)
+            .where(ContractParty.company_id == COMPANY_ID)
+            .where(ContractParty.party_id == self.matching_parties.c.id)
+            # Only the name counts: a caller may see contracts without seeing phone numbers.
+            .where(self.match_words(Contract.search_text))
+            .order_by(Contract.number.desc())
+            .correlate(self.matching_parties),
+            self.row_count,
+        ).lateral()
+        by_party = select(contracts_of_party.c.id).join_from(
+            self.matching_parties, contracts_of_party, true()
+        )
+        by_number = (
+            select(Contract.id)
+            .where(Contract.company_id == COMPANY_ID, Contract.number == CONTRACT_NUMBER)
+            .correlate(None)
+        )
+        matches = union(by_number, limit_rows(by_party, self.row_count)).scalar_subquery()
+        return SELECT_CONTRACTS.where(
+            Contract.company_id == COMPANY_ID, Contract.id == func.any(func.array(matches))
+        ).order_by((Contract.number == CONTRACT_NUMBER).desc(), Contract.number.desc())
+
+    def select_cheques(self) -> Statement:
+        """Select the cheques whose number starts with a prefix, whole numbers first."""
+        prefixes = func.unnest(CHEQUE_PREFIXES).table_valued("prefix").render_derived()
+        cheques = limit_rows(
+            select(Cheque.id, Cheque.number)
+            .where(Cheque.company_id == COMPANY_ID, Cheque.number >= prefixes.c.prefix)
+            .where(Cheque.number < prefixes.c.prefix.concat(LAST_CHARACTER))
+            .order_by(Cheque.number)
+            .correlate(prefixes),
+            self.row_count,
+        ).lateral()
+        ids = self.collect_ids(
+            select(cheques.c.id)
+            .join_from(prefixes, cheques, true())
+            .order_by(cheques.c.number != prefixes.c.prefix, cheques.c.number)
+        )
+        return (
+            select(Cheque.id, Cheque.number, Cheque.direction, Cheque.status, Cheque.bank)
+            .add_columns(Cheque.amount, Cheque.due_date)
+            .add_columns(select_label(Party.name, Cheque.party_id).label("party_name"))
+            .where(Cheque.company_id == COMPANY_ID, Cheque.id == ids)
+            .order_by((Cheque.number == func.any(CHEQUE_PREFIXES)).desc(), Cheque.number)
+        )
+
+    def select_cases(self) -> Statement:
+        return (
+            select(Case.id, Case.title, Case.status, Case.court_number)
+            .add_columns(select_label(Party.name, Case.party_id).label("party_name"))
+            .where(Case.company_id == COMPANY_ID, self.match_words(Case.search_text))
+            .order_by(Case.created_at.desc(), Case.id.desc())
+        )
+
+
+@cache
+def build_search_statement(
+    groups: tuple[SearchGroup, ...], word_count: int, row_count: int
+) -> Statement:
+    """Build a statement with one column of at most `row_count` rows for each of `groups`."""
+    statements = SearchStatements(word_count, row_count)
+    statement_by_group = {
+        "parties": statements.select_parties(),
+        "units": statements.select_units(),
+        "contracts": statements.select_contracts(),
+        "cheques": statements.select_cheques(),
+        "cases": statements.select_cases(),
+    }
+    return select(
+        *(select_json_rows(limit_rows(statement_by_group[g], row_count)).label(g) for g in groups)
+    )

@@ -1,0 +1,8 @@
+import pytest
+
+from tests.support.maintenance import TODAY
+
+
+@pytest.fixture(autouse=True)
+def set_date(travel_to):
+    travel_to(TODAY)
