@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet, ListRow, PagedList, SearchField, StatusChip } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFormatter } from '@/lib/format';
+import type { PermissionScreen } from '@/lib/permissions';
 import { spacing } from '@/lib/theme';
 import { type PagedItem, usePagedQuery } from '@/store/api/paging';
 
@@ -17,6 +18,8 @@ interface AssigneeSheetProps {
   /** The label of the row that selects nobody. */
   noneLabel?: string;
   hasTechniciansOnly?: boolean;
+  /** Offers only the members who can view this screen. */
+  screen?: PermissionScreen;
   /** Returns a short warning to show beside a member, such as "Busy at 10:00". */
   getWarning?: (assignee: Assignee) => string | undefined;
   /** Runs after the sheet has closed. */
@@ -29,6 +32,7 @@ export function AssigneeSheet({
   selectedId,
   noneLabel,
   hasTechniciansOnly,
+  screen,
   getWarning,
   onSelect,
   onClose,
@@ -40,6 +44,7 @@ export function AssigneeSheet({
   const query = usePagedQuery('listStaff', {
     search: search || undefined,
     isTechnician: hasTechniciansOnly || undefined,
+    screen,
   });
 
   function selectAssignee(assignee: Assignee | null) {

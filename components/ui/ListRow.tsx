@@ -10,7 +10,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
-  subtitle?: string | null;
+  /** Text, which may hold inline elements such as `AmountText`. */
+  subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   titleColor?: ForegroundColor;

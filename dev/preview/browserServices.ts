@@ -13,6 +13,7 @@ export const browserServices: DeviceServices = {
   apiUrl: localStorage.getItem('previewApiUrl') ?? `http://${location.hostname}:${apiPort}`,
   clientSource: 'web',
   shareFile: saveBrowserFile,
+  shareText: (message) => navigator.clipboard.writeText(message),
   tokenStore: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),

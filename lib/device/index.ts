@@ -8,6 +8,7 @@ import { NativeVideoPlayer, type VideoPlayerProps } from './NativeVideoPlayer';
 import { nativeUploadStorage, type UploadStorage } from './uploadStorage';
 import { type ShareFile, shareFile } from './fileSharing';
 import { type DateTimePickerProps, NativeDateTimePicker } from './NativeDateTimePicker';
+import { shareText } from './textSharing';
 import { secureTokenStore, type TokenStore } from './tokenStore';
 
 export type { DateTimePickerProps, TokenStore };
@@ -18,6 +19,7 @@ export interface DeviceServices {
   clientSource: 'mobile' | 'web';
   tokenStore: TokenStore;
   shareFile: ShareFile;
+  shareText: (message: string) => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   mediaPicker: MediaPicker;
@@ -31,6 +33,7 @@ export const phoneServices: DeviceServices = {
   clientSource: 'mobile',
   tokenStore: secureTokenStore,
   shareFile,
+  shareText,
   DateTimePicker: NativeDateTimePicker,
   VideoPlayer: NativeVideoPlayer,
   mediaPicker: nativeMediaPicker,

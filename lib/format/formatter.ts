@@ -59,6 +59,7 @@ export function createFormatter({
   const groupMark = hasArabicDigits ? '٬' : ',';
   const currencySymbol = (isArabic && ARABIC_CURRENCY_SYMBOLS[currency]) || currency;
   const comma = isArabic ? '،' : ',';
+  const detailSeparator = isArabic ? '، ' : ' · ';
   const monthPattern = isArabic ? 'MMMM' : 'MMM';
 
   function formatDigits(text: string): string {
@@ -127,6 +128,7 @@ export function createFormatter({
   return {
     language,
     currencySymbol,
+    detailSeparator,
     formatDigits,
     formatIdentifier,
     formatName,
@@ -149,7 +151,7 @@ export function createFormatter({
       ),
     /** Joins the non-empty details of a row. In Arabic a middle dot would read as a zero. */
     joinDetails: (...parts: (string | null | undefined | false)[]) =>
-      joinWith(isArabic ? '، ' : ' · ', parts),
+      joinWith(detailSeparator, parts),
     joinList: (items: string[]) => joinWith(`${comma} `, items),
     /** Returns the name of a bilingual record in the current language. */
     getLocalizedName: ({ nameAr, nameEn }: { nameAr?: string | null; nameEn: string }) =>

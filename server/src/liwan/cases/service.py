@@ -6,11 +6,12 @@ from typing import Any, Literal
 from pydantic.alias_generators import to_camel
 from sqlalchemy import exists, select
 
-from liwan.cases.assignment import check_assignee, notify_assignee
+from liwan.cases.mails import notify_assignee
 from liwan.cases.models import Case, CaseEvent, CaseStatus
 from liwan.cases.schemas import CaseInput, CaseUpdate
 from liwan.cheques.bounces import reopen_bounce, resolve_bounce
 from liwan.cheques.models import Cheque
+from liwan.companies.staff import get_assignee
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidTransitionError
@@ -111,7 +112,7 @@ async def check_references(context: CompanyContext, values: dict[str, Any]) -> N
             context.check_permission(screen, "view")
             await get_referenced_record(context, model, record_id, to_camel(name))
     if assignee_id := values.get("assignee_id"):
-        await check_assignee(context, assignee_id)
+        await get_assignee(context, assignee_id, screen="cases")
 
 
 async def release_cheque(context: CompanyContext, cheque_id: uuid.UUID | None) -> None:

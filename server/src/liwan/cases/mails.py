@@ -1,17 +1,10 @@
-"""Who a case can be assigned to, and the mail that tells them."""
+"""The mail that tells a member about an assigned case."""
 
-import uuid
 from functools import partial
 
-from sqlalchemy import select
-
 from liwan.cases.models import Case
-from liwan.companies.members import GRANTED_ACTIONS, build_member
-from liwan.companies.models import Membership
-from liwan.companies.staff import get_assignee
 from liwan.core.context import CompanyContext, CompanyProfile
 from liwan.core.countries import Locale
-from liwan.core.errors import InvalidFieldError
 from liwan.documents.translations import Text
 from liwan.mail.content import Mail, MailTable
 from liwan.mail.formatting import MailFormatter
@@ -24,19 +17,6 @@ FOOTNOTE = Text(
     "Open Cases in the Liwan app for its hearings and files.",
     "افتح القضايا في تطبيق ليوان للاطلاع على جلساتها ومرفقاتها.",
 )
-
-
-async def check_assignee(context: CompanyContext, membership_id: uuid.UUID) -> None:
-    membership = await get_assignee(context, membership_id)
-    granted_actions = await context.session.scalar(
-        select(GRANTED_ACTIONS)
-        .select_from(Membership)
-        .filter_by(company_id=context.company.id, id=membership_id)
-    )
-    if not build_member(membership, granted_actions).has_permission("cases", "view"):
-        raise InvalidFieldError(
-            "assigneeId", "not_allowed", f"assigneeId={membership_id} cannot view screen=cases"
-        )
 
 
 async def notify_assignee(context: CompanyContext, case: Case) -> None:
