@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { ContractSection } from '@/components/contracts/ContractSection';
 import { useInviteCustomerAction } from '@/components/team/useInviteCustomerAction';
 import {
@@ -91,6 +92,7 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
         )}
       </RowGroup>
       <ContractSection filter={{ partyId: id }} />
+      <AttachmentSection parentType="party" parentId={id} />
     </DetailScreen>
   );
 }

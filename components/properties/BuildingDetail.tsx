@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   type Action,
   goBack,
+  ListRow,
   PagedList,
   type QueryResult,
   RecordHeader,
@@ -93,6 +94,11 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
                 icon="business-outline"
                 title={name}
                 subtitle={joinDetails(t('properties.unitCount', { count: unitCount }), address)}
+              />
+              <ListRow
+                icon="attach"
+                title={t('attachments.title')}
+                onPress={() => router.push(`/attachments?parentType=building&parentId=${id}`)}
               />
             </RowGroup>
             {unitCount > 0 && (

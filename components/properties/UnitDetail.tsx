@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { ContractSection } from '@/components/contracts/ContractSection';
 import { describeEndDate } from '@/components/contracts/contractTerm';
 import { PartyRow } from '@/components/parties/PartyRow';
@@ -96,6 +97,7 @@ export function UnitDetail({ unit, query }: UnitDetailProps) {
         <Notice message={t('properties.unit.nextLease', { date: unit.nextLeaseStartDate })} />
       )}
       <ContractSection filter={{ unitId: id }} />
+      <AttachmentSection parentType="unit" parentId={id} />
     </DetailScreen>
   );
 }
