@@ -49,6 +49,8 @@ const IN_MEMORY_SERVER_SETUP = ['<rootDir>/tests/server/setup.ts'];
 
 module.exports = {
   testTimeout: 120_000,
+  // The API cache's expiry timers outlive the tests.
+  forceExit: true,
   projects: [
     createProject('unit', 'ios', 'unit', []),
     createProject('ios', 'ios', 'screens', IN_MEMORY_SERVER_SETUP),

@@ -36,7 +36,8 @@ const services = concurrently(
     { name: 'worker', command: `${PYTHON} -m dev.server worker` },
     {
       name: 'preview',
-      command: `expo start dev/preview --port ${PREVIEW_PORT}`,
+      command: `expo start --port ${PREVIEW_PORT}`,
+      cwd: 'dev/preview',
       env: expoEnvironment,
     },
   ],

@@ -5,7 +5,7 @@ import { Card, InlineList } from '@/components/ui';
 import type { AuditEventResponse } from '@/store/api';
 import type { PagedQuery } from '@/store/api/paging';
 
-import { AuditEventItem } from './AuditEventItem';
+import { AuditEventRun, groupEventRuns } from './AuditEventRun';
 
 interface ActivityLogProps {
   query: PagedQuery<AuditEventResponse>;
@@ -23,8 +23,8 @@ export function ActivityLog({ query }: ActivityLogProps) {
       {(events) => (
         <Card>
           <View>
-            {events.map((event, index) => (
-              <AuditEventItem key={event.id} event={event} isLast={index === events.length - 1} />
+            {groupEventRuns(events).map((run, index, runs) => (
+              <AuditEventRun key={run[0].id} events={run} isLast={index === runs.length - 1} />
             ))}
           </View>
         </Card>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type IconName, Text, TimelineItem } from '@/components/ui';
@@ -16,9 +17,10 @@ const ACTION_STYLES: Record<AuditEventResponse['action'], { icon: IconName; tone
 interface AuditEventItemProps {
   event: AuditEventResponse;
   isLast: boolean;
+  children?: ReactNode;
 }
 
-export function AuditEventItem({ event, isLast }: AuditEventItemProps) {
+export function AuditEventItem({ event, isLast, children }: AuditEventItemProps) {
   const { t } = useTranslation();
   const { title, changes, caption } = describeAuditEvent(t, useFormatter(), event);
 
@@ -29,6 +31,7 @@ export function AuditEventItem({ event, isLast }: AuditEventItemProps) {
           {sentence}
         </Text>
       ))}
+      {children}
     </TimelineItem>
   );
 }
