@@ -7,12 +7,13 @@ export type Tag = (typeof addTagTypes)[number];
  * This table lists the other tags whose responses show data of the changed one.
  */
 const DEPENDENT_TAGS: Partial<Record<Tag, Tag[]>> = {
-  Building: ['Floor', 'Unit', 'Contract'],
+  Building: ['Floor', 'Unit', 'Contract', 'Request', 'Visit'],
   Company: ['Me'],
   Contract: ['Building', 'Unit'],
   Floor: ['Building', 'Unit', 'Contract'],
   Party: ['Unit', 'Contract'],
-  Unit: ['Building', 'Floor', 'Contract'],
+  Request: ['Visit'],
+  Unit: ['Building', 'Floor', 'Contract', 'Request', 'Visit'],
 };
 
 /** Every change is audited, and may alter a figure on Home. */

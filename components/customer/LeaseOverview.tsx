@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  InlineList,
+  RetryBanner,
+  Row,
+  ScrollContent,
+  SectionHeader,
+  FilterChips,
+  type QueryResult,
+} from '@/components/ui';
+import { formatPlace } from '@/components/requests/requestLabels';
+import { VisitRows } from '@/components/visits/VisitRows';
+import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { useFormatter } from '@/lib/format';
+import type { CustomerLease } from '@/store/api';
+import { usePagedQuery } from '@/store/api/paging';
+
+import { BalanceCard } from './BalanceCard';
+import { LeaseCard } from './LeaseCard';
+import { ReceiptRows } from './ReceiptRows';
+
+const VISIT_COUNT = 3;
+const RECEIPT_PAGE_SIZE = 6;
+
+interface LeaseOverviewProps {
+  lease: CustomerLease;
+  /** All of the customer's leases. Chips switch between them when there are several. */
+  leaseQuery: QueryResult<CustomerLease[]>;
+  onSelectLease: (leaseId: string) => void;
+}
+
+export function LeaseOverview({ lease, leaseQuery, onSelectLease }: LeaseOverviewProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { today } = useActiveCompany();
+  const leases = leaseQuery.currentData ?? [];
+  const receiptQuery = usePagedQuery('listReceipts', {
+    contractId: lease.id,
+    limit: RECEIPT_PAGE_SIZE,
+  });
+  const visitQuery = usePagedQuery('listVisits', {
+    dateFrom: today,
+    isBooked: true,
+    limit: VISIT_COUNT,
+  });
+
+  function refetchAll() {
+    return Promise.all([leaseQuery, receiptQuery, visitQuery].map((query) => query.refetch()));
+  }
+
+  return (
+    <ScrollContent onRefresh={refetchAll}>
+      {!leaseQuery.isFetching && <RetryBanner error={leaseQuery.error} onRetry={refetchAll} />}
+      {leases.length > 1 && (
+        <FilterChips
+          options={leases.map((item) => ({ value: item.id, label: formatPlace(formatter, item) }))}
+          value={lease.id}
+          onChange={onSelectLease}
+        />
+      )}
+      <LeaseCard lease={lease} />
+      <Row>
+        <Button
+          label={t('requests.new')}
+          icon="construct-outline"
+          onPress={() => router.push(`/requests/new?targetId=${lease.unitId}`)}
+          style={styles.action}
+        />
+        <Button
+          variant="secondary"
+          label={t('visits.new')}
+          icon="calendar-outline"
+          onPress={() => router.push(`/visits/new?targetId=${lease.unitId}`)}
+          style={styles.action}
+        />
+      </Row>
+      <BalanceCard lease={lease} />
+      {!!visitQuery.currentData?.length && (
+        <>
+          <SectionHeader title={t('customer.nextVisits')} />
+          <VisitRows visits={visitQuery.currentData} />
+        </>
+      )}
+      <SectionHeader title={t('customer.receipts')} />
+      <InlineList
+        query={receiptQuery}
+        emptyState={{ icon: 'receipt-outline', title: t('customer.noReceipts') }}
+      >
+        {(receipts) => <ReceiptRows receipts={receipts} />}
+      </InlineList>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui';
+import { usePermission } from '@/hooks/usePermission';
+import { useFormatter } from '@/lib/format';
+
+import { formatPlace, type Place } from './requestLabels';
+
+interface PlaceRowProps {
+  place: Place & { buildingId: string; unitId: string | null };
+  /** Directions, such as the floor and the address. */
+  details?: string;
+}
+
+/** Opens the unit or the building for a member who may view properties. */
+export function PlaceRow({ place, details }: PlaceRowProps) {
+  const { buildingId, unitId } = place;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { canView } = usePermission('properties');
+  const path = unitId ? `/units/${unitId}` : `/buildings/${buildingId}`;
+
+  return (
+    <ListRow
+      icon={unitId ? 'key-outline' : 'business-outline'}
+      title={formatPlace(formatter, place)}
+      subtitle={
+        unitId
+          ? details || t('requests.target.unit')
+          : formatter.joinDetails(t('requests.target.wholeBuilding'), details)
+      }
+      onPress={canView ? () => router.push(path) : undefined}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { InlineList, SectionHeader } from '@/components/ui';
+import { usePermission } from '@/hooks/usePermission';
+import { usePagedQuery } from '@/store/api/paging';
+
+import { RequestCard } from './RequestCard';
+
+const PAGE_SIZE = 3;
+
+interface RequestSectionProps {
+  filter: { unitId: string } | { buildingId: string };
+}
+
+/** The latest requests of a unit or a building, on its detail screen. */
+export function RequestSection({ filter }: RequestSectionProps) {
+  const { t } = useTranslation();
+  const { canView, canCreate } = usePermission('requests');
+  const query = usePagedQuery(
+    'listRequests',
+    canView ? { ...filter, limit: PAGE_SIZE } : skipToken,
+  );
+  const targetId = 'unitId' in filter ? filter.unitId : filter.buildingId;
+  if (!canView) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('requests.title')}
+        action={
+          canCreate && {
+            label: t('requests.new'),
+            onPress: () => router.push(`/requests/new?targetId=${targetId}`),
+          }
+        }
+      />
+      <InlineList
+        query={query}
+        emptyState={{ icon: 'construct-outline', title: t('requests.empty.title') }}
+      >
+        {(requests) =>
+          requests.map((request) => <RequestCard key={request.id} request={request} />)
+        }
+      </InlineList>
+    </>
+  );
+}
