@@ -14,7 +14,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
-    launchOptions: { executablePath: chromiumPath },
+    permissions: ['camera'],
+    launchOptions: { executablePath: chromiumPath, args: ['--use-fake-device-for-media-stream'] },
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },

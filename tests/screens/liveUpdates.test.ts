@@ -1,0 +1,87 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { parties } from '@/tests/server/handlers/parties';
+import { addCompany, setMemberAccess, TOKEN, user } from '@/tests/server/handlers/session';
+import { renderScreen } from '@/tests/server/renderScreen';
+import { createFakeSockets } from '@/tests/support/fakeSocket';
+import { press } from '@/tests/support/interactions';
+
+async function openPartyList() {
+  const { sockets, openSocket } = createFakeSockets();
+  await renderScreen('/parties', { services: { openSocket } });
+  await screen.findByText('No parties yet');
+  return sockets;
+}
+
+function setAppState(status: 'active' | 'background') {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return act(async () =>
+    calls.forEach(([type, listener]) => type === 'change' && listener(status)),
+  );
+}
+
+it('sends the token in the first message, not in the URL', async () => {
+  const [socket] = await openPartyList();
+
+  socket.onopen();
+
+  expect(socket.url).toBe('ws://api.liwan.test/events');
+  expect(socket.sentMessages).toEqual([{ token: TOKEN, companyId: 'company-1' }]);
+});
+
+it("shows a colleague's change without a refresh", async () => {
+  const [socket] = await openPartyList();
+  parties.add({ name: 'Noor Clinic' });
+
+  socket.receiveEvent('party');
+
+  expect(await screen.findByText('Noor Clinic')).toBeVisible();
+});
+
+it('applies a permission change', async () => {
+  const [socket] = await openPartyList();
+  setMemberAccess({ parties: 'view' });
+
+  socket.receiveEvent('permission');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'New party' })).toBeNull());
+});
+
+it('adds a new membership to the company switcher', async () => {
+  const [socket] = await openPartyList();
+  await press(/Marsa Real Estate/);
+  addCompany({ nameEn: 'Khor Properties' });
+
+  socket.receiveEvent('membership');
+
+  expect(await screen.findByText('Khor Properties')).toBeOnTheScreen();
+});
+
+it('closes the company when the member is removed', async () => {
+  const [socket] = await openPartyList();
+  user.memberships = [];
+
+  socket.onclose({ code: 4403 });
+
+  await waitFor(() => expect(screen.queryByText('No parties yet')).toBeNull());
+});
+
+it('reconnects after the connection drops', async () => {
+  const sockets = await openPartyList();
+
+  sockets[0].onclose({ code: 1006 });
+
+  await waitFor(() => expect(sockets).toHaveLength(2));
+});
+
+it('disconnects in the background, and refetches in the foreground', async () => {
+  const sockets = await openPartyList();
+  await setAppState('background');
+  parties.add({ name: 'Noor Clinic' });
+
+  await setAppState('active');
+
+  expect(await screen.findByText('Noor Clinic')).toBeVisible();
+  expect(sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
