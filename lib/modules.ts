@@ -35,6 +35,7 @@ const MODULES: AppModule[] = [
   { name: 'index', labelKey: 'home.title', icon: 'home-outline', tone: 'info', group: 'work' },
   { name: 'properties', labelKey: 'properties.title', icon: 'business-outline', tone: 'info', group: 'work', screen: 'properties' },
   { name: 'contracts', labelKey: 'contracts.title', icon: 'document-text-outline', tone: 'info', group: 'work', screen: 'contracts' },
+  { name: 'cheques', labelKey: 'cheques.title', icon: 'wallet-outline', tone: 'info', group: 'work', screen: 'cheques' },
 
   { name: 'my-unit', labelKey: 'customer.title', icon: 'key-outline', tone: 'info', group: 'work', audiences: ['customer'] },
   { name: 'requests', labelKey: 'requests.title', icon: 'construct-outline', tone: 'warning', group: 'work', screen: 'requests', audiences: ['staff', 'customer'] },

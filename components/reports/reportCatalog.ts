@@ -22,6 +22,44 @@ interface ReportGroup {
 /** The sections of the Reports screen. */
 export const REPORT_GROUPS: ReportGroup[] = [
   {
+    titleKey: 'rentReports.title',
+    screen: 'payments',
+    tone: 'success',
+    reports: [
+      {
+        name: 'tenant-statement',
+        titleKey: 'rentReports.statement.title',
+        descriptionKey: 'rentReports.statement.description',
+        icon: 'person-outline',
+      },
+      {
+        name: 'ageing',
+        titleKey: 'rentReports.ageing.title',
+        descriptionKey: 'rentReports.ageing.description',
+        icon: 'hourglass-outline',
+      },
+      {
+        name: 'rent-roll',
+        titleKey: 'rentReports.rentRoll.title',
+        descriptionKey: 'rentReports.rentRoll.description',
+        icon: 'business-outline',
+      },
+    ],
+  },
+  {
+    titleKey: 'cheques.title',
+    screen: 'cheques',
+    tone: 'warning',
+    reports: [
+      {
+        name: 'cheques-on-hand',
+        titleKey: 'rentReports.chequesOnHand.title',
+        descriptionKey: 'rentReports.chequesOnHand.description',
+        icon: 'wallet-outline',
+      },
+    ],
+  },
+  {
     titleKey: 'accounting.title',
     screen: 'accounting',
     tone: 'info',

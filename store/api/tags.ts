@@ -7,17 +7,21 @@ export type Tag = (typeof addTagTypes)[number];
  * This table lists the other tags whose responses show data of the changed one.
  */
 const DEPENDENT_TAGS: Partial<Record<Tag, Tag[]>> = {
+  BankAccount: ['Cheque', 'DepositBatch'],
   Building: ['Floor', 'Unit', 'Contract', 'Request', 'Visit'],
+  Case: ['Cheque'],
+  Cheque: ['Charge', 'Contract', 'DepositBatch', 'Ledger', 'Receipt'],
   Company: ['Me'],
   Contract: ['Building', 'Unit'],
+  DepositBatch: ['Cheque', 'Contract'],
   Floor: ['Building', 'Unit', 'Contract'],
-  Party: ['Unit', 'Contract'],
+  Party: ['Unit', 'Contract', 'Cheque'],
   Request: ['Visit'],
   Unit: ['Building', 'Floor', 'Contract', 'Request', 'Visit'],
 };
 
-/** Every change is audited, and may alter a figure on Home. */
-const ALWAYS_STALE_TAGS: Tag[] = ['AuditEvent', 'Dashboard'];
+/** Every change is audited, and may alter a figure on Home or in a rent report. */
+const ALWAYS_STALE_TAGS: Tag[] = ['AuditEvent', 'Dashboard', 'RentReport'];
 
 /** Returns every tag that a change to `changedTags` makes stale, themselves included. */
 export function getStaleTags(changedTags: readonly Tag[]): Tag[] {

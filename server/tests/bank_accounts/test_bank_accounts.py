@@ -16,7 +16,7 @@ def test_iban_is_stored_in_its_electronic_form(owner, typed_iban):
 def test_iban_with_a_mistyped_digit_is_refused(owner):
     body = {"name": "Main", "bank": "NBK", "iban": IBAN.replace("1234", "1243")}
 
-    assert get_field_errors(owner.post("/bank-accounts", body)) == {"iban": "invalid"}
+    assert get_field_errors(owner.post("/bank-accounts", body)) == {"iban": "invalid_iban"}
 
 
 def test_name_is_unique(owner):

@@ -52,7 +52,7 @@ def test_cheque_cannot_clear_before_its_deposit(owner):
 
     response = owner.post(f"/cheques/{cheque['id']}/clear", {"date": get_relative_date(-1)})
 
-    assert get_field_errors(response) == {"date": "too_small"}
+    assert get_field_errors(response) == {"date": "before_deposit"}
 
 
 def test_deposit_defaults_to_the_only_bank_account(owner):

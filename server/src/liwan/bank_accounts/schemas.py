@@ -27,7 +27,7 @@ def has_valid_check_digits(iban: str) -> bool:
 def normalize_iban(text: str) -> str:
     iban = re.sub(r"[\s-]", "", normalize_identifier(text)).upper()
     if not (IBAN_PATTERN.fullmatch(iban) and has_valid_check_digits(iban)):
-        raise PydanticCustomError("invalid", "must be an IBAN with valid check digits")
+        raise PydanticCustomError("invalid_iban", "must be an IBAN with valid check digits")
     return iban
 
 

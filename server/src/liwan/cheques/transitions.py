@@ -45,14 +45,19 @@ def validate_transition(
             raise ApiError(
                 "invalid_transition",
                 f"cheque {cheque.id} cannot change from status={cheque.status} to {status}",
-                params={"entity": "cheque", "status": cheque.status, "number": cheque.number},
+                params={
+                    "entity": "cheque",
+                    "status": cheque.status,
+                    "number": cheque.number,
+                    "reason": "cheque_status_changed",
+                },
             )
         if cheque.deposit_date is not None and step_date < cheque.deposit_date:
             raise InvalidFieldError(
                 "date",
-                "too_small",
+                "before_deposit",
                 f"date={step_date} is before depositDate={cheque.deposit_date}",
-                {"reason": "before_deposit", "number": cheque.number},
+                {"number": cheque.number, "depositDate": cheque.deposit_date.isoformat()},
             )
     if step_date > context.today:
         raise InvalidFieldError("date", "in_future", f"date is after today={context.today}")

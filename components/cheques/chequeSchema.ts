@@ -1,0 +1,103 @@
+import { z } from 'zod';
+
+import { toLinkedAccountOption } from '@/components/bankAccounts/linkedAccount';
+import { formatContractNumber } from '@/components/contracts/contractTerm';
+import type { Formatter } from '@/lib/format';
+import {
+  createAmountSchema,
+  createIdentifierSchema,
+  createOptionalSchema,
+  createTextSchema,
+  optionalRecordIdSchema,
+  type RecordOption,
+  selectionSchema,
+} from '@/lib/validation';
+import type { ChequeResponse, ContractSummary } from '@/store/api';
+
+import { CHEQUE_DIRECTIONS, CHEQUE_PURPOSES } from './chequeRules';
+
+export const notesSchema = createOptionalSchema(createTextSchema(4000));
+
+export function createChequeSchema(currencyDecimals: number) {
+  return z.object({
+    direction: z.enum(CHEQUE_DIRECTIONS),
+    number: createIdentifierSchema(),
+    bank: createTextSchema(),
+    amount: createAmountSchema(currencyDecimals),
+    dueDate: selectionSchema,
+    contractId: optionalRecordIdSchema,
+    partyId: optionalRecordIdSchema,
+    purpose: z.enum(CHEQUE_PURPOSES),
+    accountId: optionalRecordIdSchema,
+    notes: notesSchema,
+  });
+}
+
+export type ChequeFormInput = z.input<ReturnType<typeof createChequeSchema>>;
+export type ChequeValues = z.output<ReturnType<typeof createChequeSchema>>;
+
+type ContractLabels = Pick<ContractSummary, 'id' | 'number' | 'buildingName' | 'unitCode'>;
+
+export function toContractOption(
+  { formatIdentifier, joinDetails }: Formatter,
+  { id, number, buildingName, unitCode }: ContractLabels,
+): RecordOption {
+  const contractName = formatIdentifier(formatContractNumber(number));
+  return {
+    id,
+    label: joinDetails(contractName, buildingName, unitCode && formatIdentifier(unitCode)),
+  };
+}
+
+/** Returns the fields of a cheque that follow from its contract. */
+export function getContractDefaults(contract: ContractSummary): Partial<ChequeResponse> {
+  return {
+    contractId: contract.id,
+    contractNumber: contract.number,
+    buildingName: contract.buildingName,
+    unitCode: contract.unitCode,
+    partyId: contract.tenantPartyId,
+    partyName: contract.tenantName,
+  };
+}
+
+export function toChequeFormInput(
+  formatter: Formatter,
+  today: string,
+  cheque: Partial<ChequeResponse>,
+): ChequeFormInput {
+  const { direction = 'in', contractId, contractNumber, partyId, partyName } = cheque;
+  const { buildingName = null, unitCode = null } = cheque;
+  return {
+    direction,
+    number: cheque.number ?? '',
+    bank: cheque.bank ?? '',
+    amount: cheque.amount ?? '',
+    dueDate: cheque.dueDate ?? today,
+    contractId:
+      contractId && contractNumber
+        ? toContractOption(formatter, {
+            id: contractId,
+            number: contractNumber,
+            buildingName,
+            unitCode,
+          })
+        : null,
+    partyId: partyId && partyName ? { id: partyId, label: partyName } : null,
+    purpose: cheque.purpose ?? (direction === 'in' && unitCode ? 'rent' : 'other'),
+    accountId: toLinkedAccountOption(formatter, cheque),
+    notes: cheque.notes ?? '',
+  };
+}
+
+/** Returns the fields that a replacement takes from the bounced cheque. */
+export function getReplacementDefaults(bounced: ChequeResponse): Partial<ChequeResponse> {
+  const { id, number, ...fields } = bounced;
+  return {
+    ...fields,
+    dueDate: undefined,
+    notes: null,
+    replacedChequeId: id,
+    replacedChequeNumber: number,
+  };
+}
