@@ -1,6 +1,5 @@
 """The list of a deposit batch's cheques that goes to the bank with them."""
 
-import textwrap
 import uuid
 
 from liwan.bank_accounts.models import BankAccount
@@ -35,11 +34,10 @@ async def build_document(context: CompanyContext, query: DepositSlipQuery) -> Ta
         (DATE.translate(locale), batch["deposit_date"]),
         (labels.BANK.translate(locale), bank_account.bank),
         (labels.BANK_ACCOUNT.translate(locale), bank_account.name),
-        (labels.CHEQUE_COUNT.translate(locale), len(cheques)),
     ]
     if bank_account.iban:
-        printed_iban = " ".join(textwrap.wrap(bank_account.iban, 4))
-        details.append((labels.IBAN.translate(locale), printed_iban))
+        # Groups of four would change their order where an Arabic line wraps.
+        details.append((labels.IBAN.translate(locale), bank_account.iban))
     return TableDocument(
         title=labels.DEPOSIT_SLIP.translate(locale),
         file_stem=f"deposit-slip_{batch_number}",
