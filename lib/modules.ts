@@ -40,6 +40,7 @@ const MODULES: AppModule[] = [
   { name: 'my-unit', labelKey: 'customer.title', icon: 'key-outline', tone: 'info', group: 'work', audiences: ['customer'] },
   { name: 'requests', labelKey: 'requests.title', icon: 'construct-outline', tone: 'warning', group: 'work', screen: 'requests', audiences: ['staff', 'customer'] },
   { name: 'visits', labelKey: 'visits.title', icon: 'calendar-outline', tone: 'info', group: 'work', screen: 'visits', audiences: EVERYONE },
+  { name: 'accounting', labelKey: 'accounting.title', icon: 'calculator-outline', tone: 'success', group: 'work', screen: 'accounting' },
   { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart-outline', tone: 'success', group: 'work', screen: ['accounting', 'payments'] },
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   getVisibleData,
@@ -8,9 +7,9 @@ import {
   ScrollContent,
   StackScreen,
 } from '@/components/ui';
-import { spacing } from '@/lib/theme';
 
 import { ExportFooter } from './ExportFooter';
+import { ReportFilters } from './ReportFilters';
 
 interface ReportScreenProps<Data> {
   title: string;
@@ -39,14 +38,10 @@ export function ReportScreen<Data>({
       title={title}
       footer={<ExportFooter url={url} params={params} isDisabled={!hasData} />}
     >
-      {!!filters && <View style={styles.filters}>{filters}</View>}
+      {!!filters && <ReportFilters>{filters}</ReportFilters>}
       <ScrollContent onRefresh={query.refetch}>
         <QueryContent query={query}>{children}</QueryContent>
       </ScrollContent>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

@@ -17,7 +17,7 @@ ROW_ANCHOR_PREFIX = "row-"
 async def render_table_pdf(
     formatter: Formatter, document: TableDocument, report_progress: ProgressReporter | None = None
 ) -> bytes:
-    pages = []
+    pages: list[object] = []
     start_index = 0
     while True:
         end_index = start_index + ROWS_PER_BATCH

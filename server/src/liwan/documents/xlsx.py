@@ -73,12 +73,13 @@ class SheetWriter:
             self.sheet.append([self.build_cell(v, column.kind, font) for v, column in pairs])
 
     def build_cell(self, value: Cell, kind: ColumnKind, font: Font | None) -> Any:
+        cell = WriteOnlyCell(self.sheet)
         if isinstance(value, str):
-            cell = WriteOnlyCell(self.sheet, ILLEGAL_CHARACTERS_RE.sub("", value))
+            cell.value = ILLEGAL_CHARACTERS_RE.sub("", value)
             # openpyxl takes text that starts with "=" for a formula, and "#N/A" for an error.
             cell.data_type = "s"
         else:
-            cell = WriteOnlyCell(self.sheet, value)
+            cell.value = value
         if isinstance(value, date):
             cell.number_format = DATE_FORMAT
         elif isinstance(value, Decimal) and kind == "amount":

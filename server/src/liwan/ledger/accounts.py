@@ -1,7 +1,7 @@
 import uuid
-from typing import Any
+from typing import Any, get_args
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, case, exists, select
 
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidFieldError
@@ -15,16 +15,20 @@ from liwan.core.records import (
     insert_record,
 )
 from liwan.core.text import build_search_condition
-from liwan.ledger.models import Account, JournalLine
+from liwan.ledger.models import Account, AccountType, JournalLine
 from liwan.ledger.periods import load_ledger_periods, lock_ledger
 from liwan.ledger.schemas import AccountInput, AccountQuery, AccountUpdate
 from liwan.ledger.totals import select_balance
+
+TYPE_INDEX = case(
+    {name: index for index, name in enumerate(get_args(AccountType))}, value=Account.type
+).label("type_index")
 
 
 async def select_accounts(context: CompanyContext) -> Select[*tuple[Any, ...]]:
     periods = await load_ledger_periods(context)
     balance = select_balance(context.today, periods.get_fiscal_year_start(context.today))
-    return select(Account.__table__, balance.label("balance"))
+    return select(Account.__table__, balance.label("balance"), TYPE_INDEX)
 
 
 async def list_accounts(context: CompanyContext, query: AccountQuery) -> RowPage:
@@ -34,7 +38,7 @@ async def list_accounts(context: CompanyContext, query: AccountQuery) -> RowPage
         build_search_condition(Account.search_text, query.search),
         *(getattr(Account, name) == value for name, value in filters.items()),
     )
-    order_by = [Account.sort_key, Account.id]
+    order_by = [TYPE_INDEX, Account.sort_key, Account.id]
     return await fetch_page(context.session, statement, query, order_by=order_by)
 
 

@@ -152,8 +152,7 @@ async def check_postable(context: CompanyContext, entry_date: date, lines: list[
             f"the debits total {debit} and the credits total {credit}",
             params={
                 "difference": format_amount(abs(debit - credit)),
-                "debit": format_amount(debit),
-                "credit": format_amount(credit),
+                "reason": "debits_exceed" if debit > credit else "credits_exceed",
             },
         )
     await check_period_open(context, entry_date)

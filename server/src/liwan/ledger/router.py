@@ -73,7 +73,8 @@ async def delete_account(context: CanDelete, id: uuid.UUID) -> None:
 async def get_account_ledger(
     context: CanView, id: uuid.UUID, query: Annotated[AccountLedgerQuery, Query()]
 ) -> object:
-    return await account_ledger.get_ledger_page(context, id, query)
+    scope = account_ledger.LedgerFilter(id, query.date_from, query.date_to, query.building_id)
+    return await account_ledger.get_ledger_page(context, scope, query)
 
 
 @entry_router.get("", response_model=Page[JournalEntrySummary])

@@ -8,6 +8,8 @@ from pydantic_core import PydanticCustomError
 from liwan.core.money import ZERO, Amount, NonNegativeAmount
 from liwan.core.paging import Page, PageQuery, SearchQuery
 from liwan.core.schemas import (
+    MAX_YEAR,
+    MIN_YEAR,
     CalendarDate,
     Identifier,
     Input,
@@ -149,11 +151,13 @@ class JournalEntryResponse(JournalEntrySummary):
 
 
 class AccountLedgerQuery(PageQuery):
-    date_from: CalendarDate | None = None
-    date_to: CalendarDate | None = None
+    date_from: CalendarDate = datetime.date(MIN_YEAR, 1, 1)
+    date_to: CalendarDate = datetime.date(MAX_YEAR, 12, 31)
+    building_id: uuid.UUID | None = None
 
 
 class LedgerRow(Schema):
+    id: uuid.UUID
     entry_id: uuid.UUID
     entry_number: int
     line_index: int

@@ -4,12 +4,21 @@ import uuid
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from functools import cache
 
-from sqlalchemy import ScalarSelect, case, func, or_, select, text
+from sqlalchemy import ScalarSelect, TextClause, case, func, or_, select, text
 
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
 from liwan.ledger.models import RESULT_ACCOUNT_TYPES, Account, AccountTotal, AccountType
+
+# A building has no stored totals, so each of its lines takes the shape of a day's and a month's.
+BUILDING_TOTALS = """(
+    SELECT company_id, account_id, period, debit, credit, 1 AS line_count,
+        date_trunc(period, entry_date::timestamp)::date AS start_date
+    FROM journal_lines, (VALUES ('day'), ('month')) AS periods (period)
+    WHERE building_id = :building_id
+) AS building_totals"""
 
 # The sums before a date are those of the earlier months plus those of its month's earlier days.
 # `end_date` is the day after the range.
@@ -30,12 +39,12 @@ ACCOUNT_SUMS_TEMPLATE = """
             sum(line_count) FILTER (WHERE is_before_end) AS end_count
         FROM (
             SELECT *, start_date < :start_month AS is_before_start, true AS is_before_end
-            FROM account_totals WHERE period = 'month' AND start_date < :end_month
+            FROM {totals} WHERE period = 'month' AND start_date < :end_month
             UNION ALL
-            SELECT *, true, false FROM account_totals
+            SELECT *, true, false FROM {totals}
             WHERE period = 'day' AND start_date >= :start_month AND start_date < :start_date
             UNION ALL
-            SELECT *, false, true FROM account_totals
+            SELECT *, false, true FROM {totals}
             WHERE period = 'day' AND start_date >= :end_month AND start_date < :end_date
         ) total
         WHERE company_id = :company_id {total_filter}
@@ -44,12 +53,6 @@ ACCOUNT_SUMS_TEMPLATE = """
     WHERE account.company_id = :company_id {account_filter}
     ORDER BY account.sort_key
 """
-SELECT_ALL_SUMS = text(ACCOUNT_SUMS_TEMPLATE.format(total_filter="", account_filter=""))
-SELECT_ONE_ACCOUNT_SUMS = text(
-    ACCOUNT_SUMS_TEMPLATE.format(
-        total_filter="AND account_id = :account_id", account_filter="AND account.id = :account_id"
-    )
-)
 
 
 @dataclass(frozen=True, slots=True)
@@ -74,6 +77,17 @@ class AccountActivity:
         return self.opening_balance + self.debit - self.credit
 
 
+@cache
+def select_account_sums(has_account: bool, has_building: bool) -> TextClause:
+    return text(
+        ACCOUNT_SUMS_TEMPLATE.format(
+            totals=BUILDING_TOTALS if has_building else "account_totals",
+            total_filter="AND account_id = :account_id" if has_account else "",
+            account_filter="AND account.id = :account_id" if has_account else "",
+        )
+    )
+
+
 async def list_account_activity(
     context: CompanyContext,
     date_from: date,
@@ -81,12 +95,14 @@ async def list_account_activity(
     *,
     fiscal_year_start: date,
     account_id: uuid.UUID | None = None,
+    building_id: uuid.UUID | None = None,
 ) -> list[AccountActivity]:
     """Return every account, or the one with `account_id`, in the order of their codes."""
     end_date = date_to + timedelta(days=1)
     parameters = {
         "company_id": context.company.id,
         "account_id": account_id,
+        "building_id": building_id,
         "is_arabic": context.locale == "ar",
         "year_start": fiscal_year_start,
         "start_month": date_from.replace(day=1),
@@ -94,7 +110,7 @@ async def list_account_activity(
         "end_month": end_date.replace(day=1),
         "end_date": end_date,
     }
-    statement = SELECT_ALL_SUMS if account_id is None else SELECT_ONE_ACCOUNT_SUMS
+    statement = select_account_sums(account_id is not None, building_id is not None)
     rows = await context.session.execute(statement, parameters)
     return [build_activity(*row) for row in rows]
 

@@ -1,3 +1,4 @@
+from dataclasses import asdict
 from typing import Any
 
 from liwan.core.context import CompanyContext
@@ -5,39 +6,39 @@ from liwan.core.money import ZERO
 from liwan.documents.reports import Report
 from liwan.documents.tables import Column, Row, TableDocument
 from liwan.documents.translations import DATE
-from liwan.ledger.account_ledger import get_account_activity, get_ledger_page, list_ledger_rows
-from liwan.ledger.schemas import AccountLedgerQuery
+from liwan.ledger.account_ledger import (
+    LedgerFilter,
+    get_account_activity,
+    get_ledger_page,
+    list_ledger_rows,
+)
 from liwan.ledger.writer import format_entry_number
 from liwan.reports import labels
-from liwan.reports.ranges import describe_range, resolve_range
+from liwan.reports.ranges import describe_building, describe_range, resolve_range
 from liwan.reports.schemas import AccountStatementQuery
+
+
+async def resolve_filter(context: CompanyContext, query: AccountStatementQuery) -> LedgerFilter:
+    period = await resolve_range(context, query.date_from, query.date_to)
+    return LedgerFilter(query.account_id, period.date_from, period.date_to, query.building_id)
 
 
 async def get_statement_page(
     context: CompanyContext, query: AccountStatementQuery
 ) -> dict[str, Any]:
-    period = await resolve_range(context, query.date_from, query.date_to)
-    dates = {"date_from": period.date_from, "date_to": period.date_to}
-    ledger_query = AccountLedgerQuery.model_construct(
-        limit=query.limit, cursor=query.cursor, date_from=period.date_from, date_to=period.date_to
-    )
-    return await get_ledger_page(context, query.account_id, ledger_query) | dates
+    scope = await resolve_filter(context, query)
+    return asdict(scope) | await get_ledger_page(context, scope, query)
 
 
 async def count_rows(context: CompanyContext, query: AccountStatementQuery) -> int:
-    period = await resolve_range(context, query.date_from, query.date_to)
-    account = await get_account_activity(
-        context, query.account_id, period.date_from, period.date_to
-    )
+    account = await get_account_activity(context, await resolve_filter(context, query))
     return account.line_count
 
 
 async def build_document(context: CompanyContext, query: AccountStatementQuery) -> TableDocument:
-    period = await resolve_range(context, query.date_from, query.date_to)
-    account = await get_account_activity(
-        context, query.account_id, period.date_from, period.date_to
-    )
-    lines = await list_ledger_rows(context, account, (period.date_from, 0, 0), period.date_to)
+    scope = await resolve_filter(context, query)
+    account = await get_account_activity(context, scope)
+    lines = await list_ledger_rows(context, scope, account)
     # The figures come from the lines, so they add up even if an entry was posted in between.
     debit = sum((line["debit"] for line in lines), ZERO)
     credit = sum((line["credit"] for line in lines), ZERO)
@@ -49,11 +50,12 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
     closing_label = labels.TOTAL_AND_CLOSING_BALANCE.translate(locale)
     return TableDocument(
         title=labels.ACCOUNT_STATEMENT.translate(locale),
-        file_stem=f"account-statement_{account.code}_{period.date_from}_{period.date_to}",
+        file_stem=f"account-statement_{account.code}_{scope.date_from}_{scope.date_to}",
         details=[
             (labels.CODE.translate(locale), account.code),
             (labels.ACCOUNT.translate(locale), account.name),
-            *describe_range(locale, period.date_from, period.date_to),
+            *await describe_building(context, scope.building_id),
+            *describe_range(locale, scope.date_from, scope.date_to),
         ],
         columns=[
             Column(DATE.translate(locale), "date"),
@@ -64,9 +66,9 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
             Column(labels.BALANCE.translate(locale), "amount", width=18),
         ],
         rows=[
-            Row([period.date_from, None, opening_label, None, None, opening_balance], "subtotal"),
+            Row([scope.date_from, None, opening_label, None, None, opening_balance], "subtotal"),
             *map(build_line_row, lines),
-            Row([period.date_to, None, closing_label, debit, credit, closing_balance], "total"),
+            Row([scope.date_to, None, closing_label, debit, credit, closing_balance], "total"),
         ],
     )
 

@@ -1,17 +1,9 @@
-import uuid
-from decimal import Decimal
-
-from sqlalchemy import func, select
-
 from liwan.core.context import CompanyContext
-from liwan.core.records import get_referenced_record
 from liwan.documents.reports import Report
 from liwan.documents.tables import Row, TableDocument
-from liwan.ledger.models import JournalLine
 from liwan.ledger.totals import list_account_activity
-from liwan.properties.models import Building
 from liwan.reports import labels
-from liwan.reports.ranges import ReportRange, describe_range, resolve_range
+from liwan.reports.ranges import describe_building, describe_range, resolve_range
 from liwan.reports.schemas import IncomeStatement, IncomeStatementQuery
 from liwan.reports.sections import build_columns, build_section, build_section_rows
 
@@ -21,48 +13,33 @@ async def compute_income_statement(
 ) -> IncomeStatement:
     period = await resolve_range(context, query.date_from, query.date_to)
     accounts = await list_account_activity(
-        context, period.date_from, period.date_to, fiscal_year_start=period.fiscal_year_start
+        context,
+        period.date_from,
+        period.date_to,
+        fiscal_year_start=period.fiscal_year_start,
+        building_id=query.building_id,
     )
-    building = None
-    if query.building_id is None:
-        balances = {account.account_id: account.debit - account.credit for account in accounts}
-    else:
-        building = await get_referenced_record(context, Building, query.building_id, "buildingId")
-        balances = await sum_building_lines(context, building.id, period)
+    balances = {account.account_id: account.debit - account.credit for account in accounts}
     income = build_section(accounts, "income", balances)
     expenses = build_section(accounts, "expense", balances)
     return IncomeStatement(
         date_from=period.date_from,
         date_to=period.date_to,
-        building_name=building.name if building else None,
         income=income,
         expenses=expenses,
         net_income=income.total - expenses.total,
     )
 
 
-async def sum_building_lines(
-    context: CompanyContext, building_id: uuid.UUID, period: ReportRange
-) -> dict[uuid.UUID, Decimal]:
-    rows = await context.session.execute(
-        select(JournalLine.account_id, func.sum(JournalLine.debit - JournalLine.credit))
-        .filter_by(company_id=context.company.id, building_id=building_id)
-        .where(JournalLine.entry_date.between(period.date_from, period.date_to))
-        .group_by(JournalLine.account_id)
-    )
-    return dict(rows.all())
-
-
 async def build_document(context: CompanyContext, query: IncomeStatementQuery) -> TableDocument:
     report = await compute_income_statement(context, query)
     locale = context.locale
     result_label = labels.NET_LOSS if report.net_income < 0 else labels.NET_PROFIT
-    building_details = [(labels.BUILDING.translate(locale), report.building_name)]
     return TableDocument(
         title=labels.INCOME_STATEMENT.translate(locale),
         file_stem=f"income-statement_{report.date_from}_{report.date_to}",
         details=[
-            *(building_details if report.building_name else []),
+            *await describe_building(context, query.building_id),
             *describe_range(locale, report.date_from, report.date_to),
         ],
         columns=build_columns(locale),

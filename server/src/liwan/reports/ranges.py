@@ -1,13 +1,17 @@
-"""The date range of an accounting report."""
+"""The date range and the building that an accounting report covers."""
 
+import uuid
 from dataclasses import dataclass
 from datetime import date
 
 from liwan.core.context import CompanyContext
 from liwan.core.countries import Locale
+from liwan.core.records import get_referenced_record
 from liwan.documents.translations import PERIOD_END, PERIOD_START
 from liwan.ledger.account_ledger import check_date_range
 from liwan.ledger.periods import load_ledger_periods
+from liwan.properties.models import Building
+from liwan.reports import labels
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,3 +35,12 @@ async def resolve_range(
 
 def describe_range(locale: Locale, date_from: date, date_to: date) -> list[tuple[str, date]]:
     return [(PERIOD_START.translate(locale), date_from), (PERIOD_END.translate(locale), date_to)]
+
+
+async def describe_building(
+    context: CompanyContext, building_id: uuid.UUID | None
+) -> list[tuple[str, str]]:
+    if building_id is None:
+        return []
+    building = await get_referenced_record(context, Building, building_id, "buildingId")
+    return [(labels.BUILDING.translate(context.locale), building.name)]

@@ -18,6 +18,7 @@ class PeriodQuery(ExportQuery):
 
 class AccountStatementQuery(PeriodQuery, PageQuery):
     account_id: uuid.UUID
+    building_id: uuid.UUID | None = None
 
 
 class IncomeStatementQuery(PeriodQuery):
@@ -79,7 +80,6 @@ class StatementSection(Schema):
 class IncomeStatement(Schema):
     date_from: datetime.date
     date_to: datetime.date
-    building_name: str | None
     income: StatementSection
     expenses: StatementSection
     net_income: Amount

@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type Action,
+  AmountText,
+  Card,
+  DetailScreen,
+  goBack,
+  type QueryResult,
+  Row,
+  Text,
+} from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { usePermission } from '@/hooks/usePermission';
+import { useFormatter } from '@/lib/format';
+import {
+  type JournalEntryResponse,
+  useDeleteJournalEntryMutation,
+  usePostJournalEntryMutation,
+} from '@/store/api';
+
+import { EntryLines } from './EntryLines';
+import { EntryLinks } from './EntryLinks';
+import { EntryStatusChip } from './EntryStatusChip';
+import { formatEntryNumber } from './labels';
+import { ReverseEntrySheet } from './ReverseEntrySheet';
+
+interface EntryDetailProps {
+  entry: JournalEntryResponse;
+  query: QueryResult<JournalEntryResponse>;
+}
+
+export function EntryDetail({ entry, query }: EntryDetailProps) {
+  const { id, number, version, posted } = entry;
+  const { t } = useTranslation();
+  const { formatDate, formatIdentifier, formatName, joinDetails } = useFormatter();
+  const { canCreate, canEdit, canDelete } = usePermission('accounting');
+  const canViewHistory = usePermission('audit').canView;
+  const { runAction, isRunning } = useAction();
+  const [postEntry] = usePostJournalEntryMutation();
+  const [deleteEntry] = useDeleteJournalEntryMutation();
+  const [isReversing, setIsReversing] = useState(false);
+  const isManual = entry.sourceType === null;
+
+  const postAction: Action = {
+    label: t('accounting.entry.post'),
+    isLoading: isRunning,
+    onPress: () =>
+      runAction({
+        confirmation: {
+          title: t('accounting.entry.postTitle'),
+          message: t('accounting.entry.postMessage'),
+          confirmLabel: t('accounting.entry.post'),
+        },
+        request: () => postEntry({ id, body: { version } }).unwrap(),
+        successMessage: t('accounting.entry.posted'),
+      }),
+  };
+  const editAction: Action = {
+    label: t('accounting.entry.edit'),
+    onPress: () => router.push(`/journal-entries/${id}/edit`),
+  };
+  const copyAction: Action = {
+    label: t('accounting.entry.duplicate'),
+    icon: 'copy-outline',
+    onPress: () => router.push(`/journal-entries/new?templateId=${id}`),
+  };
+  const historyAction: Action = {
+    label: t('accounting.entry.history'),
+    icon: 'time-outline',
+    isAvailableOffline: true,
+    onPress: () => router.push(`/history?entity=journal_entry&entityId=${id}`),
+  };
+  const reverseAction: Action = {
+    label: t('accounting.entry.reverse'),
+    icon: 'swap-horizontal-outline',
+    isDestructive: true,
+    onPress: () => setIsReversing(true),
+  };
+  const deleteAction = useDeleteAction({
+    label: t('accounting.entry.delete.action'),
+    title: t('accounting.entry.delete.title'),
+    message: t('accounting.entry.delete.message'),
+    successMessage: t('accounting.entry.delete.success'),
+    request: () => deleteEntry({ id }).unwrap(),
+    onSuccess: goBack,
+  });
+
+  return (
+    <DetailScreen
+      title={
+        number === null
+          ? t('accounting.entry.detailTitle')
+          : formatIdentifier(formatEntryNumber(number))
+      }
+      query={query}
+      footerActions={canEdit && !posted ? [postAction, editAction] : []}
+      menuActions={[
+        canCreate && isManual && copyAction,
+        canViewHistory && historyAction,
+        canEdit && posted && isManual && !entry.reversalEntryId && reverseAction,
+        canDelete && !posted && deleteAction,
+      ]}
+    >
+      <Card>
+        <Row>
+          <Text variant="caption" color="muted">
+            {joinDetails(formatDate(entry.date), !isManual && t('accounting.entry.automatic'))}
+          </Text>
+          <EntryStatusChip entry={entry} />
+        </Row>
+        <AmountText amount={entry.amount} variant="title" />
+        {entry.memo !== '' && <Text selectable>{formatName(entry.memo)}</Text>}
+      </Card>
+      <EntryLines lines={entry.lines} />
+      <EntryLinks entry={entry} />
+      {isReversing && <ReverseEntrySheet entry={entry} onClose={() => setIsReversing(false)} />}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Formatter } from '@/lib/format';
+import type { RecordOption } from '@/lib/validation';
+import type { AccountResponse } from '@/store/api';
+
+export function getAccountName(formatter: Formatter, { name, nameAr }: AccountResponse): string {
+  return formatter.getLocalizedName({ nameEn: name, nameAr });
+}
+
+export function formatAccountLabel(formatter: Formatter, code: string, name: string): string {
+  return formatter.joinDetails(code && formatter.formatIdentifier(code), name);
+}
+
+export function formatEntryNumber(number: number): string {
+  return `JE-${String(number).padStart(4, '0')}`;
+}
+
+export function toAccountOption(formatter: Formatter, account: AccountResponse): RecordOption {
+  const name = getAccountName(formatter, account);
+  return { id: account.id, label: formatAccountLabel(formatter, account.code, name) };
+}

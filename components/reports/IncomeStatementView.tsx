@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { Figure } from '@/components/accounting/Figure';
+import { AmountText, Card, Row, Text } from '@/components/ui';
+import { chartColors } from '@/lib/theme';
+import type { RecordOption } from '@/lib/validation';
+import type { IncomeStatement } from '@/store/api';
+
+import { ComparisonBars } from './ComparisonBars';
+import { NothingPostedState } from './NothingPostedState';
+import { StatementSectionCard } from './StatementSectionCard';
+
+interface IncomeStatementViewProps {
+  report: IncomeStatement;
+  building: RecordOption | null;
+}
+
+export function IncomeStatementView({ report, building }: IncomeStatementViewProps) {
+  const { dateFrom, dateTo, income, expenses, netIncome } = report;
+  const { t } = useTranslation();
+  const isLoss = netIncome.startsWith('-');
+  const incomeTitle = t('accounting.account.groups.income');
+  const expensesTitle = t('accounting.account.groups.expense');
+  const ledgerParams = {
+    dateFrom,
+    dateTo,
+    ...(building && { buildingId: building.id, buildingName: building.label }),
+  };
+
+  if (income.rows.length + expenses.rows.length === 0) return <NothingPostedState />;
+  return (
+    <>
+      <Card>
+        <Row>
+          <Figure label={t(`reports.incomeStatement.${isLoss ? 'netLoss' : 'netProfit'}`)}>
+            <AmountText amount={netIncome} variant="title" color={isLoss ? 'danger' : 'success'} />
+          </Figure>
+        </Row>
+        <Text variant="caption" color="muted">
+          {t('common.dateRange', { start: dateFrom, end: dateTo })}
+        </Text>
+        <ComparisonBars
+          bars={[
+            { label: incomeTitle, amount: income.total, color: chartColors.primary },
+            { label: expensesTitle, amount: expenses.total, color: chartColors.warning },
+          ]}
+        />
+      </Card>
+      <StatementSectionCard
+        title={incomeTitle}
+        totalLabel={t('reports.incomeStatement.totalIncome')}
+        section={income}
+        ledgerParams={ledgerParams}
+      />
+      <StatementSectionCard
+        title={expensesTitle}
+        totalLabel={t('reports.incomeStatement.totalExpenses')}
+        section={expenses}
+        ledgerParams={ledgerParams}
+      />
+    </>
+  );
+}

@@ -1,0 +1,247 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+
+import { failNextRequest, server } from '@/tests/server';
+import { jobs } from '@/tests/server/handlers/jobs';
+import {
+  accounts,
+  createJournalLine,
+  getLedgerSettings,
+  journalEntries,
+} from '@/tests/server/handlers/ledger';
+import { buildings } from '@/tests/server/handlers/properties';
+import { ledgerRows } from '@/tests/server/handlers/reports';
+import { setMemberAccess, user } from '@/tests/server/handlers/session';
+import { API_URL } from '@/tests/server/http';
+import { renderScreen } from '@/tests/server/renderScreen';
+import {
+  confirmDialog,
+  fillField,
+  pickDateTime,
+  pickRecord,
+  press,
+  pressMenuAction,
+  selectOption,
+} from '@/tests/support/interactions';
+
+function addAccounts() {
+  return [accounts.add({ name: 'Maintenance', type: 'expense' }), accounts.add({ name: 'Bank' })];
+}
+
+function addEntry(fields = {}) {
+  const [expense, bank] = addAccounts();
+  const lines = [
+    createJournalLine({ accountId: expense.id, debit: '100.000' }),
+    createJournalLine({ accountId: bank.id, credit: '100.000' }),
+  ];
+  return journalEntries.add({ lines, ...fields });
+}
+
+const addDraft = () => addEntry({ posted: false, number: null });
+
+describe('setting up books', () => {
+  it('shows the new chart', async () => {
+    await renderScreen('/accounting');
+
+    await press('Set up books');
+    await press('Set up books');
+
+    expect(await screen.findByText('Cash')).toBeVisible();
+  });
+
+  it('follows the backfill job to its end', async () => {
+    const job = jobs.add({ progressPercent: 40 });
+    server.use(
+      http.post(`${API_URL}/ledger/initialize`, () =>
+        HttpResponse.json({ jobId: job.id }, { status: 202 }),
+      ),
+    );
+    await renderScreen('/accounting');
+
+    await press('Set up books');
+    await press('Set up books');
+    await screen.findByText('40%');
+    job.status = 'succeeded';
+
+    expect(await screen.findByText('Your books are ready')).toBeOnTheScreen();
+  });
+
+  it('can start with one account instead', async () => {
+    await renderScreen('/accounting');
+
+    await press('New account');
+    await fillField('Code', '١١٢١');
+    await fillField('Name', 'NBK current');
+    await press('Save');
+
+    expect(await screen.findByText('1121')).toBeVisible();
+  });
+});
+
+describe('entry form', () => {
+  async function fillEntry(debit: string, credit: string) {
+    addAccounts();
+    await renderScreen('/journal-entries/new');
+    await pickRecord('Account of line 1', /Maintenance/);
+    await fillField('Debit of line 1', debit);
+    await pickRecord('Account of line 2', /Bank/);
+    await fillField('Credit of line 2', credit);
+  }
+
+  it('shows that equal sides in different digits balance', async () => {
+    await fillEntry('١٢٥٠٫٧٥٠', '1,250.75');
+
+    expect(await screen.findByText('Balanced')).toBeVisible();
+  });
+
+  it('posts the lines with their building', async () => {
+    const building = buildings.add();
+    await fillEntry('100', '100');
+
+    await pickRecord('Building of line 1', /Salmiya Tower/);
+    await press('Post');
+
+    await screen.findByText('Posted');
+    expect(journalEntries.list()[0].lines).toMatchObject([
+      { debit: '100.000', credit: '0', buildingId: building.id },
+      { debit: '0', credit: '100.000', buildingId: null },
+    ]);
+  });
+
+  it('saves unequal sides as a draft', async () => {
+    await fillEntry('100', '90');
+
+    await press('Save draft');
+
+    expect(await screen.findByText('Draft')).toBeVisible();
+  });
+
+  it('starts a new line with the missing amount', async () => {
+    await fillEntry('100', '90');
+
+    await press('Add line');
+
+    expect(await screen.findByLabelText('Credit of line 3')).toHaveDisplayValue('10');
+  });
+
+  it('refuses a line with both sides', async () => {
+    await fillEntry('100', '100');
+
+    await fillField('Credit of line 1', '5');
+    await press('Post');
+
+    expect(await screen.findByText('Fill one side only.')).toBeVisible();
+  });
+
+  it('shows a locked period under the date', async () => {
+    await fillEntry('100', '100');
+    failNextRequest('post', '/journal-entries', 422, 'period_locked', {
+      fields: [{ field: 'date', code: 'period_locked' }],
+    });
+
+    await press('Post');
+
+    expect(await screen.findByText('This date is in a locked period.')).toBeVisible();
+  });
+
+  it('posts an edited draft on the second attempt after a refusal', async () => {
+    const draft = addDraft();
+    failNextRequest('post', '/journal-entries/:id/post', 422, 'unbalanced_entry', {
+      params: { difference: '1' },
+    });
+    await renderScreen(`/journal-entries/${draft.id}/edit`);
+
+    await press('Post');
+    await screen.findByText(/Not posted/);
+    await press('Post');
+
+    await waitFor(() => expect(draft.posted).toBe(true));
+  });
+
+  it('offers only a draft to a member who cannot edit', async () => {
+    setMemberAccess({ accounting: 'view' });
+    user.memberships[0].permissions.find(({ screen }) => screen === 'accounting').canCreate = true;
+
+    await renderScreen('/journal-entries/new');
+
+    expect(await screen.findByRole('button', { name: 'Save draft' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Post' })).toBeNull();
+  });
+});
+
+describe('journal', () => {
+  it('can list only drafts', async () => {
+    addEntry({ memo: 'Posted rent' });
+    journalEntries.add({ memo: 'Draft rent', posted: false, number: null });
+    await renderScreen('/accounting');
+    await screen.findByText('Posted rent');
+
+    await press('Drafts', 'checkbox');
+
+    await waitFor(() => expect(screen.queryByText('Posted rent')).toBeNull());
+    expect(await screen.findByText('Draft rent')).toBeVisible();
+  });
+
+  it('posts a draft after confirmation', async () => {
+    await renderScreen(`/journal-entries/${addDraft().id}`);
+
+    await press('Post');
+    await confirmDialog('Post');
+
+    expect(await screen.findByText('JE-0001')).toBeVisible();
+  });
+
+  it('marks an entry as reversed', async () => {
+    await renderScreen(`/journal-entries/${addEntry().id}`);
+
+    await pressMenuAction('Reverse entry');
+    await press('Reverse entry');
+
+    expect(await screen.findByText('Reversed')).toBeVisible();
+  });
+
+  it('does not offer to reverse an automatic entry', async () => {
+    await renderScreen(
+      `/journal-entries/${addEntry({ sourceType: 'contract', sourceId: 'c' }).id}`,
+    );
+
+    await press('More actions');
+
+    await screen.findByText('History');
+    expect(screen.queryByText('Reverse entry')).toBeNull();
+  });
+});
+
+describe('account', () => {
+  it('opens the entry of a ledger row', async () => {
+    const entry = addEntry();
+    ledgerRows.add({ entryId: entry.id });
+    await renderScreen(`/accounts/${entry.lines[0].accountId}`);
+
+    await press(/Lift service/);
+
+    expect(await screen.findByRole('heading', { name: 'JE-0001' })).toBeVisible();
+  });
+
+  it('is archived after confirmation', async () => {
+    const account = accounts.add();
+    await renderScreen(`/accounts/${account.id}`);
+
+    await pressMenuAction('Archive account');
+    await confirmDialog('Archive');
+
+    await waitFor(() => expect(account.isArchived).toBe(true));
+  });
+});
+
+it('saves the lock date and the start of the fiscal year', async () => {
+  await renderScreen('/accounting-settings');
+
+  await pickDateTime('Lock date', '2025-12-31');
+  await selectOption('Fiscal year starts in', 4);
+  await press('Save');
+
+  await waitFor(() =>
+    expect(getLedgerSettings()).toMatchObject({ lockDate: '2025-12-31', fiscalYearStartMonth: 4 }),
+  );
+});
