@@ -808,6 +808,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             dateFrom: queryArg.dateFrom,
             dateTo: queryArg.dateTo,
+            buildingId: queryArg.buildingId,
           },
         }),
         providesTags: ['Ledger'],
@@ -1346,6 +1347,7 @@ const injectedRtkApi = api
             dateFrom: queryArg.dateFrom,
             dateTo: queryArg.dateTo,
             accountId: queryArg.accountId,
+            buildingId: queryArg.buildingId,
           },
         }),
         providesTags: ['Ledger'],
@@ -2078,8 +2080,9 @@ export type GetAccountLedgerApiArg = {
   id: string;
   limit?: number;
   cursor?: string | null;
-  dateFrom?: string | null;
-  dateTo?: string | null;
+  dateFrom?: string;
+  dateTo?: string;
+  buildingId?: string | null;
 };
 export type ListJournalEntriesApiResponse =
   /** status 200 Successful Response */ PageJournalEntrySummary;
@@ -2446,6 +2449,7 @@ export type GetAccountStatementApiArg = {
   /** Default: today. */
   dateTo?: string | null;
   accountId: string;
+  buildingId?: string | null;
 };
 export type GetIncomeStatementApiResponse = /** status 200 Successful Response */ IncomeStatement;
 export type GetIncomeStatementApiArg = {
@@ -3553,6 +3557,7 @@ export type AccountUpdate = {
   isArchived?: boolean | null;
 };
 export type LedgerRow = {
+  id: string;
   entryId: string;
   entryNumber: number;
   lineIndex: number;
@@ -4126,7 +4131,6 @@ export type StatementSection = {
 export type IncomeStatement = {
   dateFrom: string;
   dateTo: string;
-  buildingName: string | null;
   income: StatementSection;
   expenses: StatementSection;
   netIncome: string;

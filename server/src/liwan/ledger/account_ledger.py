@@ -28,7 +28,7 @@ LINES_TEMPLATE = """
     )
     SELECT id, entry_id, entry_number, line_index, entry_date AS date, debit, credit, (
         SELECT CASE WHEN :is_arabic THEN coalesce(memo_ar, memo) ELSE memo END
-        FROM journal_entries WHERE company_id = :company_id AND number = line.entry_number
+        FROM journal_entries WHERE id = line.entry_id
     ) AS memo, (
         SELECT coalesce(sum(debit - credit), 0) FROM (
             SELECT debit, credit FROM account_total

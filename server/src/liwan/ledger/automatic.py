@@ -20,22 +20,24 @@ from liwan.ledger.periods import ENTRY_COUNTER_NAME, load_ledger_periods, lock_l
 from liwan.ledger.reversals import build_reversals
 from liwan.ledger.writer import NewEntry, NewLine, insert_entries
 
-# OFFSET 0 keeps each subquery an index lookup for each value, whatever the table statistics say.
+# OFFSET 0 keeps each subquery one index lookup, and keeps the company filter out of it: for a
+# company that is newer than the table's statistics, the planner would scan all of its entries.
 SELECT_STORED_ENTRIES = text("""
     SELECT entry.*, (
         SELECT id FROM journal_entries WHERE reversed_entry_id = entry.id
     ) IS NOT NULL AS is_reversed
     FROM (
         SELECT by_key.* FROM jsonb_array_elements_text(:source_keys) AS requested (key), LATERAL (
-            SELECT id, source_key, source_revision, source_hash FROM journal_entries
-            WHERE company_id = :company_id AND source_key = requested.key OFFSET 0
+            SELECT company_id, id, source_key, source_revision, source_hash FROM journal_entries
+            WHERE source_key = requested.key OFFSET 0
         ) by_key
         UNION
         SELECT by_group.* FROM unnest(CAST(:group_ids AS uuid[])) AS requested (id), LATERAL (
-            SELECT id, source_key, source_revision, source_hash FROM journal_entries
-            WHERE company_id = :company_id AND group_id = requested.id OFFSET 0
+            SELECT company_id, id, source_key, source_revision, source_hash FROM journal_entries
+            WHERE group_id = requested.id OFFSET 0
         ) by_group
     ) entry
+    WHERE company_id = :company_id
     ORDER BY source_revision
 """).bindparams(bindparam("source_keys", type_=JSONB))
 

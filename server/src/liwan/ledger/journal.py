@@ -60,7 +60,7 @@ def select_entry_lines(locale: Locale) -> Select[*tuple[Any, ...]]:
             JournalLine.party_id,
             select_label(Party.name, JournalLine.party_id).label("party_name"),
         )
-        .join_from(JournalEntry, JournalLine)
+        .join_from(JournalEntry, JournalLine, JournalLine.entry_id == JournalEntry.id)
         .where(
             JournalEntry.company_id == bindparam("company_id"),
             JournalEntry.id == bindparam("entry_id"),

@@ -8,17 +8,18 @@ from sqlalchemy import text
 from liwan.core.context import CompanyContext
 from liwan.ledger.writer import NewEntry, NewLine, format_entry_number
 
-# OFFSET 0 keeps the subquery an index lookup for each id, whatever the table statistics say.
+# OFFSET 0 keeps the subquery one index lookup for each id, as in `SELECT_STORED_ENTRIES`.
 SELECT_ORIGINAL_LINES = text("""
     SELECT original.* FROM unnest(CAST(:entry_ids AS uuid[])) AS requested (id), LATERAL (
         SELECT entry.id, entry.number, entry.date, entry.memo, entry.memo_ar, entry.source_type,
-            entry.source_id, line.line_index, line.account_id, line.debit, line.credit,
-            line.building_id, line.party_id, line.subledger_id
+            entry.source_id, entry.company_id, line.line_index, line.account_id, line.debit,
+            line.credit, line.building_id, line.party_id, line.subledger_id
         FROM journal_entries entry
-        JOIN journal_lines line ON line.company_id = entry.company_id AND line.entry_id = entry.id
-        WHERE entry.company_id = :company_id AND entry.id = requested.id
+        JOIN journal_lines line ON line.entry_id = entry.id
+        WHERE entry.id = requested.id
         OFFSET 0
     ) original
+    WHERE company_id = :company_id
     ORDER BY number, line_index
 """)
 
