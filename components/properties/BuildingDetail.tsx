@@ -37,6 +37,7 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatter();
   const { canCreate, canEdit, canDelete } = usePermission('properties');
+  const canCreateRequest = usePermission('requests').canCreate;
   const historyAction = useHistoryAction('building', id);
   const [status, setStatus] = useState<UnitStatus>();
   const [openSheet, setOpenSheet] = useState<'building' | 'floor' | 'batch' | null>(null);
@@ -76,6 +77,11 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
           label: t('properties.building.edit'),
           icon: 'create-outline',
           onPress: () => setOpenSheet('building'),
+        },
+        canCreateRequest && {
+          label: t('requests.new'),
+          icon: 'construct-outline',
+          onPress: () => router.push(`/requests/new?targetId=${id}`),
         },
         historyAction,
         canDelete && deleteAction,

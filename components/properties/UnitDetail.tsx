@@ -5,6 +5,7 @@ import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { ContractSection } from '@/components/contracts/ContractSection';
 import { describeEndDate } from '@/components/contracts/contractTerm';
 import { PartyRow } from '@/components/parties/PartyRow';
+import { RequestSection } from '@/components/requests/RequestSection';
 import {
   DetailScreen,
   goBack,
@@ -97,6 +98,7 @@ export function UnitDetail({ unit, query }: UnitDetailProps) {
         <Notice message={t('properties.unit.nextLease', { date: unit.nextLeaseStartDate })} />
       )}
       <ContractSection filter={{ unitId: id }} />
+      <RequestSection unitId={id} />
       <AttachmentSection parentType="unit" parentId={id} />
     </DetailScreen>
   );

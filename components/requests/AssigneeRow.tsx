@@ -37,6 +37,7 @@ export function AssigneeRow({
       />
       {isChoosing && (
         <AssigneeSheet
+          screen="requests"
           selectedId={assigneeId}
           onSelect={assignRequest}
           onClose={() => setIsChoosing(false)}

@@ -29,13 +29,12 @@ export function RequestCard({ request }: { request: RequestSummary }) {
         <IconDisc icon={REQUEST_TYPE_ICONS[type]} tone={REQUEST_STATUS_TONES[status]} />
         <View style={styles.fill}>
           <Text variant="bodyStrong" numberOfLines={2}>
-            {formatter.joinDetails(request.description)}
+            {formatter.formatName(request.description)}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {formatter.joinDetails(
-              formatPlace(formatter, request),
-              !request.unitId && t('requests.target.wholeBuilding'),
-            )}
+            {request.unitId
+              ? formatPlace(formatter, request)
+              : formatter.joinDetails(request.buildingName, t('requests.target.wholeBuilding'))}
           </Text>
         </View>
       </Row>

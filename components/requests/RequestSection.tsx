@@ -10,19 +10,11 @@ import { RequestCard } from './RequestCard';
 
 const PAGE_SIZE = 3;
 
-interface RequestSectionProps {
-  filter: { unitId: string } | { buildingId: string };
-}
-
-/** The latest requests of a unit or a building, on its detail screen. */
-export function RequestSection({ filter }: RequestSectionProps) {
+/** The latest requests of a unit, on its detail screen. */
+export function RequestSection({ unitId }: { unitId: string }) {
   const { t } = useTranslation();
   const { canView, canCreate } = usePermission('requests');
-  const query = usePagedQuery(
-    'listRequests',
-    canView ? { ...filter, limit: PAGE_SIZE } : skipToken,
-  );
-  const targetId = 'unitId' in filter ? filter.unitId : filter.buildingId;
+  const query = usePagedQuery('listRequests', canView ? { unitId, limit: PAGE_SIZE } : skipToken);
   if (!canView) return null;
 
   return (
@@ -32,7 +24,7 @@ export function RequestSection({ filter }: RequestSectionProps) {
         action={
           canCreate && {
             label: t('requests.new'),
-            onPress: () => router.push(`/requests/new?targetId=${targetId}`),
+            onPress: () => router.push(`/requests/new?targetId=${unitId}`),
           }
         }
       />

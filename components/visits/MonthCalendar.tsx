@@ -43,6 +43,9 @@ export function MonthCalendar({
   const { formatDayMonth, formatLongDate, joinList } = useFormatter();
   const { company, today } = useActiveCompany();
   const { days, holidays, holidayQuery } = useMonthDays(month);
+  const notedHolidays = holidays.filter(
+    ({ date, endDate }) => endDate >= today || (date <= selectedDate && selectedDate <= endDate),
+  );
 
   function buildMarking({ date, closureName }: MonthDay) {
     const visitDay = visitDays.find((day) => day.date === date);
@@ -74,7 +77,7 @@ export function MonthCalendar({
         theme={CALENDAR_THEME}
         style={styles.grid}
       />
-      {holidays.map(({ id, name, date, endDate }) => (
+      {notedHolidays.map(({ id, name, date, endDate }) => (
         <Row key={id} style={styles.holiday}>
           <Icon name="information-circle-outline" size={16} />
           <Text variant="caption" color="muted" style={styles.holidayText}>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { formatPlace } from '@/components/requests/requestLabels';
 import { ListRow, RowGroup } from '@/components/ui';
@@ -9,8 +10,17 @@ import { useVisitTimes } from './useVisitTimes';
 import { VISIT_STATUS_TONES } from './visitLabels';
 import { VisitStatusChip } from './VisitStatusChip';
 
+interface VisitRowsProps {
+  visits: VisitSummary[];
+  /** Names the technician, where the screen already names the place. */
+  isPlaceKnown?: boolean;
+  /** Runs before a visit's screen opens. */
+  onOpen?: () => void;
+}
+
 /** A compact card of visits on different days. */
-export function VisitRows({ visits }: { visits: VisitSummary[] }) {
+export function VisitRows({ visits, isPlaceKnown, onOpen }: VisitRowsProps) {
+  const { t } = useTranslation();
   const formatter = useFormatter();
   const { toLocalStart, formatLocalStart } = useVisitTimes();
 
@@ -22,9 +32,16 @@ export function VisitRows({ visits }: { visits: VisitSummary[] }) {
           icon="calendar-outline"
           tone={VISIT_STATUS_TONES[visit.status]}
           title={formatLocalStart(toLocalStart(visit.start))}
-          subtitle={formatter.joinDetails(formatPlace(formatter, visit), visit.technicianName)}
+          subtitle={
+            isPlaceKnown
+              ? (visit.technicianName ?? t('visits.noTechnician'))
+              : formatPlace(formatter, visit)
+          }
           trailing={<VisitStatusChip status={visit.status} />}
-          onPress={() => router.push(`/visits/${visit.id}`)}
+          onPress={() => {
+            onOpen?.();
+            router.push(`/visits/${visit.id}`);
+          }}
         />
       ))}
     </RowGroup>

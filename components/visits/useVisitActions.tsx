@@ -98,6 +98,7 @@ export function useVisitActions(visit: VisitDetail) {
         title={t(isRequested ? 'visits.confirm.title' : 'visits.confirm.changeTechnician')}
         noneLabel={isRequested ? t('visits.confirm.withoutTechnician') : undefined}
         selectedId={technicianId}
+        screen="visits"
         hasTechniciansOnly
         getWarning={(technician) => describeConflict(technician.id, technician.displayName)?.label}
         onSelect={confirmWithTechnician}

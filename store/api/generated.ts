@@ -979,6 +979,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             status: queryArg.status,
             isBooked: queryArg.isBooked,
+            isOnHoliday: queryArg.isOnHoliday,
             dateFrom: queryArg.dateFrom,
             dateTo: queryArg.dateTo,
             requestId: queryArg.requestId,
@@ -2195,6 +2196,7 @@ export type ListVisitsApiArg = {
   status?: ('requested' | 'confirmed' | 'rescheduled' | 'cancelled' | 'done') | null;
   /** Neither cancelled nor done. */
   isBooked?: boolean | null;
+  isOnHoliday?: boolean | null;
   dateFrom?: string | null;
   dateTo?: string | null;
   requestId?: string | null;

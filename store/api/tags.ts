@@ -15,6 +15,7 @@ const DEPENDENT_TAGS: Partial<Record<Tag, Tag[]>> = {
   Contract: ['Building', 'Unit'],
   DepositBatch: ['Cheque', 'Contract'],
   Floor: ['Building', 'Unit', 'Contract'],
+  Holiday: ['Visit'],
   Party: ['Unit', 'Contract', 'Cheque'],
   Request: ['Visit'],
   Unit: ['Building', 'Floor', 'Contract', 'Request', 'Visit'],

@@ -102,6 +102,16 @@ def test_agenda_holds_the_visits_of_the_local_day_in_order(owner):
     assert visit_ids == [first_visit["id"], last_visit["id"]]
 
 
+def test_new_holiday_finds_the_visits_still_booked_on_its_local_day(owner):
+    affected_visit = create_visit(owner, start="2027-01-11T21:30:00Z")
+    create_visit(owner, start="2027-01-12T21:30:00Z")
+    owner.create(f"/visits/{create_visit(owner, start='2027-01-12T09:00:00Z')['id']}/cancel")
+
+    owner.create("/holidays", {"date": "2027-01-12", "name": "Founders' Day"})
+
+    assert list_ids(owner, "/visits", isOnHoliday=True, isBooked=True) == [affected_visit["id"]]
+
+
 def test_calendar_marks_local_days_without_cancelled_visits(owner):
     create_visit(owner, start="2027-01-31T21:30:00Z")
     confirmed_visit = create_visit(owner, start="2027-02-28T20:00:00Z")

@@ -4,8 +4,19 @@ from datetime import date, datetime, time, timedelta
 from typing import Any
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import DateTime, Interval, func, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    Interval,
+    cast,
+    exists,
+    func,
+    literal_column,
+    select,
+)
 
+from liwan.company_holidays.models import Holiday
 from liwan.company_holidays.service import find_holiday
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidFieldError
@@ -20,6 +31,14 @@ DAY_INTERVAL = literal_column("interval '24 hours'", Interval)
 
 def get_day_start(context: CompanyContext, day: date) -> datetime:
     return datetime.combine(day, time.min, context.company.zone)
+
+
+def build_holiday_condition(context: CompanyContext) -> ColumnElement[bool]:
+    """Match the visits that start on a holiday."""
+    day = cast(func.timezone(context.company.time_zone, Visit.start), Date)
+    return exists().where(
+        Holiday.company_id == Visit.company_id, Holiday.date <= day, Holiday.end_date >= day
+    )
 
 
 async def check_start(

@@ -140,6 +140,7 @@ class VisitCancellationInput(Input):
 class VisitQuery(PageQuery, LocationQuery):
     status: VisitStatus | None = None
     is_booked: bool | None = Field(default=None, description="Neither cancelled nor done.")
+    is_on_holiday: bool | None = None
     date_from: CalendarDate | None = None
     date_to: CalendarDate | None = None
     request_id: uuid.UUID | None = None

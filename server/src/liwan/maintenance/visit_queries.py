@@ -11,7 +11,7 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
-from liwan.maintenance.calendar import get_day_start
+from liwan.maintenance.calendar import build_holiday_condition, get_day_start
 from liwan.maintenance.models import BOOKED_VISIT_STATUSES, ServiceRequest, Visit
 from liwan.maintenance.schemas import VisitQuery
 from liwan.maintenance.targets import filter_by_location, list_location_columns
@@ -79,6 +79,9 @@ async def list_visits(context: CompanyContext, query: VisitQuery) -> RowPage:
         statement = statement.where(Visit.status == query.status)
     if query.is_booked is not None:
         statement = statement.where(IS_BOOKED if query.is_booked else ~IS_BOOKED)
+    if query.is_on_holiday is not None:
+        is_on_holiday = build_holiday_condition(context)
+        statement = statement.where(is_on_holiday if query.is_on_holiday else ~is_on_holiday)
     if query.date_from:
         statement = statement.where(Visit.start >= get_day_start(context, query.date_from))
     if query.date_to:
