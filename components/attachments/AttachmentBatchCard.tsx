@@ -1,31 +1,21 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowGroup, Text } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
-import { getFileKind } from '@/lib/uploads/files';
 
 import { type AttachmentBatch, isMedia } from './attachmentBatches';
+import { AttachmentTile } from './AttachmentTile';
 import { DocumentRow } from './DocumentRow';
-import { FileTile } from './FileTile';
 import { TileGrid } from './TileGrid';
-import { useAttachmentAccess } from './useAttachmentAccess';
-import { useAttachmentSource } from './useAttachmentSource';
 
 export function AttachmentBatchCard({ batch }: { batch: AttachmentBatch }) {
-  const [{ description, createdAt, createdByName, parentType, parentId }] = batch;
+  const [{ description, createdAt, createdByName }] = batch;
   const { t } = useTranslation();
   const { formatName, formatTimestamp, joinDetails } = useFormatter();
-  const { canShareWithTenant } = useAttachmentAccess(parentType);
-  const getSource = useAttachmentSource();
   const media = batch.filter(isMedia);
   const documents = batch.filter((attachment) => !isMedia(attachment));
-
-  function openViewer(id: string) {
-    router.push({ pathname: '/attachments/[id]', params: { id, parentType, parentId } });
-  }
 
   return (
     <RowGroup>
@@ -42,15 +32,8 @@ export function AttachmentBatchCard({ batch }: { batch: AttachmentBatch }) {
         </View>
         {media.length > 0 && (
           <TileGrid>
-            {media.map(({ id, fileName, mime, hasThumbnail, isShared }) => (
-              <FileTile
-                key={id}
-                kind={getFileKind(mime)}
-                name={fileName}
-                image={hasThumbnail ? getSource(id, 'thumbnail') : undefined}
-                badge={canShareWithTenant && isShared && 'eye-outline'}
-                onPress={() => openViewer(id)}
-              />
+            {media.map((attachment) => (
+              <AttachmentTile key={attachment.id} attachment={attachment} />
             ))}
           </TileGrid>
         )}

@@ -7,7 +7,6 @@ import { useFormatter } from '@/lib/format';
 import { sizes, spacing } from '@/lib/theme';
 import type { AttachmentResponse } from '@/store/api';
 
-import { formatFileSize } from './formatFileSize';
 import { MediaView } from './MediaView';
 import { useAttachmentActions } from './useAttachmentActions';
 
@@ -19,7 +18,7 @@ interface AttachmentViewerProps {
 }
 
 export function AttachmentViewer({ attachment, media, onSelect }: AttachmentViewerProps) {
-  const { id, description, fileName, createdByName, createdAt, size } = attachment;
+  const { id, description, fileName, createdByName, createdAt } = attachment;
   const { t } = useTranslation();
   const { formatName, formatTimestamp, joinDetails } = useFormatter();
   const index = media.indexOf(attachment);
@@ -58,7 +57,7 @@ export function AttachmentViewer({ attachment, media, onSelect }: AttachmentView
             {formatName(description ?? fileName)}
           </Text>
           <Text variant="caption" color="muted" isCentered>
-            {joinDetails(createdByName, formatTimestamp(createdAt), formatFileSize(t, size))}
+            {joinDetails(createdByName, formatTimestamp(createdAt))}
           </Text>
         </View>
         <View style={styles.step}>

@@ -21,7 +21,7 @@ interface MediaViewProps {
 export function MediaView({ attachment: { id, mime, fileName }, onSwipe }: MediaViewProps) {
   const { t } = useTranslation();
   const { VideoPlayer } = useDeviceServices();
-  const source = useAttachmentSource()(id, 'content');
+  const source = useAttachmentSource(id, 'content');
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
   if (status === 'failed') {

@@ -21,7 +21,7 @@ export function useAttachmentActions(attachment: AttachmentResponse, onDeleted?:
   const { showError } = useSnackbar();
   const { runAction } = useAction();
   const { canShareWithTenant } = useAttachmentAccess(attachment.parentType);
-  const getSource = useAttachmentSource();
+  const source = useAttachmentSource(id, 'content');
   const [updateAttachment] = useUpdateAttachmentMutation();
   const [deleteAttachment] = useDeleteAttachmentMutation();
   const [isDownloading, setIsDownloading] = useState(false);
@@ -29,7 +29,7 @@ export function useAttachmentActions(attachment: AttachmentResponse, onDeleted?:
   async function openFile() {
     setIsDownloading(true);
     try {
-      await attachmentFiles.shareFile(getSource(id, 'content'), attachment);
+      await attachmentFiles.shareFile(source, attachment);
     } catch {
       showError(t('attachments.downloadFailed'));
     } finally {

@@ -1,11 +1,16 @@
+import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useDeviceServices } from '@/lib/device';
 import { getRequestHeaders } from '@/store/api/baseQuery';
 import { useAppSelector } from '@/store/hooks';
 
-/** Returns a function that builds the authenticated source of a file or of its thumbnail. */
-export function useAttachmentSource(companyId?: string) {
+/** Returns the authenticated source of a file. `companyId` defaults to the open company. */
+export function useAttachmentSource(
+  attachmentId: string,
+  variant: 'content' | 'thumbnail',
+  companyId?: string,
+) {
   const services = useDeviceServices();
   const headers = useAppSelector(
     (state) => ({
@@ -14,10 +19,7 @@ export function useAttachmentSource(companyId?: string) {
     }),
     shallowEqual,
   );
+  const uri = `${services.apiUrl}/attachments/${attachmentId}/${variant}`;
 
-  return (attachmentId: string, variant: 'content' | 'thumbnail') => ({
-    uri: `${services.apiUrl}/attachments/${attachmentId}/${variant}`,
-    cacheKey: `${attachmentId}-${variant}`,
-    headers,
-  });
+  return useMemo(() => ({ uri, cacheKey: uri, headers }), [uri, headers]);
 }

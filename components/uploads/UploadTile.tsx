@@ -28,7 +28,7 @@ export function UploadTile({ file, companyId }: UploadTileProps) {
   const { colors } = useAppTheme();
   const { uploadStorage } = useDeviceServices();
   const dispatch = useAppDispatch();
-  const getSource = useAttachmentSource(companyId);
+  const thumbnail = useAttachmentSource(thumbnailId ?? '', 'thumbnail', companyId);
   const fraction = useAppSelector((state) => state.uploads.progressByFileId[id]);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isSending = fraction !== undefined;
@@ -37,7 +37,7 @@ export function UploadTile({ file, companyId }: UploadTileProps) {
   });
 
   function getImage() {
-    if (status === 'uploaded') return thumbnailId ? getSource(thumbnailId, 'thumbnail') : undefined;
+    if (status === 'uploaded') return thumbnailId ? thumbnail : undefined;
     if (source.kind !== 'photo') return undefined;
     return { uri: isStored ? uploadStorage.getFileUri(id) : source.uri };
   }

@@ -20,6 +20,7 @@ async function pickPhotos(page: Page, t: Translate) {
   const report = { name: 'Report.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1') };
   await fillField(page, t('attachments.upload.description'), 'Move-out inspection, unit 302');
   await pickFiles(page, t('attachments.picker.documents'), [...photos, report]);
+  await page.getByText(report.name).waitFor();
 }
 
 /** Of nine files, the fourth fails, four arrive, three hang and one waits. */
@@ -36,7 +37,7 @@ async function startBatch(page: Page, t: Translate) {
 }
 
 defineScreenshots('attachments', {
-  list: { path: findContractFiles },
+  list: { path: findContractFiles, interact: (page) => page.waitForLoadState('networkidle') },
   empty: { path: pathToFirst('/buildings', '/attachments?parentType=building&parentId=:id') },
   viewer: { path: findContractFiles, interact: (page) => press(page, 'IMG_2042.jpg') },
   form: { path: formPath },

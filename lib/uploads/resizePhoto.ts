@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { MAX_PHOTO_EDGE, PHOTO_QUALITY } from './files';
 
@@ -8,19 +8,25 @@ import { MAX_PHOTO_EDGE, PHOTO_QUALITY } from './files';
  */
 export async function resizePhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
+  const images: ImageRef[] = [];
+
+  async function renderImage(): Promise<ImageRef> {
+    const image = await context.renderAsync();
+    images.push(image);
+    return image;
+  }
+
   try {
     // The decoded size is the upright one, which a picker does not always report.
-    let image = await context.renderAsync();
-    const { width, height } = image;
+    const { width, height } = await renderImage();
     if (Math.max(width, height) > MAX_PHOTO_EDGE) {
       context.resize(width >= height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE });
-      image.release();
-      image = await context.renderAsync();
     }
-    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
-    image.release();
-    return result.uri;
+    const image = await renderImage();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri;
   } finally {
+    // The garbage collector does not see the size of a native bitmap.
+    images.forEach((image) => image.release());
     context.release();
   }
 }

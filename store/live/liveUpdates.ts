@@ -3,6 +3,7 @@ import type { DeviceServices } from '@/lib/device';
 import type { AppStore, RootState } from '@/store';
 import { api } from '@/store/api';
 import type { Tag } from '@/store/api/tags';
+import { queueResumed } from '@/store/uploads/uploadsSlice';
 
 import { getEventTags } from './eventTags';
 
@@ -46,6 +47,8 @@ function openConnection(store: AppStore, services: DeviceServices, credentials: 
     socket = services.openSocket(`${services.apiUrl.replace(/^http/, 'ws')}/events`);
     socket.onopen = () => socket.send(credentials);
     socket.onmessage = ({ data }) => {
+      // A network can lose its route to the server and regain it without ever disconnecting.
+      if (failureCount > 0) store.dispatch(queueResumed());
       failureCount = 0;
       scheduleRefetch(getEventTags(JSON.parse(data)));
     };

@@ -52,9 +52,10 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
   } else if (result.error.status === 403 || result.error.status === 404) {
     void deleteResponse(requestKey);
   } else if (result.error.status === 0 && !queryApi.signal.aborted) {
-    // A query that has data keeps it, and its screen shows the retry banner.
-    const hasData = getState().api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
-    if (!hasData) return (await readCachedResult()) ?? result;
+    // A query that has the server's data keeps it, and its screen shows the retry banner.
+    const { api, connectivity } = getState();
+    const hasData = api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
+    if (!hasData || connectivity.savedAt !== null) return (await readCachedResult()) ?? result;
   }
   return result;
 };

@@ -13,6 +13,7 @@ import {
   createFakeUploadStorage,
   createPhotos,
 } from '@/tests/support/fakeFiles';
+import { createFakeSockets } from '@/tests/support/fakeSocket';
 import { confirmDialog, press, pressTab, setOnline } from '@/tests/support/interactions';
 import { mountApp } from '@/tests/support/renderApp';
 
@@ -24,13 +25,15 @@ beforeEach(() => {
 
 async function uploadPhotos(count: number, { isOnline = true } = {}) {
   const mediaPicker = createFakeMediaPicker(createPhotos(count));
+  const { sockets, openSocket } = createFakeSockets();
   await renderScreen('/uploads/new?parentType=party&parentId=party-1', {
-    services: { mediaPicker, uploadStorage },
+    services: { mediaPicker, uploadStorage, openSocket },
   });
   await setOnline(isOnline);
   await press('Photos');
   await press(/^Upload \d/);
   await screen.findByText(/of \d uploaded/);
+  return sockets;
 }
 
 /** Makes the server answer each upload only when the test calls its function. */
@@ -116,6 +119,18 @@ it('waits offline, and sends when the connection returns', async () => {
   await setOnline(true);
 
   expect(await screen.findByText('2 of 2 uploaded')).toBeVisible();
+});
+
+it('retries by itself once the server is reachable again', async () => {
+  dropNextRequest('post', '/attachments');
+  const sockets = await uploadPhotos(1);
+  await screen.findByText('1 failed');
+  sockets[0].onclose({ code: 1006 });
+  await waitFor(() => expect(sockets).toHaveLength(2));
+
+  await act(async () => sockets[1].receiveEvent(null));
+
+  expect(await screen.findByText('1 of 1 uploaded')).toBeVisible();
 });
 
 it("deletes the phone's copies once they are uploaded", async () => {

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+
+import { getFileKind } from '@/lib/uploads/files';
+import type { AttachmentResponse } from '@/store/api';
+
+import { FileTile } from './FileTile';
+import { useAttachmentAccess } from './useAttachmentAccess';
+import { useAttachmentSource } from './useAttachmentSource';
+
+/** A photo or video that opens the viewer. */
+export function AttachmentTile({ attachment }: { attachment: AttachmentResponse }) {
+  const { id, parentType, parentId, fileName, mime, hasThumbnail, isShared } = attachment;
+  const { canShareWithTenant } = useAttachmentAccess(parentType);
+  const thumbnail = useAttachmentSource(id, 'thumbnail');
+
+  return (
+    <FileTile
+      kind={getFileKind(mime)}
+      name={fileName}
+      image={hasThumbnail ? thumbnail : undefined}
+      badge={canShareWithTenant && isShared && 'eye-outline'}
+      onPress={() =>
+        router.push({ pathname: '/attachments/[id]', params: { id, parentType, parentId } })
+      }
+    />
+  );
+}
