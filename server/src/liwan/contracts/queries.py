@@ -7,7 +7,7 @@ from sqlalchemy import Select, null, select
 from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract, ContractParty, build_successor_condition
-from liwan.contracts.schemas import ContractQuery
+from liwan.contracts.schemas import ContractFilter, ContractQuery
 from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
@@ -60,7 +60,7 @@ def format_contract_number(number: int) -> str:
     return f"C-{number:04}"
 
 
-def select_contracts(context: CompanyContext, query: ContractQuery) -> Select[*tuple[Any, ...]]:
+def select_contracts(context: CompanyContext, query: ContractFilter) -> Select[*tuple[Any, ...]]:
     statement = SELECT_SUMMARIES.where(Contract.company_id == context.company.id)
     if query.search:
         statement = statement.where(build_search_condition(Contract.search_text, query.search))

@@ -15,8 +15,8 @@ from liwan.core.money import (
     PercentageInput,
     PositiveAmount,
 )
-from liwan.core.paging import SearchQuery
-from liwan.core.schemas import CalendarDate, Input, OptionalLongText, Schema, Update
+from liwan.core.paging import PageQuery
+from liwan.core.schemas import CalendarDate, Input, OptionalLongText, Schema, SearchText, Update
 from liwan.parties.models import PartyKind
 from liwan.properties.models import UnitType
 
@@ -62,11 +62,16 @@ class ContractUpdate(Update):
     notes: OptionalLongText = None
 
 
-class ContractQuery(SearchQuery):
+class ContractFilter(Schema):
+    search: SearchText | None = None
     status: ContractStatus | None = None
     unit_id: uuid.UUID | None = None
     building_id: uuid.UUID | None = None
     party_id: uuid.UUID | None = None
+
+
+class ContractQuery(ContractFilter, PageQuery):
+    pass
 
 
 class ContractSummary(Schema):

@@ -4,8 +4,8 @@ from typing import Literal
 
 from pydantic import Field
 
-from liwan.core.paging import SearchQuery
-from liwan.core.schemas import Schema
+from liwan.core.paging import PageQuery, SearchQuery
+from liwan.core.schemas import Schema, SearchText
 from liwan.properties.models import UnitType
 
 UnitStatus = Literal["vacant", "rented", "renewing"]
@@ -33,11 +33,16 @@ class BuildingResponse(UnitCounts):
     version: int
 
 
-class UnitQuery(SearchQuery):
+class UnitFilter(Schema):
+    search: SearchText | None = None
     building_id: uuid.UUID | None = None
     floor_id: uuid.UUID | None = None
     status: UnitStatus | None = None
     type: UnitType | None = None
+
+
+class UnitQuery(UnitFilter, PageQuery):
+    pass
 
 
 class UnitResponse(Schema):

@@ -12,7 +12,7 @@ from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import fetch_record_row
 from liwan.core.text import build_search_condition
-from liwan.occupancy.schemas import UnitQuery
+from liwan.occupancy.schemas import UnitFilter, UnitQuery
 from liwan.occupancy.status import (
     IS_ACTIVE,
     IS_CURRENT,
@@ -73,7 +73,7 @@ SELECT_UNITS = select(
 ).outerjoin_from(Unit, CURRENT_LEASE, true())
 
 
-def select_units(context: CompanyContext, query: UnitQuery) -> Select[*tuple[Any, ...]]:
+def select_units(context: CompanyContext, query: UnitFilter) -> Select[*tuple[Any, ...]]:
     statement = SELECT_UNITS.where(Unit.company_id == context.company.id)
     if query.search:
         statement = statement.where(build_search_condition(Unit.search_text, query.search))
