@@ -81,7 +81,7 @@ export function EntryLineCard({ control, index, onRemove }: EntryLineCardProps) 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.xs },
+  card: { gap: spacing.xs, paddingTop: spacing.xs },
   cardWithBuilding: { paddingBottom: 0 },
   row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },

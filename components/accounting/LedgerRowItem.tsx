@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListRow, Row, Text } from '@/components/ui';
+import { Row, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
 import type { LedgerRow } from '@/store/api';
@@ -16,25 +16,28 @@ export function LedgerRowItem({ row }: { row: LedgerRow }) {
   const { formatIdentifier, formatName } = useFormatter();
 
   return (
-    <ListRow
-      title={formatName(row.memo) || t('accounting.entry.noMemo')}
-      subtitle={formatIdentifier(formatEntryNumber(row.entryNumber))}
-      trailing={
-        <>
-          <BalanceText balance={Big(row.debit).minus(row.credit).toFixed()} />
-          <Row style={styles.balance}>
-            <Text variant="caption" color="muted">
-              {t('accounting.ledger.balance')}
-            </Text>
-            <BalanceText balance={row.balance} variant="caption" color="muted" />
-          </Row>
-        </>
-      }
-      onPress={() => router.push(`/journal-entries/${row.entryId}`)}
-    />
+    <Touchable onPress={() => router.push(`/journal-entries/${row.entryId}`)} style={styles.item}>
+      <Row>
+        <Text variant="label" numberOfLines={2} style={styles.fill}>
+          {formatName(row.memo) || t('accounting.entry.noMemo')}
+        </Text>
+        <BalanceText balance={Big(row.debit).minus(row.credit).toFixed()} />
+      </Row>
+      <Row style={styles.details}>
+        <Text variant="caption" color="muted" style={styles.fill}>
+          {formatIdentifier(formatEntryNumber(row.entryNumber))}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('accounting.ledger.balance')}
+        </Text>
+        <BalanceText balance={row.balance} variant="caption" color="muted" />
+      </Row>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  balance: { gap: spacing.xs },
+  item: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  details: { gap: spacing.xs },
+  fill: { flex: 1 },
 });

@@ -20,7 +20,7 @@ from liwan.documents.translations import Text
 ARABIC_DIGITS = str.maketrans("0123456789.,", "٠١٢٣٤٥٦٧٨٩٫٬")
 # Dates, codes and negative numbers, whose parts right-to-left text would reorder.
 HYPHENATED_TOKEN_PATTERN = re.compile(r"(?:[A-Za-z\d]+|(?<!\S))(?:-[A-Za-z\d]+(?:[.,٫٬]\d+)*)+")
-MAX_FULL_SIZE_AMOUNT_LENGTH = 14
+MAX_FULL_SIZE_AMOUNT_LENGTH = 15
 LEFT_TO_RIGHT_ISOLATE = "\u2066"
 FIRST_STRONG_ISOLATE = "\u2068"
 POP_ISOLATE = "\u2069"

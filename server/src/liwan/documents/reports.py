@@ -20,8 +20,8 @@ from liwan.documents.tables import TableDocument
 from liwan.documents.xlsx import XLSX_MEDIA_TYPE, render_table_xlsx
 from liwan.jobs.service import JobFile, JobHandler, JobOutput, ProgressReporter, enqueue_job
 
-MAX_DIRECT_ROW_COUNT = {"pdf": 200, "xlsx": 5_000}
-MAX_ROW_COUNT = {"pdf": 10_000, "xlsx": 300_000}
+MAX_DIRECT_ROW_COUNT = {"pdf": 100, "xlsx": 5_000}
+MAX_ROW_COUNT = {"pdf": 20_000, "xlsx": 300_000}
 # A waiting export holds a database connection, so any further one becomes a job.
 DIRECT_EXPORT_SLOTS = asyncio.Semaphore(3)
 

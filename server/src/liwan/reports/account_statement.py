@@ -59,8 +59,8 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
         ],
         columns=[
             Column(DATE.translate(locale), "date"),
-            Column(labels.ENTRY.translate(locale), "code", width=12),
-            Column(labels.MEMO.translate(locale), width=38),
+            Column(labels.ENTRY.translate(locale), "code", width=14),
+            Column(labels.MEMO.translate(locale), width=36),
             Column(labels.DEBIT.translate(locale), "amount"),
             Column(labels.CREDIT.translate(locale), "amount"),
             Column(labels.BALANCE.translate(locale), "amount", width=18),
