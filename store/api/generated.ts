@@ -15,6 +15,8 @@ export const addTagTypes = [
   'Dashboard',
   'NotificationSettings',
   'Health',
+  'Import',
+  'Export',
   'Job',
   'SchedulePreview',
   'Receipt',
@@ -641,6 +643,69 @@ const injectedRtkApi = api
       getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
         query: () => ({ url: `/health/ready` }),
         providesTags: ['Health'],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>({
+        query: (queryArg) => ({ url: `/imports`, method: 'POST', body: queryArg.importForm }),
+        invalidatesTags: ['Import'],
+      }),
+      getImportTemplate: build.query<GetImportTemplateApiResponse, GetImportTemplateApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/template`,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ['Import'],
+      }),
+      exportUnits: build.query<ExportUnitsApiResponse, ExportUnitsApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/units`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            search: queryArg.search,
+            buildingId: queryArg.buildingId,
+            floorId: queryArg.floorId,
+            status: queryArg.status,
+            type: queryArg['type'],
+          },
+        }),
+        providesTags: ['Export'],
+      }),
+      exportContracts: build.query<ExportContractsApiResponse, ExportContractsApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/contracts`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            search: queryArg.search,
+            status: queryArg.status,
+            unitId: queryArg.unitId,
+            buildingId: queryArg.buildingId,
+            partyId: queryArg.partyId,
+          },
+        }),
+        providesTags: ['Export'],
+      }),
+      exportCheques: build.query<ExportChequesApiResponse, ExportChequesApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/cheques`,
+          params: {
+            format: queryArg.format,
+            westernDigits: queryArg.westernDigits,
+            search: queryArg.search,
+            direction: queryArg.direction,
+            status: queryArg.status,
+            state: queryArg.state,
+            bank: queryArg.bank,
+            dueFrom: queryArg.dueFrom,
+            dueTo: queryArg.dueTo,
+            contractId: queryArg.contractId,
+            partyId: queryArg.partyId,
+            depositBatchId: queryArg.depositBatchId,
+          },
+        }),
+        providesTags: ['Export'],
       }),
       getJob: build.query<GetJobApiResponse, GetJobApiArg>({
         query: (queryArg) => ({ url: `/jobs/${encodeURIComponent(String(queryArg.id))}` }),
@@ -1967,6 +2032,55 @@ export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
 export type GetReadinessApiArg = void;
+export type CreateImportApiResponse =
+  /** status 200 Successful Response */ ImportResult | AcceptedJob;
+export type CreateImportApiArg = {
+  importForm: {
+    kind: 'units' | 'contracts' | 'cheques' | 'balances';
+    dryRun?: boolean;
+    file: Blob;
+  };
+};
+export type GetImportTemplateApiResponse = /** status 200 Successful Response */ Blob;
+export type GetImportTemplateApiArg = {
+  kind: 'units' | 'contracts' | 'cheques' | 'balances';
+};
+export type ExportUnitsApiResponse = /** status 200 Successful Response */ Blob;
+export type ExportUnitsApiArg = {
+  format?: 'xlsx';
+  westernDigits?: boolean;
+  search?: string | null;
+  buildingId?: string | null;
+  floorId?: string | null;
+  status?: ('vacant' | 'rented' | 'renewing') | null;
+  type?: ('flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other') | null;
+};
+export type ExportContractsApiResponse = /** status 200 Successful Response */ Blob;
+export type ExportContractsApiArg = {
+  format?: 'xlsx';
+  westernDigits?: boolean;
+  search?: string | null;
+  status?: ('draft' | 'active' | 'expired' | 'terminated') | null;
+  unitId?: string | null;
+  buildingId?: string | null;
+  partyId?: string | null;
+};
+export type ExportChequesApiResponse = /** status 200 Successful Response */ Blob;
+export type ExportChequesApiArg = {
+  format?: 'xlsx';
+  westernDigits?: boolean;
+  search?: string | null;
+  direction?: ('in' | 'out') | null;
+  status?: ('pending' | 'deposited' | 'cleared' | 'bounced' | 'cancelled') | null;
+  /** `open` is pending, deposited, or bounced and in need of action. */
+  state?: ('open' | 'due_soon' | 'to_deposit' | 'needs_action') | null;
+  bank?: string | null;
+  dueFrom?: string | null;
+  dueTo?: string | null;
+  contractId?: string | null;
+  partyId?: string | null;
+  depositBatchId?: string | null;
+};
 export type GetJobApiResponse = /** status 200 Successful Response */ JobResponse;
 export type GetJobApiArg = {
   id: string;
@@ -3299,6 +3413,91 @@ export type NotificationSettingsInput = {
 export type Health = {
   status: 'ok';
 };
+export type PreviewRow = {
+  rowNumber: number;
+  action: 'create' | 'existing' | 'finished';
+  title: string;
+  details: string[];
+  dates: string[];
+  amount: string | null;
+};
+export type RowError = {
+  /** Null for an error of the whole file. */
+  rowNumber: number | null;
+  /** The heading as the file spells it. */
+  columnName: string | null;
+  code:
+    | 'no_header'
+    | 'no_rows'
+    | 'several_sheets'
+    | 'missing_column'
+    | 'duplicate_column'
+    | 'extra_cells'
+    | 'unclosed_quote'
+    | 'required'
+    | 'invalid'
+    | 'too_long'
+    | 'invalid_number'
+    | 'too_many_decimals'
+    | 'not_positive'
+    | 'too_small'
+    | 'too_large'
+    | 'currency_mismatch'
+    | 'invalid_date'
+    | 'date_not_day_first'
+    | 'two_digit_year'
+    | 'hijri_date'
+    | 'invalid_phone'
+    | 'unknown_value'
+    | 'duplicate_row'
+    | 'differs_from_record'
+    | 'not_after_start'
+    | 'term_too_long'
+    | 'invalid_termination_date'
+    | 'overlap'
+    | 'overlap_in_file'
+    | 'exceeds_amount'
+    | 'paid_without_lease'
+    | 'ambiguous_party'
+    | 'unit_not_found'
+    | 'lease_not_found'
+    | 'account_not_found'
+    | 'both_sides'
+    | 'unbalanced'
+    | 'too_many_accounts'
+    | 'ledger_not_initialized'
+    | 'opening_entry_exists';
+  value?: string | null;
+  params?: {
+    [key: string]: string | number | null;
+  };
+};
+export type CreatedCount = {
+  entity: 'building' | 'floor' | 'unit' | 'party' | 'contract' | 'cheque' | 'journal_line';
+  count: number;
+};
+export type ControlDifference = {
+  code: string;
+  name: string;
+  fileBalance: string;
+  leaseBalance: string;
+  difference: string;
+};
+export type ImportResult = {
+  /** False after a dry run, and with any error. */
+  isImported: boolean;
+  rowCount: number;
+  skippedRowCount: number;
+  /** The first 100 valid rows. */
+  rows: PreviewRow[];
+  errors: RowError[];
+  createdCounts: CreatedCount[];
+  ignoredColumns: string[];
+  controlDifferences: ControlDifference[];
+};
+export type AcceptedJob = {
+  jobId: string;
+};
 export type JobResponse = {
   id: string;
   kind: string;
@@ -3515,9 +3714,6 @@ export type LedgerSettingsResponse = {
   lockDate: string | null;
   fiscalYearStartMonth: number;
   version: number;
-};
-export type AcceptedJob = {
-  jobId: string;
 };
 export type LedgerInitializationInput = {
   ledgerStartDate: string;
@@ -4434,6 +4630,15 @@ export const {
   useLazyGetHealthQuery,
   useGetReadinessQuery,
   useLazyGetReadinessQuery,
+  useCreateImportMutation,
+  useGetImportTemplateQuery,
+  useLazyGetImportTemplateQuery,
+  useExportUnitsQuery,
+  useLazyExportUnitsQuery,
+  useExportContractsQuery,
+  useLazyExportContractsQuery,
+  useExportChequesQuery,
+  useLazyExportChequesQuery,
   useGetJobQuery,
   useLazyGetJobQuery,
   useGetJobContentQuery,

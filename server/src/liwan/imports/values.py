@@ -1,0 +1,110 @@
+"""Parses amounts and dates as people type them. What is ambiguous is an error."""
+
+import re
+from datetime import date
+from functools import cache
+
+from babel.dates import get_month_names
+
+from liwan.core.countries import Currency
+from liwan.core.errors import ErrorParams
+from liwan.core.schemas import MAX_YEAR, MIN_YEAR
+from liwan.imports.schemas import RowErrorCode
+from liwan.imports.text import fold_label, fold_text
+
+CURRENCY_SPELLINGS: dict[Currency, list[str]] = {
+    "KWD": ["KD", "د.ك", "دينار", "دينار كويتي"],
+    "AED": ["Dh", "Dhs", "د.إ", "درهم", "درهم إماراتي"],
+    "SAR": ["SR", "ر.س", "ريال", "ريال سعودي"],
+    "QAR": ["QR", "ر.ق", "ريال", "ريال قطري"],
+    "BHD": ["BD", "د.ب", "دينار", "دينار بحريني"],
+    "OMR": ["RO", "ر.ع", "ريال", "ريال عماني"],
+}
+
+AMOUNT_PATTERN = re.compile(r"(?P<before>\D*?)(?P<number>[-(]?\.?\d.*?\)?)(?P<after>[^\d()-]*)")
+SPACED_THOUSANDS_PATTERN = re.compile(r"(?<=\d)[ '’](?=\d{3}(?!\d))")
+SEPARATOR = r"\s*[-/.\s,،]\s*"
+DATE_PATTERN = re.compile(
+    rf"(\w+){SEPARATOR}(\w+){SEPARATOR}(\d+)\s*م?(?:[ t]\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)?"
+)
+HIJRI_YEARS = range(1350, 1550)
+
+
+class CellError(Exception):
+    def __init__(self, code: RowErrorCode, params: ErrorParams | None = None) -> None:
+        super().__init__(code)
+        self.code = code
+        self.params = params or {}
+
+
+def remove_currency(text: str, currency: Currency) -> str:
+    """Return the number of an amount such as "KD 1 250.750" or "(50)", as the forms take it."""
+    match = AMOUNT_PATTERN.fullmatch(fold_text(text).replace("−", "-").removesuffix("/-"))
+    if match is None:
+        raise CellError("invalid_number")
+    before, number, after = match["before"], match["number"], match["after"]
+    # The dot of "KD.500" ends the abbreviation or starts the fraction.
+    if before and number.startswith("."):
+        raise CellError("invalid_number")
+    symbol = re.sub(r"[\s.(-]", "", before + after)
+    if symbol and symbol not in list_spellings(currency):
+        is_currency = symbol in "$€£" or any(
+            symbol in list_spellings(c) for c in CURRENCY_SPELLINGS
+        )
+        is_currency = is_currency or symbol in ("usd", "eur", "gbp")
+        raise CellError(
+            "currency_mismatch" if is_currency else "invalid_number", {"currency": currency}
+        )
+    is_negative = any(sign in before + number for sign in "-(")
+    digits = SPACED_THOUSANDS_PATTERN.sub("", number.strip("-()"))
+    return f"-{digits}" if is_negative else digits
+
+
+@cache
+def list_spellings(currency: Currency) -> set[str]:
+    return {fold_label(spelling) for spelling in (currency, *CURRENCY_SPELLINGS[currency])}
+
+
+@cache
+def get_month_numbers() -> dict[str, int]:
+    return {"sept": 9} | {
+        fold_label(name): number
+        for locale in ("en", "ar")
+        for width in ("wide", "abbreviated")
+        for number, name in get_month_names(width, locale=locale).items()
+    }
+
+
+def parse_date(text: str) -> date:
+    """Parse year-month-day, day/month/year, or a date with the month's name."""
+    match = DATE_PATTERN.fullmatch(fold_text(text))
+    if match is None:
+        raise CellError("invalid_date")
+    first, second, third = match.groups()
+    months = get_month_numbers()
+    if first in months:
+        first, second = second, first
+    day, month, year = (third, second, first) if len(first) == 4 else (first, second, third)
+
+    if len(year) == 2:
+        # Excel writes 3-Apr-27. In 03/04/27, the year could stand first.
+        if month not in months:
+            raise CellError("two_digit_year")
+        year = f"20{year}"
+    month = str(months.get(month, month))
+    if not all(part.isascii() and part.isdigit() and len(part) <= 4 for part in (day, month, year)):
+        raise CellError("invalid_date")
+    return build_date(int(year), int(month), int(day))
+
+
+def build_date(year: int, month: int, day: int) -> date:
+    if year in HIJRI_YEARS:
+        raise CellError("hijri_date")
+    if 12 < month <= 31 and day <= 12:
+        raise CellError("date_not_day_first", {"expectedOrder": "DD/MM/YYYY"})
+    if not MIN_YEAR <= year <= MAX_YEAR:
+        raise CellError("invalid_date")
+    try:
+        return date(year, month, day)
+    except ValueError as error:
+        raise CellError("invalid_date") from error
