@@ -41,6 +41,7 @@ const MODULES: AppModule[] = [
   { name: 'requests', labelKey: 'requests.title', icon: 'construct-outline', tone: 'warning', group: 'work', screen: 'requests', audiences: ['staff', 'customer'] },
   { name: 'visits', labelKey: 'visits.title', icon: 'calendar-outline', tone: 'info', group: 'work', screen: 'visits', audiences: EVERYONE },
   { name: 'accounting', labelKey: 'accounting.title', icon: 'calculator-outline', tone: 'success', group: 'work', screen: 'accounting' },
+  { name: 'receipts', labelKey: 'rent.receipts.title', icon: 'receipt-outline', tone: 'success', group: 'work', screen: 'payments' },
   { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart-outline', tone: 'success', group: 'work', screen: ['accounting', 'payments'] },
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 

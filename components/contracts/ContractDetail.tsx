@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailScreen, type QueryResult, SegmentedTabs } from '@/components/ui';
+import { AttachmentSection } from '@/components/attachments/AttachmentSection';
+import { LeasePayments } from '@/components/rent/LeasePayments';
+import { useLeaseAccount } from '@/components/rent/useLeaseAccount';
+import { DetailScreen, getVisibleData, QueryContent, type QueryResult, SegmentedTabs } from '@/components/ui';
 import type { ContractResponse } from '@/store/api';
 
 import { ContractActivity } from './ContractActivity';
@@ -9,10 +12,9 @@ import { ContractLinks } from './ContractLinks';
 import { ContractSummaryCard } from './ContractSummaryCard';
 import { formatContractNumber } from './contractTerm';
 import { ContractTerms } from './ContractTerms';
-import { TerminateContractSheet } from './TerminateContractSheet';
 import { useContractActions } from './useContractActions';
 
-const TABS = ['terms', 'activity'] as const;
+const TABS = ['payments', 'terms', 'files', 'activity'] as const;
 
 interface ContractDetailProps {
   contract: ContractResponse;
@@ -21,28 +23,34 @@ interface ContractDetailProps {
 
 export function ContractDetail({ contract, query }: ContractDetailProps) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('terms');
-  const [isTerminating, setIsTerminating] = useState(false);
-  const actions = useContractActions(contract, () => setIsTerminating(true));
+  const accountQuery = useLeaseAccount(contract);
+  const account = accountQuery && getVisibleData(accountQuery);
+  const actions = useContractActions(contract, account);
+  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>('payments');
+  const tabs = TABS.filter((name) => name !== 'payments' || accountQuery);
+  const tab = tabs.includes(selectedTab) ? selectedTab : 'terms';
 
   return (
     <DetailScreen
       title={t('contracts.numberedTitle', { number: formatContractNumber(contract.number) })}
-      query={query}
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), accountQuery?.refetch()]) }}
       {...actions}
     >
-      <ContractSummaryCard contract={contract} />
+      <ContractSummaryCard contract={contract} account={account} />
       <ContractLinks contract={contract} />
       <SegmentedTabs
-        options={TABS.map((value) => ({ value, label: t(`contracts.tabs.${value}`) }))}
+        options={tabs.map((value) => ({ value, label: t(`contracts.tabs.${value}`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={setSelectedTab}
       />
-      {tab === 'terms' && <ContractTerms contract={contract} />}
-      {tab === 'activity' && <ContractActivity contractId={contract.id} />}
-      {isTerminating && (
-        <TerminateContractSheet contract={contract} onClose={() => setIsTerminating(false)} />
+      {tab === 'payments' && accountQuery && (
+        <QueryContent query={accountQuery} isCompact>
+          {(data) => <LeasePayments contractId={contract.id} account={data} />}
+        </QueryContent>
       )}
+      {tab === 'terms' && <ContractTerms contract={contract} />}
+      {tab === 'files' && <AttachmentSection parentType="contract" parentId={contract.id} />}
+      {tab === 'activity' && <ContractActivity contractId={contract.id} />}
     </DetailScreen>
   );
 }

@@ -1,35 +1,43 @@
+import Big from 'big.js';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { usePartySource } from '@/components/parties/usePartySource';
 import { useUnitSource } from '@/components/properties/useUnitSource';
-import {
-  AmountField,
-  DateField,
-  FieldRow,
-  RecordListField,
-  RecordPickerField,
-  SelectField,
-  TextField,
-  type ZodForm,
-} from '@/components/ui';
+import { AmountField, FieldRow, RecordListField, RecordPickerField, SelectField, TextField } from '@/components/ui';
+import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { useListCountriesQuery } from '@/store/api';
 
-import { type ContractFormInput, type ContractValues, PAYMENT_INTERVALS } from './contractSchema';
-import { getDefaultEndDate } from './contractTerm';
+import { type ContractFormState, PAYMENT_INTERVALS } from './contractSchema';
+import { PaymentPlanFields } from './PaymentPlanFields';
+import { RentAmountField } from './RentAmountField';
+import { TermFields } from './TermFields';
+import { useSchedulePreview } from './useSchedulePreview';
+
+const COMMERCIAL_UNIT_TYPES = ['office', 'shop', 'warehouse'];
 
 interface ContractFieldsProps {
-  form: ZodForm<ContractFormInput, ContractValues>;
+  form: ContractFormState;
+  /** What a lease shows of its payments. */
+  planMode: 'withCheques' | 'scheduleOnly' | 'hidden';
+  isUnitFixed?: boolean;
+  minimumStartDate?: string;
 }
 
-export function ContractFields({ form }: ContractFieldsProps) {
+export function ContractFields({ form, planMode, isUnitFixed, minimumStartDate }: ContractFieldsProps) {
   const { control } = form;
   const { t } = useTranslation();
+  const { company } = useActiveCompany();
+  const { data: countries } = useListCountriesQuery();
   const partySource = usePartySource();
   const unitSource = useUnitSource();
+  const preview = useSchedulePreview(form);
+  const unit = useWatch({ control, name: 'unitId' });
 
-  /** A one-year term stays one year when its start moves. */
-  function moveEndDate(startDate: string, previousStartDate: string) {
-    if (form.getValues('endDate') !== getDefaultEndDate(previousStartDate)) return;
-    form.setValue('endDate', getDefaultEndDate(startDate));
+  function suggestVatRate(unitType = '') {
+    const rate = countries?.items.find(({ code }) => code === company.country)?.commercialVatRate;
+    if (!rate || Big(rate).eq(0) || form.getFieldState('vatRate').isDirty) return;
+    form.setValue('vatRate', COMMERCIAL_UNIT_TYPES.includes(unitType) ? rate : '');
   }
 
   return (
@@ -46,54 +54,26 @@ export function ContractFields({ form }: ContractFieldsProps) {
         name="unitId"
         label={t('contracts.fields.unit')}
         source={unitSource}
-        isOptional
+        isOptional={!isUnitFixed}
+        isDisabled={isUnitFixed}
+        onSelect={(_option, item) => planMode === 'withCheques' && suggestVatRate(item?.type)}
       />
-      <FieldRow>
-        <DateField
-          control={control}
-          name="startDate"
-          label={t('contracts.fields.startDate')}
-          onSelect={moveEndDate}
-        />
-        <DateField control={control} name="endDate" label={t('contracts.fields.endDate')} />
-      </FieldRow>
-      <AmountField
-        control={control}
-        name="amount"
-        label={t('contracts.fields.amount')}
-        hint={t('contracts.fields.amountHint')}
-      />
+      <TermFields form={form} minimumStartDate={minimumStartDate} />
+      <RentAmountField form={form} preview={preview.query.currentData} />
       <SelectField
         control={control}
         name="paymentIntervalMonths"
         label={t('contracts.fields.paymentInterval')}
-        options={PAYMENT_INTERVALS.map((value) => ({
-          value,
-          label: t(`contracts.intervals.${value}`),
-        }))}
+        options={PAYMENT_INTERVALS.map((value) => ({ value, label: t(`contracts.intervals.${value}`) }))}
       />
       <FieldRow>
-        <AmountField
-          control={control}
-          name="depositAmount"
-          label={t('contracts.fields.depositAmount')}
-          isOptional
-        />
-        <AmountField
-          control={control}
-          name="vatRate"
-          label={t('contracts.fields.vatRate')}
-          unit="%"
-          isOptional
-        />
+        <AmountField control={control} name="depositAmount" label={t('contracts.fields.depositAmount')} isOptional />
+        <AmountField control={control} name="vatRate" label={t('contracts.fields.vatRate')} unit="%" isOptional />
       </FieldRow>
-      <TextField
-        control={control}
-        name="notes"
-        label={t('contracts.fields.notes')}
-        multiline
-        isOptional
-      />
+      {unit && planMode !== 'hidden' && (
+        <PaymentPlanFields form={form} preview={preview} hasCheques={planMode === 'withCheques'} />
+      )}
+      <TextField control={control} name="notes" label={t('contracts.fields.notes')} multiline isOptional />
     </>
   );
 }

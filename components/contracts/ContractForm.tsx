@@ -1,71 +1,45 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, goBack, useSnackbar, useZodForm } from '@/components/ui';
+import { FormScreen, useSnackbar } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useInitialValue } from '@/hooks/useInitialValue';
-import { useFormatter } from '@/lib/format';
-import {
-  type LeaseInput,
-  type ContractResponse,
-  useCreateContractMutation,
-  useUpdateContractMutation,
-} from '@/store/api';
+import { type LeaseInput, useCreateContractMutation } from '@/store/api';
 
 import { ContractFields } from './ContractFields';
-import { createEmptyContractInput, toContractFormInput } from './contractFormInput';
-import {
-  type ContractFormInput,
-  type ContractValues,
-  createContractSchema,
-} from './contractSchema';
+import { createEmptyContractInput } from './contractFormInput';
+import type { ContractFormInput, ContractValues } from './contractSchema';
+import { useContractForm } from './useContractForm';
 
 interface ContractFormProps {
-  /** The contract to edit. Without it, the form creates one. */
-  contract?: ContractResponse;
-  /** The values that a new contract starts with. */
+  /** The values that the new contract starts with. */
   prefill?: Partial<ContractFormInput>;
 }
 
-export function ContractForm({ contract, prefill }: ContractFormProps) {
+export function ContractForm({ prefill }: ContractFormProps) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { company, today } = useActiveCompany();
+  const { today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
   const [createContract] = useCreateContractMutation();
-  const [updateContract] = useUpdateContractMutation();
-  const version = useInitialValue(contract?.version);
-  const form = useZodForm(
-    createContractSchema(company.currencyDecimals),
-    contract
-      ? toContractFormInput(formatter, contract)
-      : { ...createEmptyContractInput(today), ...prefill },
-  );
+  const { form, buildRequestParts } = useContractForm({ ...createEmptyContractInput(today), ...prefill });
 
   async function saveContract(values: ContractValues, status: LeaseInput['status']) {
-    if (contract) {
-      await updateContract({ id: contract.id, leaseUpdate: { ...values, version } }).unwrap();
-      goBack();
-    } else {
-      const { id } = await createContract({ leaseInput: { ...values, status } }).unwrap();
-      router.replace(`/contracts/${id}`);
-    }
+    const { terms, plan } = await buildRequestParts(values);
+    const { id } = await createContract({ leaseInput: { ...terms, ...plan, status } }).unwrap();
+    router.replace(`/contracts/${id}`);
     showSuccess(t('contracts.saved'));
   }
 
   return (
     <FormScreen
-      title={t(contract ? 'contracts.edit' : 'contracts.new')}
+      title={t('contracts.new')}
       form={form}
       onSubmit={(values) => saveContract(values, 'active')}
-      secondarySubmit={
-        !contract && {
-          label: t('contracts.saveDraft'),
-          onSubmit: (values) => saveContract(values, 'draft'),
-        }
-      }
+      secondarySubmit={{
+        label: t('contracts.saveDraft'),
+        onSubmit: (values) => saveContract(values, 'draft'),
+      }}
     >
-      <ContractFields form={form} />
+      <ContractFields form={form} planMode="withCheques" />
     </FormScreen>
   );
 }

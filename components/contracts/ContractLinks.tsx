@@ -8,7 +8,9 @@ import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import type { ContractResponse } from '@/store/api';
 
-/** The parties and the unit of a contract. */
+import { formatContractNumber } from './contractTerm';
+
+/** The parties, the unit and the renewals of a contract. */
 export function ContractLinks({ contract }: { contract: ContractResponse }) {
   const { unitId, unitCode, unitType, floorLabel } = contract;
   const { t } = useTranslation();
@@ -33,6 +35,24 @@ export function ContractLinks({ contract }: { contract: ContractResponse }) {
             floorLabel && formatFloorLabel(t, formatter, floorLabel),
           )}
           onPress={canViewUnit ? () => router.push(`/units/${unitId}`) : undefined}
+        />
+      )}
+      {!!contract.previousContractNumber && (
+        <ListRow
+          icon="arrow-undo-outline"
+          tone="neutral"
+          title={t('contracts.numberedTitle', { number: formatContractNumber(contract.previousContractNumber) })}
+          subtitle={t('contracts.previous')}
+          onPress={() => router.push(`/contracts/${contract.previousContractId}`)}
+        />
+      )}
+      {!!contract.successorContractNumber && (
+        <ListRow
+          icon="refresh-outline"
+          tone="success"
+          title={t('contracts.numberedTitle', { number: formatContractNumber(contract.successorContractNumber) })}
+          subtitle={t('contracts.successor')}
+          onPress={() => router.push(`/contracts/${contract.successorContractId}`)}
         />
       )}
     </RowGroup>

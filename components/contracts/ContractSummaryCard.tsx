@@ -1,21 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LeaseFigures } from '@/components/rent/LeaseFigures';
 import { AmountText, Card, Divider, Icon, Row, Text } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
-import type { ContractResponse } from '@/store/api';
+import type { ContractResponse, LeaseAccount } from '@/store/api';
 
 import { ContractStatusChip } from './ContractStatusChip';
 import { describeTerm, isEndingSoon } from './contractTerm';
 import { TermProgressBar } from './TermProgressBar';
 
-export function ContractSummaryCard({ contract }: { contract: ContractResponse }) {
+interface ContractSummaryCardProps {
+  contract: ContractResponse;
+  /** Absent without a unit, or without permission to view payments. */
+  account?: LeaseAccount;
+}
+
+export function ContractSummaryCard({ contract, account }: ContractSummaryCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { today } = useActiveCompany();
-  const isRenewing = contract.status === 'active' && isEndingSoon(contract.endDate, today);
+  const isRenewing = contract.status === 'active' && !contract.successorContractId && isEndingSoon(contract.endDate, today);
 
   return (
     <Card>
@@ -32,6 +39,12 @@ export function ContractSummaryCard({ contract }: { contract: ContractResponse }
           {formatDate(contract.endDate)}
         </Text>
       </Row>
+      {account && contract.status !== 'draft' && (
+        <>
+          <Divider />
+          <LeaseFigures account={account} />
+        </>
+      )}
       {(isRenewing || !!contract.terminationDate) && (
         <>
           <Divider />

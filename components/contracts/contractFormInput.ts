@@ -5,15 +5,23 @@ import type { Formatter } from '@/lib/format';
 import type { ContractResponse } from '@/store/api';
 
 import type { ContractFormInput } from './contractSchema';
-import { getDefaultEndDate } from './contractTerm';
+import { getEndDate } from './contractTerm';
+
+const PLAN_DEFAULTS = {
+  amountBasis: 'total',
+  editedSchedule: null,
+  chequeBank: '',
+  firstChequeNumber: '',
+} as const;
 
 export function createEmptyContractInput(today: string): ContractFormInput {
   return {
+    ...PLAN_DEFAULTS,
     partyIds: [],
     unitId: null,
     amount: '',
     startDate: today,
-    endDate: getDefaultEndDate(today),
+    endDate: getEndDate(today, 12),
     paymentIntervalMonths: 1,
     vatRate: '',
     depositAmount: '',
@@ -27,6 +35,7 @@ export function toContractFormInput(
 ): ContractFormInput {
   const { unitId, unitCode, buildingName, vatRate, depositAmount } = contract;
   return {
+    ...PLAN_DEFAULTS,
     partyIds: contract.parties.map(({ id, name }) => ({ id, label: name })),
     unitId:
       unitId && unitCode

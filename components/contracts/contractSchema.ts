@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import { z } from 'zod';
 
+import type { ZodForm } from '@/components/ui';
 import {
   createAmountSchema,
+  createIdentifierSchema,
   createOptionalSchema,
   createTextSchema,
   optionalRecordIdSchema,
@@ -22,19 +24,51 @@ const vatRateSchema = createAmountSchema(2, { allowZero: true }).refine(
   toMessageKey('errors.fieldErrorCodes.too_large'),
 );
 
+export const optionalVatRateSchema = createOptionalSchema(vatRateSchema).transform((rate) => rate ?? '0');
+
+export const chequeSeriesSchema = z.object({
+  chequeBank: createOptionalSchema(createTextSchema()),
+  firstChequeNumber: createOptionalSchema(
+    createIdentifierSchema().pipe(z.string().regex(/\d$/, toMessageKey('rent.plan.lastDigit'))),
+  ),
+});
+
+/** One row of the schedule. Without `chequeNumber` it follows the series, and null is no cheque. */
+export interface ScheduleRow {
+  dueDate: string;
+  amount: string;
+  chequeNumber?: string | null;
+}
+
+/** The user's own rows. They apply only while the terms still have `termsKey`. */
+export interface EditedSchedule {
+  termsKey: string;
+  rows: ScheduleRow[];
+}
+
+export function createRentTermsSchema(currencyDecimals: number) {
+  return termSchema.extend({
+    amountBasis: z.enum(['total', 'monthly']),
+    amount: createAmountSchema(currencyDecimals),
+    paymentIntervalMonths: z.literal(PAYMENT_INTERVALS),
+  });
+}
+
+export type RentTerms = z.output<ReturnType<typeof createRentTermsSchema>>;
+
 export function createContractSchema(currencyDecimals: number) {
   const depositSchema = createAmountSchema(currencyDecimals, { allowZero: true });
 
-  return termSchema
+  return createRentTermsSchema(currencyDecimals)
     .extend({
+      ...chequeSeriesSchema.shape,
+      editedSchedule: z.custom<EditedSchedule | null>(),
       partyIds: recordIdListSchema.refine(
         (ids) => ids.length > 0,
         toMessageKey('errors.fieldErrorCodes.required'),
       ),
       unitId: optionalRecordIdSchema,
-      amount: createAmountSchema(currencyDecimals),
-      paymentIntervalMonths: z.literal(PAYMENT_INTERVALS),
-      vatRate: createOptionalSchema(vatRateSchema).transform((rate) => rate ?? '0'),
+      vatRate: optionalVatRateSchema,
       depositAmount: createOptionalSchema(depositSchema).transform((amount) => amount ?? '0'),
       notes: createOptionalSchema(createTextSchema(MAX_NOTES_LENGTH)),
     })
@@ -47,11 +81,5 @@ export function createContractSchema(currencyDecimals: number) {
 }
 
 export type ContractFormInput = z.input<ReturnType<typeof createContractSchema>>;
+export type ContractFormState = ZodForm<ContractFormInput, ContractValues>;
 export type ContractValues = z.output<ReturnType<typeof createContractSchema>>;
-
-export const terminationSchema = z.object({
-  terminationDate: selectionSchema,
-  reason: createOptionalSchema(createTextSchema()),
-});
-
-export type TerminationValues = z.output<typeof terminationSchema>;

@@ -11,9 +11,9 @@ export function formatContractNumber(contractNumber: number): string {
   return `C-${String(contractNumber).padStart(4, '0')}`;
 }
 
-/** Returns the last day of a one-year term. */
-export function getDefaultEndDate(startDate: string): string {
-  return addCalendarDays(addCalendarMonths(startDate, 12), -1);
+/** Returns the last day of a term of `monthCount` months. */
+export function getEndDate(startDate: string, monthCount: number): string {
+  return addCalendarDays(addCalendarMonths(startDate, monthCount), -1);
 }
 
 export function isEndingSoon(endDate: string, today: string): boolean {

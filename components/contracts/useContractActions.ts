@@ -1,28 +1,33 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, goBack, type StackScreenProps } from '@/components/ui';
+import { useRentActions } from '@/components/rent/useRentActions';
+import { type Action, filterActions, goBack, type StackScreenProps } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { usePermission } from '@/hooks/usePermission';
 import {
   type ContractResponse,
+  type LeaseAccount,
   useActivateContractMutation,
   useDeleteContractMutation,
 } from '@/store/api';
 
 import { formatContractNumber } from './contractTerm';
 
+const FOOTER_ACTION_COUNT = 2;
+
 /** Returns the actions that the contract's status and the user's permissions allow. */
 export function useContractActions(
   contract: ContractResponse,
-  openTermination: () => void,
+  account?: LeaseAccount,
 ): Pick<StackScreenProps, 'menuActions' | 'footerActions'> {
   const { id, status } = contract;
   const number = formatContractNumber(contract.number);
   const { t } = useTranslation();
-  const { canEdit, canDelete } = usePermission('contracts');
+  const { canCreate, canEdit, canDelete } = usePermission('contracts');
   const { runAction, isRunning } = useAction();
+  const rentActions = useRentActions(contract, account);
   const [activateContract] = useActivateContractMutation();
   const [deleteContract] = useDeleteContractMutation();
 
@@ -45,11 +50,16 @@ export function useContractActions(
     icon: 'create-outline',
     onPress: () => router.push(`/contracts/${id}/edit`),
   };
+  const renewAction: Action = {
+    label: t('rent.renew.action'),
+    icon: 'refresh-outline',
+    onPress: () => router.push(`/contracts/${id}/renew`),
+  };
   const terminateAction: Action = {
     label: t('contracts.terminate.action'),
     icon: 'close-circle-outline',
     isDestructive: true,
-    onPress: openTermination,
+    onPress: () => router.push(`/contracts/${id}/terminate`),
   };
   const deleteAction = useDeleteAction({
     label: t('contracts.delete.action'),
@@ -60,11 +70,21 @@ export function useContractActions(
     onSuccess: goBack,
   });
 
+  const isRenewable = (status === 'active' || status === 'expired') && !contract.successorContractId;
+  const nextSteps = filterActions([
+    canEdit && status === 'draft' && activateAction,
+    ...rentActions.nextSteps,
+    canCreate && isRenewable && renewAction,
+    canEdit && status !== 'terminated' && editAction,
+  ]);
+
   return {
-    footerActions: [
-      canEdit && status === 'draft' && activateAction,
-      canEdit && status !== 'terminated' && editAction,
+    footerActions: nextSteps.slice(0, FOOTER_ACTION_COUNT).map((action) => ({ ...action, icon: undefined })),
+    menuActions: [
+      ...nextSteps.slice(FOOTER_ACTION_COUNT),
+      ...rentActions.otherActions,
+      canEdit && status === 'active' && terminateAction,
+      canDelete && !account?.hasReceipts && deleteAction,
     ],
-    menuActions: [canEdit && status === 'active' && terminateAction, canDelete && deleteAction],
   };
 }

@@ -126,6 +126,7 @@ describe('contract detail', () => {
     await renderScreen(`/contracts/${contracts.add().id}`);
 
     await pressMenuAction('Terminate contract');
+    await screen.findByLabelText('Termination date');
     await press('Terminate contract');
 
     expect(await screen.findByText('Terminated')).toBeVisible();

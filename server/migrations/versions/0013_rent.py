@@ -385,6 +385,7 @@ def create_tables() -> None:
         "contracts",
         ["company_id", "previous_contract_id"],
         unique=False,
+        postgresql_where=sa.text("previous_contract_id IS NOT NULL"),
     )
     op.create_foreign_key(
         op.f("contracts_company_id_previous_contract_id_fkey"),

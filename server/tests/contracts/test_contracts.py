@@ -164,3 +164,10 @@ def test_daily_task_expires_by_the_company_time_zone(server, travel_to, country,
     server.run_daily_tasks(owner)
 
     assert owner.read(f"/contracts/{contract['id']}")["status"] == expected_status
+
+
+def test_list_can_be_limited_to_leases(owner):
+    lease = create_lease(owner)
+    create_contract(owner)
+
+    assert [item["id"] for item in owner.list_items("/contracts", isLease=True)] == [lease["id"]]

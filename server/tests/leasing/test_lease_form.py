@@ -1,9 +1,12 @@
+import uuid
 from datetime import date
 from decimal import Decimal
 
 import pytest
 
+from liwan.companies.contexts import open_user_context
 from liwan.core.errors import ApiError
+from liwan.leasing import creation
 from liwan.leasing.creation import OpeningBalance, create_leases
 from liwan.leasing.schemas import LeaseInput
 from tests.support.actor import get_error, get_field_errors
@@ -33,11 +36,13 @@ def build_lease_body(actor, **fields):
 
 
 def import_leases(server, actor, bodies, opening_balances=()):
-    async def create_all(context):
-        inputs = [LeaseInput.model_validate(body) for body in bodies]
-        return await create_leases(context, inputs, opening_balances)
+    async def create_all():
+        ids = (uuid.UUID(actor.company_id), uuid.UUID(actor.user_id))
+        async with open_user_context(server.runtime, *ids, "mobile") as context:
+            inputs = [LeaseInput.model_validate(body) for body in bodies]
+            return await create_leases(context, inputs, opening_balances)
 
-    return [{"id": str(lease.id)} for lease in server.call_service(actor, create_all)]
+    return [{"id": str(lease.id)} for lease in server.call(create_all)]
 
 
 def test_preview_computes_the_total_from_the_monthly_rent(owner):
@@ -185,3 +190,13 @@ def test_opening_receipts_post_against_opening_balances(server, owner):
 def test_overlap_within_one_batch_is_refused(server, owner):
     with pytest.raises(ApiError, match="within the term"):
         import_leases(server, owner, [build_lease_body(owner)] * 2)
+
+
+def test_large_batch_is_posted_by_a_job(server, owner, monkeypatch):
+    monkeypatch.setattr(creation, "MAX_DIRECTLY_POSTED_LEASE_COUNT", 0)
+    initialize_ledger(owner)
+    [lease] = import_leases(server, owner, [build_lease_body(owner)])
+
+    server.run_task("run_pending_jobs")
+
+    assert read_ledger_balances(server, lease)["1200"] == 5000

@@ -1,4 +1,4 @@
-import { http } from 'msw';
+import { http, HttpResponse } from 'msw';
 
 import type { AuditEventResponse, LeaseInput, ContractResponse } from '@/store/api';
 
@@ -16,6 +16,10 @@ export const contracts = createCollection<ContractResponse>((index) => ({
   endDate: '2076-06-29',
   terminationDate: null,
   terminationReason: null,
+  previousContractId: null,
+  previousContractNumber: null,
+  successorContractId: null,
+  successorContractNumber: null,
   tenantPartyId: 'party-1',
   tenantName: 'Dana Trading',
   partyIds: ['party-1'],
@@ -65,5 +69,15 @@ export const handlers = [
     terminationDate: body.terminationDate,
     terminationReason: body.reason,
   })),
+  createTransitionHandler('/contracts', 'settle', contracts, () => ({})),
+  http.post(`${API_URL}/contracts/:id/renew`, async ({ request, params }) => {
+    const previous = contracts.get(params.id);
+    const successor = contracts.add({
+      ...addLabels({ ...(await request.json()), unitId: previous.unitId }),
+      previousContractId: previous.id,
+      previousContractNumber: previous.number,
+    });
+    return HttpResponse.json(successor, { status: 201 });
+  }),
   http.get(`${API_URL}/contracts/:id/activity`, ({ request }) => createPageResponse(request, contractEvents.list())),
 ];

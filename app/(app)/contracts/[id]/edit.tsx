@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ContractForm } from '@/components/contracts/ContractForm';
+import { EditContractForm } from '@/components/contracts/EditContractForm';
+import { useLeaseAccount } from '@/components/rent/useLeaseAccount';
 import { RequirePermission } from '@/components/shell/RequirePermission';
 import { QueryScreen } from '@/components/ui';
-import { useGetContractQuery } from '@/store/api';
+import { useInitialValue } from '@/hooks/useInitialValue';
+import { type ContractResponse, useGetContractQuery } from '@/store/api';
 
 export default function EditContractScreen() {
   const { t } = useTranslation();
@@ -14,8 +16,20 @@ export default function EditContractScreen() {
   return (
     <RequirePermission screen="contracts" action="canEdit" title={t('contracts.edit')}>
       <QueryScreen title={t('contracts.edit')} query={query}>
-        {(contract) => <ContractForm contract={contract} />}
+        {(contract) => <FormWithAccount contract={contract} />}
       </QueryScreen>
     </RequirePermission>
+  );
+}
+
+function FormWithAccount({ contract }: { contract: ContractResponse }) {
+  const { t } = useTranslation();
+  const accountQuery = useLeaseAccount(useInitialValue(contract));
+  if (!accountQuery) return <EditContractForm contract={contract} />;
+
+  return (
+    <QueryScreen title={t('contracts.edit')} query={accountQuery}>
+      {(account) => <EditContractForm contract={contract} account={account} />}
+    </QueryScreen>
   );
 }

@@ -55,7 +55,12 @@ class Contract(Versioned, CompanyRecord):
         Index(None, "company_id", "status", "number"),
         Index(None, "company_id", "tenant_party_id"),
         Index(None, "company_id", "building_id"),
-        Index(None, "company_id", "previous_contract_id"),
+        Index(
+            None,
+            "company_id",
+            "previous_contract_id",
+            postgresql_where=text("previous_contract_id IS NOT NULL"),
+        ),
         Index(None, "company_id", "unit_id", "end_date"),
         Index(
             "contracts_active_by_end_date_index",

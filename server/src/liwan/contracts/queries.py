@@ -68,6 +68,8 @@ def select_contracts(context: CompanyContext, query: ContractFilter) -> Select[*
         statement = statement.where(Contract.status == query.status)
     if query.unit_id:
         statement = statement.where(Contract.unit_id == query.unit_id)
+    if query.is_lease is not None:
+        statement = statement.where(Contract.unit_id.is_not(None) == query.is_lease)
     if query.building_id:
         statement = statement.where(Contract.building_id == query.building_id)
     if query.party_id:

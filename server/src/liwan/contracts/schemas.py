@@ -68,6 +68,7 @@ class ContractFilter(Schema):
     unit_id: uuid.UUID | None = None
     building_id: uuid.UUID | None = None
     party_id: uuid.UUID | None = None
+    is_lease: bool | None = None
 
 
 class ContractQuery(ContractFilter, PageQuery):

@@ -11,13 +11,18 @@ from liwan.contracts.models import Contract
 from liwan.contracts.service import create_contracts
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
+from liwan.jobs.service import enqueue_job
+from liwan.leasing.initialization import BACKFILL_JOB
 from liwan.leasing.payment_plans import build_cheque_series, resolve_schedule
 from liwan.leasing.schemas import LeaseInput
 from liwan.rent.bulk import insert_rows
 from liwan.rent.charges import build_rent_row
-from liwan.rent.leases import synchronize_leases
+from liwan.rent.leases import save_unposted_totals, synchronize_leases
 from liwan.rent.models import Charge, ReceiptPurpose
 from liwan.rent.receipts import NewReceipt, insert_receipts
+
+# The entries of more leases are posted by a job, so that the ledger is never locked for long.
+MAX_DIRECTLY_POSTED_LEASE_COUNT = 200
 
 
 @dataclass(frozen=True)
@@ -45,7 +50,13 @@ async def create_leases(
         pairs = zip(contracts, opening_balances, strict=True)
         receipts = [receipt for pair in pairs for receipt in build_opening_receipts(*pair)]
         await insert_receipts(context, receipts)
-    await synchronize_leases(context, [contract for contract in contracts if contract.is_lease])
+    leases = [contract for contract in contracts if contract.is_lease]
+    if len(leases) <= MAX_DIRECTLY_POSTED_LEASE_COUNT:
+        await synchronize_leases(context, leases)
+        return contracts
+    await save_unposted_totals(context, leases)
+    if context.user_id is not None:
+        await enqueue_job(context, BACKFILL_JOB.kind, {})
     return contracts
 
 

@@ -109,6 +109,14 @@ async def synchronize_leases(
         await save_totals(context, histories, next_posting_dates)
 
 
+async def save_unposted_totals(context: CompanyContext, contracts: Sequence[Contract]) -> None:
+    """Store the totals of new leases, and leave their entries to the next backfill."""
+    for start_index in range(0, len(contracts), BATCH_SIZE):
+        batch = contracts[start_index : start_index + BATCH_SIZE]
+        histories = await load_histories(context, batch)
+        await save_totals(context, histories, {lease.id: context.today for lease in batch})
+
+
 async def reverse_outdated_write_offs(
     context: CompanyContext, histories: Sequence[LeaseHistory], event_date: date
 ) -> None:

@@ -1,0 +1,50 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField, SegmentedTabs } from '@/components/ui';
+import type { SchedulePreview } from '@/store/api';
+
+import type { ContractFormState, RentTerms } from './contractSchema';
+
+const AMOUNT_BASES = ['total', 'monthly'] as const;
+
+interface RentAmountFieldProps {
+  form: ContractFormState;
+  preview?: SchedulePreview;
+}
+
+/** The rent, typed either for the whole term or for one month. */
+export function RentAmountField({ form, preview }: RentAmountFieldProps) {
+  const { t } = useTranslation();
+  const { field: basis } = useController({ control: form.control, name: 'amountBasis' });
+  const isMonthly = basis.value === 'monthly';
+
+  function changeBasis(value: RentTerms['amountBasis']) {
+    if (value === basis.value) return;
+    if (preview) form.setValue('amount', value === 'monthly' ? preview.monthlyRent : preview.amount);
+    basis.onChange(value);
+  }
+
+  function getHint() {
+    if (!preview) return t(isMonthly ? 'contracts.fields.monthlyRentHint' : 'contracts.fields.amountHint');
+    return isMonthly
+      ? t('contracts.fields.totalHint', { amount: preview.amount })
+      : t('contracts.fields.perMonthHint', { amount: preview.monthlyRent });
+  }
+
+  return (
+    <>
+      <SegmentedTabs
+        options={AMOUNT_BASES.map((value) => ({ value, label: t(`contracts.amountBases.${value}`) }))}
+        value={basis.value}
+        onChange={changeBasis}
+      />
+      <AmountField
+        control={form.control}
+        name="amount"
+        label={t(isMonthly ? 'contracts.fields.monthlyRent' : 'contracts.fields.amount')}
+        hint={getHint()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import {
+  createAmountSchema,
+  createIdentifierSchema,
+  createOptionalSchema,
+  createTextSchema,
+  optionalRecordIdSchema,
+  selectionSchema,
+} from '@/lib/validation';
+
+const MAX_NOTES_LENGTH = 4000;
+
+export const RECEIPT_METHODS = ['transfer', 'cash', 'card'] as const;
+export const RECEIPT_PURPOSES = ['rent', 'deposit'] as const;
+export const REFUND_METHODS = ['transfer', 'cash', 'cheque'] as const;
+
+export function createReceiptSchema(currencyDecimals: number) {
+  return z.object({
+    purpose: z.enum(RECEIPT_PURPOSES),
+    amount: createAmountSchema(currencyDecimals),
+    date: selectionSchema,
+    paymentMethod: z.enum(RECEIPT_METHODS),
+    bankAccountId: optionalRecordIdSchema,
+    reference: createOptionalSchema(createIdentifierSchema()),
+    notes: createOptionalSchema(createTextSchema(MAX_NOTES_LENGTH)),
+  });
+}
+
+export function createFeeSchema(currencyDecimals: number) {
+  return z.object({
+    amount: createAmountSchema(currencyDecimals),
+    description: createTextSchema(),
+    dueDate: selectionSchema,
+  });
+}
+
+export const voidSchema = z.object({ reason: createTextSchema(MAX_NOTES_LENGTH) });
+
+export const terminationSchema = z.object({
+  terminationDate: selectionSchema,
+  reason: createOptionalSchema(createTextSchema(MAX_NOTES_LENGTH)),
+  cancelChequeIds: z.array(z.string()),
+});
+
+export const settlementSchema = z.object({
+  date: selectionSchema,
+  paymentMethod: z.enum(REFUND_METHODS),
+  bankAccountId: optionalRecordIdSchema,
+  chequeNumber: createOptionalSchema(createIdentifierSchema()),
+  chequeBank: createOptionalSchema(createTextSchema()),
+  writeOff: z.boolean(),
+});
+
+export type ReceiptValues = z.output<ReturnType<typeof createReceiptSchema>>;
+export type FeeValues = z.output<ReturnType<typeof createFeeSchema>>;
+export type VoidValues = z.output<typeof voidSchema>;
+export type TerminationValues = z.output<typeof terminationSchema>;
+export type SettlementValues = z.output<typeof settlementSchema>;
