@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { LeasePayments } from '@/components/rent/LeasePayments';
 import { useLeaseAccount } from '@/components/rent/useLeaseAccount';
-import { DetailScreen, getVisibleData, QueryContent, type QueryResult, SegmentedTabs } from '@/components/ui';
+import {
+  DetailScreen,
+  getVisibleData,
+  QueryContent,
+  type QueryResult,
+  SegmentedTabs,
+} from '@/components/ui';
 import type { ContractResponse } from '@/store/api';
 
 import { ContractActivity } from './ContractActivity';

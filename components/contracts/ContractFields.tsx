@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { usePartySource } from '@/components/parties/usePartySource';
 import { useUnitSource } from '@/components/properties/useUnitSource';
-import { AmountField, FieldRow, RecordListField, RecordPickerField, SelectField, TextField } from '@/components/ui';
+import {
+  AmountField,
+  FieldRow,
+  RecordListField,
+  RecordPickerField,
+  SelectField,
+  TextField,
+} from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useListCountriesQuery } from '@/store/api';
 
@@ -24,7 +31,12 @@ interface ContractFieldsProps {
   minimumStartDate?: string;
 }
 
-export function ContractFields({ form, planMode, isUnitFixed, minimumStartDate }: ContractFieldsProps) {
+export function ContractFields({
+  form,
+  planMode,
+  isUnitFixed,
+  minimumStartDate,
+}: ContractFieldsProps) {
   const { control } = form;
   const { t } = useTranslation();
   const { company } = useActiveCompany();
@@ -64,16 +76,36 @@ export function ContractFields({ form, planMode, isUnitFixed, minimumStartDate }
         control={control}
         name="paymentIntervalMonths"
         label={t('contracts.fields.paymentInterval')}
-        options={PAYMENT_INTERVALS.map((value) => ({ value, label: t(`contracts.intervals.${value}`) }))}
+        options={PAYMENT_INTERVALS.map((value) => ({
+          value,
+          label: t(`contracts.intervals.${value}`),
+        }))}
       />
       <FieldRow>
-        <AmountField control={control} name="depositAmount" label={t('contracts.fields.depositAmount')} isOptional />
-        <AmountField control={control} name="vatRate" label={t('contracts.fields.vatRate')} unit="%" isOptional />
+        <AmountField
+          control={control}
+          name="depositAmount"
+          label={t('contracts.fields.depositAmount')}
+          isOptional
+        />
+        <AmountField
+          control={control}
+          name="vatRate"
+          label={t('contracts.fields.vatRate')}
+          unit="%"
+          isOptional
+        />
       </FieldRow>
       {unit && planMode !== 'hidden' && (
         <PaymentPlanFields form={form} preview={preview} hasCheques={planMode === 'withCheques'} />
       )}
-      <TextField control={control} name="notes" label={t('contracts.fields.notes')} multiline isOptional />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('contracts.fields.notes')}
+        multiline
+        isOptional
+      />
     </>
   );
 }

@@ -20,7 +20,10 @@ export function ContractForm({ prefill }: ContractFormProps) {
   const { today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
   const [createContract] = useCreateContractMutation();
-  const { form, buildRequestParts } = useContractForm({ ...createEmptyContractInput(today), ...prefill });
+  const { form, buildRequestParts } = useContractForm({
+    ...createEmptyContractInput(today),
+    ...prefill,
+  });
 
   async function saveContract(values: ContractValues, status: LeaseInput['status']) {
     const { terms, plan } = await buildRequestParts(values);

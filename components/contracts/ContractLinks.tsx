@@ -41,7 +41,9 @@ export function ContractLinks({ contract }: { contract: ContractResponse }) {
         <ListRow
           icon="arrow-undo-outline"
           tone="neutral"
-          title={t('contracts.numberedTitle', { number: formatContractNumber(contract.previousContractNumber) })}
+          title={t('contracts.numberedTitle', {
+            number: formatContractNumber(contract.previousContractNumber),
+          })}
           subtitle={t('contracts.previous')}
           onPress={() => router.push(`/contracts/${contract.previousContractId}`)}
         />
@@ -50,7 +52,9 @@ export function ContractLinks({ contract }: { contract: ContractResponse }) {
         <ListRow
           icon="refresh-outline"
           tone="success"
-          title={t('contracts.numberedTitle', { number: formatContractNumber(contract.successorContractNumber) })}
+          title={t('contracts.numberedTitle', {
+            number: formatContractNumber(contract.successorContractNumber),
+          })}
           subtitle={t('contracts.successor')}
           onPress={() => router.push(`/contracts/${contract.successorContractId}`)}
         />

@@ -22,7 +22,10 @@ export function ContractSummaryCard({ contract, account }: ContractSummaryCardPr
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { today } = useActiveCompany();
-  const isRenewing = contract.status === 'active' && !contract.successorContractId && isEndingSoon(contract.endDate, today);
+  const isRenewing =
+    contract.status === 'active' &&
+    !contract.successorContractId &&
+    isEndingSoon(contract.endDate, today);
 
   return (
     <Card>

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen, Notice, useSnackbar } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
-import { type ContractResponse, type LeaseInput, type RenewalPreview, useRenewContractMutation } from '@/store/api';
+import {
+  type ContractResponse,
+  type LeaseInput,
+  type RenewalPreview,
+  useRenewContractMutation,
+} from '@/store/api';
 
 import { ContractFields } from './ContractFields';
 import { toContractFormInput } from './contractFormInput';
@@ -52,9 +57,17 @@ export function RenewalForm({ contract, preview }: RenewalFormProps) {
         <Notice message={t('rent.renew.depositMoves', { amount: depositHeld })} />
       )}
       {balance !== null && Big(balance).gt(0) && (
-        <Notice tone="warning" message={t('rent.renew.balanceStays', { amount: balance, number })} />
+        <Notice
+          tone="warning"
+          message={t('rent.renew.balanceStays', { amount: balance, number })}
+        />
       )}
-      <ContractFields form={form} planMode="withCheques" isUnitFixed minimumStartDate={preview.startDate} />
+      <ContractFields
+        form={form}
+        planMode="withCheques"
+        isUnitFixed
+        minimumStartDate={preview.startDate}
+      />
     </FormScreen>
   );
 }

@@ -21,12 +21,14 @@ export function RentAmountField({ form, preview }: RentAmountFieldProps) {
 
   function changeBasis(value: RentTerms['amountBasis']) {
     if (value === basis.value) return;
-    if (preview) form.setValue('amount', value === 'monthly' ? preview.monthlyRent : preview.amount);
+    if (preview)
+      form.setValue('amount', value === 'monthly' ? preview.monthlyRent : preview.amount);
     basis.onChange(value);
   }
 
   function getHint() {
-    if (!preview) return t(isMonthly ? 'contracts.fields.monthlyRentHint' : 'contracts.fields.amountHint');
+    if (!preview)
+      return t(isMonthly ? 'contracts.fields.monthlyRentHint' : 'contracts.fields.amountHint');
     return isMonthly
       ? t('contracts.fields.totalHint', { amount: preview.amount })
       : t('contracts.fields.perMonthHint', { amount: preview.monthlyRent });
@@ -35,7 +37,10 @@ export function RentAmountField({ form, preview }: RentAmountFieldProps) {
   return (
     <>
       <SegmentedTabs
-        options={AMOUNT_BASES.map((value) => ({ value, label: t(`contracts.amountBases.${value}`) }))}
+        options={AMOUNT_BASES.map((value) => ({
+          value,
+          label: t(`contracts.amountBases.${value}`),
+        }))}
         value={basis.value}
         onChange={changeBasis}
       />

@@ -41,7 +41,9 @@ export function ScheduleEditor({ form, preview, termsKey, hasCheques }: Schedule
   const balancedLastAmount = shortfall.plus(rows.at(-1)?.amount ?? 0);
 
   function changeRow(rowIndex: number, changes: Partial<ScheduleRow>) {
-    const changedRows = rows.map((row, index) => (index === rowIndex ? { ...row, ...changes } : row));
+    const changedRows = rows.map((row, index) =>
+      index === rowIndex ? { ...row, ...changes } : row,
+    );
     form.setValue('editedSchedule', { termsKey, rows: changedRows }, { shouldDirty: true });
   }
 
@@ -71,7 +73,10 @@ export function ScheduleEditor({ form, preview, termsKey, hasCheques }: Schedule
             balancedLastAmount.gt(0) && {
               label: t('rent.plan.adjustLast'),
               isAvailableOffline: true,
-              onPress: () => changeRow(rows.length - 1, { amount: balancedLastAmount.toFixed(currencyDecimals) }),
+              onPress: () =>
+                changeRow(rows.length - 1, {
+                  amount: balancedLastAmount.toFixed(currencyDecimals),
+                }),
             }
           }
         />

@@ -3,7 +3,12 @@ import { z } from 'zod';
 
 import { AmountField, DateField, FormSheet, TextField, useZodForm } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { createAmountSchema, createIdentifierSchema, createOptionalSchema, selectionSchema } from '@/lib/validation';
+import {
+  createAmountSchema,
+  createIdentifierSchema,
+  createOptionalSchema,
+  selectionSchema,
+} from '@/lib/validation';
 
 import type { ScheduleRow } from './contractSchema';
 
@@ -16,7 +21,14 @@ interface ScheduleRowSheetProps {
   onClose: () => void;
 }
 
-export function ScheduleRowSheet({ title, row, maximumDate, hasCheque, onSave, onClose }: ScheduleRowSheetProps) {
+export function ScheduleRowSheet({
+  title,
+  row,
+  maximumDate,
+  hasCheque,
+  onSave,
+  onClose,
+}: ScheduleRowSheetProps) {
   const { t } = useTranslation();
   const { company } = useActiveCompany();
   const form = useZodForm(
@@ -36,8 +48,19 @@ export function ScheduleRowSheet({ title, row, maximumDate, hasCheque, onSave, o
   }
 
   return (
-    <FormSheet title={title} form={form} submitLabel={t('common.actions.done')} onSubmit={saveRow} onClose={onClose}>
-      <DateField control={form.control} name="dueDate" label={t('rent.fields.dueDate')} maximumDate={maximumDate} />
+    <FormSheet
+      title={title}
+      form={form}
+      submitLabel={t('common.actions.done')}
+      onSubmit={saveRow}
+      onClose={onClose}
+    >
+      <DateField
+        control={form.control}
+        name="dueDate"
+        label={t('rent.fields.dueDate')}
+        maximumDate={maximumDate}
+      />
       <AmountField control={form.control} name="amount" label={t('rent.fields.amountBeforeVat')} />
       {hasCheque && (
         <TextField

@@ -24,7 +24,10 @@ export function TermFields({ form, minimumStartDate }: TermFieldsProps) {
 
   function applyPreset(firstDate: string, monthCount: number | undefined) {
     if (!monthCount) return;
-    form.setValue('endDate', getEndDate(firstDate, monthCount), { shouldDirty: true, shouldValidate: true });
+    form.setValue('endDate', getEndDate(firstDate, monthCount), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return (
@@ -40,7 +43,10 @@ export function TermFields({ form, minimumStartDate }: TermFieldsProps) {
         <DateField control={control} name="endDate" label={t('contracts.fields.endDate')} />
       </FieldRow>
       <FilterChips
-        options={PRESET_MONTH_COUNTS.map((value) => ({ value, label: t(`contracts.termPresets.${value}`) }))}
+        options={PRESET_MONTH_COUNTS.map((value) => ({
+          value,
+          label: t(`contracts.termPresets.${value}`),
+        }))}
         value={findPreset(startDate, endDate)}
         onChange={(monthCount) => applyPreset(startDate, monthCount)}
       />

@@ -24,7 +24,9 @@ const vatRateSchema = createAmountSchema(2, { allowZero: true }).refine(
   toMessageKey('errors.fieldErrorCodes.too_large'),
 );
 
-export const optionalVatRateSchema = createOptionalSchema(vatRateSchema).transform((rate) => rate ?? '0');
+export const optionalVatRateSchema = createOptionalSchema(vatRateSchema).transform(
+  (rate) => rate ?? '0',
+);
 
 export const chequeSeriesSchema = z.object({
   chequeBank: createOptionalSchema(createTextSchema()),

@@ -10,7 +10,10 @@ export function getTermsKey(terms: Omit<RentTerms, 'amountBasis'>): string {
   return [Big(amount).toFixed(), startDate, endDate, paymentIntervalMonths].join();
 }
 
-export function toPreviewArgs(terms: RentTerms, firstChequeNumber: string | null): PreviewScheduleApiArg {
+export function toPreviewArgs(
+  terms: RentTerms,
+  firstChequeNumber: string | null,
+): PreviewScheduleApiArg {
   const { amountBasis, amount, startDate, endDate, paymentIntervalMonths } = terms;
   return {
     ...(amountBasis === 'monthly' ? { monthlyRent: amount } : { amount }),

@@ -70,7 +70,8 @@ export function useContractActions(
     onSuccess: goBack,
   });
 
-  const isRenewable = (status === 'active' || status === 'expired') && !contract.successorContractId;
+  const isRenewable =
+    (status === 'active' || status === 'expired') && !contract.successorContractId;
   const nextSteps = filterActions([
     canEdit && status === 'draft' && activateAction,
     ...rentActions.nextSteps,
@@ -79,7 +80,9 @@ export function useContractActions(
   ]);
 
   return {
-    footerActions: nextSteps.slice(0, FOOTER_ACTION_COUNT).map((action) => ({ ...action, icon: undefined })),
+    footerActions: nextSteps
+      .slice(0, FOOTER_ACTION_COUNT)
+      .map((action) => ({ ...action, icon: undefined })),
     menuActions: [
       ...nextSteps.slice(FOOTER_ACTION_COUNT),
       ...rentActions.otherActions,

@@ -2,7 +2,11 @@ import { useZodForm } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useLazyPreviewScheduleQuery } from '@/store/api';
 
-import { type ContractFormInput, type ContractValues, createContractSchema } from './contractSchema';
+import {
+  type ContractFormInput,
+  type ContractValues,
+  createContractSchema,
+} from './contractSchema';
 import { addChequeNumbers, getTermsKey, toPreviewArgs } from './rentTerms';
 
 /** The form that creates, edits and renews a contract, and the conversion of its values. */
@@ -14,7 +18,8 @@ export function useContractForm(defaultValues: ContractFormInput) {
   /** Returns the contract's terms, and the schedule and cheques of a lease. */
   async function buildRequestParts(values: ContractValues) {
     const { amountBasis, editedSchedule, chequeBank, firstChequeNumber, ...terms } = values;
-    const fetchPreview = () => previewSchedule(toPreviewArgs(values, firstChequeNumber), true).unwrap();
+    const fetchPreview = () =>
+      previewSchedule(toPreviewArgs(values, firstChequeNumber), true).unwrap();
     if (amountBasis === 'monthly') terms.amount = (await fetchPreview()).amount;
     if (!terms.unitId) return { terms, plan: {} };
     if (editedSchedule?.termsKey !== getTermsKey(terms)) {

@@ -5,7 +5,11 @@ import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type PreviewScheduleApiArg, usePreviewScheduleQuery } from '@/store/api';
 
-import { chequeSeriesSchema, type ContractFormState, createRentTermsSchema } from './contractSchema';
+import {
+  chequeSeriesSchema,
+  type ContractFormState,
+  createRentTermsSchema,
+} from './contractSchema';
 import { toPreviewArgs } from './rentTerms';
 
 const DEBOUNCE_DELAY_MS = 250;

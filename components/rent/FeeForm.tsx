@@ -1,7 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, DateField, FilterChips, FormScreen, goBack, TextField, useSnackbar, useZodForm } from '@/components/ui';
+import {
+  AmountField,
+  DateField,
+  FilterChips,
+  FormScreen,
+  goBack,
+  TextField,
+  useSnackbar,
+  useZodForm,
+} from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useCreateFeeMutation } from '@/store/api';
 
@@ -15,7 +24,11 @@ export function FeeForm({ contractId }: { contractId: string }) {
   const { company, today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
   const [createFee] = useCreateFeeMutation();
-  const form = useZodForm(createFeeSchema(company.currencyDecimals), { amount: '', description: '', dueDate: today });
+  const form = useZodForm(createFeeSchema(company.currencyDecimals), {
+    amount: '',
+    description: '',
+    dueDate: today,
+  });
   const { control } = form;
   const description = useWatch({ control, name: 'description' });
   const suggestions = SUGGESTION_NAMES.map((name) => t(`rent.fees.suggestions.${name}`));
@@ -30,13 +43,25 @@ export function FeeForm({ contractId }: { contractId: string }) {
     <FormScreen title={t('rent.fees.new')} form={form} onSubmit={saveFee}>
       <LeaseHeaderRow contractId={contractId} />
       <AmountField control={control} name="amount" label={t('rent.fields.amount')} />
-      <TextField control={control} name="description" label={t('rent.fields.description')} returnKeyType="done" />
+      <TextField
+        control={control}
+        name="description"
+        label={t('rent.fields.description')}
+        returnKeyType="done"
+      />
       <FilterChips
         options={suggestions.map((text) => ({ value: text, label: text }))}
         value={description}
-        onChange={(text) => form.setValue('description', text, { shouldDirty: true, shouldValidate: true })}
+        onChange={(text) =>
+          form.setValue('description', text, { shouldDirty: true, shouldValidate: true })
+        }
       />
-      <DateField control={control} name="dueDate" label={t('rent.fields.date')} maximumDate={today} />
+      <DateField
+        control={control}
+        name="dueDate"
+        label={t('rent.fields.date')}
+        maximumDate={today}
+      />
     </FormScreen>
   );
 }

@@ -42,7 +42,11 @@ export function LeaseChargeRow({ charge, onPress }: LeaseChargeRowProps) {
       )}
       trailing={
         <>
-          <AmountText amount={totalAmount} color={state === 'voided' ? 'muted' : undefined} hideCurrency />
+          <AmountText
+            amount={totalAmount}
+            color={state === 'voided' ? 'muted' : undefined}
+            hideCurrency
+          />
           <StatusChip label={t(`rent.chargeStates.${state}`)} tone={STATE_TONES[state]} />
         </>
       }

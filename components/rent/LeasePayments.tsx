@@ -33,7 +33,8 @@ export function LeasePayments({ contractId, account }: LeasePaymentsProps) {
   const [voidFee] = useVoidFeeMutation();
   const [feeToVoid, setFeeToVoid] = useState<ChargeWithCheques>();
   const receipts = usePagedQuery('listReceipts', { contractId, limit: RECEIPT_PAGE_SIZE });
-  const chequeCount = [...account.otherCheques, ...charges.flatMap(({ cheques }) => cheques)].length;
+  const chequeCount = [...account.otherCheques, ...charges.flatMap(({ cheques }) => cheques)]
+    .length;
 
   function getPressHandler(charge: ChargeWithCheques) {
     const cheque = charge.cheques.at(-1);
@@ -44,7 +45,9 @@ export function LeasePayments({ contractId, account }: LeasePaymentsProps) {
 
   return (
     <>
-      {account.isSettled && <Notice tone="success" icon="checkmark-circle" message={t('rent.settled')} />}
+      {account.isSettled && (
+        <Notice tone="success" icon="checkmark-circle" message={t('rent.settled')} />
+      )}
       <CollapsedRowGroup>
         {charges.map((charge) => (
           <LeaseChargeRow key={charge.id} charge={charge} onPress={getPressHandler(charge)} />
@@ -54,7 +57,11 @@ export function LeasePayments({ contractId, account }: LeasePaymentsProps) {
         <BalanceRow balance={account.balance} />
         <AmountRow label={t('rent.figures.depositHeld')} amount={account.depositHeld} />
         {Big(account.depositDue).gt(0) && (
-          <AmountRow label={t('rent.figures.depositDue')} amount={account.depositDue} color="warning" />
+          <AmountRow
+            label={t('rent.figures.depositDue')}
+            amount={account.depositDue}
+            color="warning"
+          />
         )}
         {chequeCount > 0 && (
           <ListRow
@@ -78,7 +85,10 @@ export function LeasePayments({ contractId, account }: LeasePaymentsProps) {
         ))}
       </RowGroup>
       <SectionHeader title={t('rent.receipts.title')} />
-      <InlineList query={receipts} emptyState={{ icon: 'receipt-outline', title: t('rent.receipts.empty') }}>
+      <InlineList
+        query={receipts}
+        emptyState={{ icon: 'receipt-outline', title: t('rent.receipts.empty') }}
+      >
         {(items) => (
           <RowGroup>
             {items.map((receipt) => (

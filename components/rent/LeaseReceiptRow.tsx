@@ -29,9 +29,15 @@ export function LeaseReceiptRow({ receipt, hasTenant }: LeaseReceiptRowProps) {
       )}
       trailing={
         <>
-          <AmountText amount={receipt.amount} color={isVoided ? 'muted' : undefined} hideCurrency={!hasTenant} />
+          <AmountText
+            amount={receipt.amount}
+            color={isVoided ? 'muted' : undefined}
+            hideCurrency={!hasTenant}
+          />
           {isVoided && <StatusChip label={t('rent.receipts.voidedStatus')} tone="danger" />}
-          {!isVoided && receipt.purpose === 'deposit' && <StatusChip label={t('rent.purposes.deposit')} tone="info" />}
+          {!isVoided && receipt.purpose === 'deposit' && (
+            <StatusChip label={t('rent.purposes.deposit')} tone="info" />
+          )}
         </>
       }
       onPress={() => router.push(`/receipts/${receipt.id}`)}

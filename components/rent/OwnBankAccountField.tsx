@@ -4,6 +4,8 @@ import { useBankAccountSource } from '@/components/bankAccounts/useBankAccountSo
 import { type FieldProps, RecordPickerField } from '@/components/ui';
 
 /** An optional choice among the company's own bank accounts. */
-export function OwnBankAccountField<Input extends FieldValues, Output>(props: FieldProps<Input, Output>) {
+export function OwnBankAccountField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output>,
+) {
   return <RecordPickerField source={useBankAccountSource()} isOptional {...props} />;
 }

@@ -4,7 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatContractNumber } from '@/components/contracts/contractTerm';
-import { AmountText, Card, DetailScreen, KeyValueRow, ListRow, Notice, type QueryResult, Row, RowGroup, StatusChip, Text } from '@/components/ui';
+import {
+  AmountText,
+  Card,
+  DetailScreen,
+  KeyValueRow,
+  ListRow,
+  Notice,
+  type QueryResult,
+  Row,
+  RowGroup,
+  StatusChip,
+  Text,
+} from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFileDownload } from '@/hooks/useFileDownload';
 import { usePermission } from '@/hooks/usePermission';
@@ -26,7 +38,8 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
   const { role } = useActiveCompany().membership;
   const canViewContract = usePermission('contracts').canView;
   const canViewCheque = usePermission('cheques').canView;
-  const canVoid = usePermission('payments').canEdit && !voidedAt && !(chequeId && role === 'member');
+  const canVoid =
+    usePermission('payments').canEdit && !voidedAt && !(chequeId && role === 'member');
   const { downloadFile, isDownloading } = useFileDownload();
   const [voidReceipt] = useVoidReceiptMutation();
   const [isVoiding, setIsVoiding] = useState(false);
@@ -54,18 +67,28 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
     >
       <Card>
         <Row>
-          <AmountText amount={amount} variant="title" color={voidedAt ? 'muted' : undefined} style={styles.amount} />
+          <AmountText
+            amount={amount}
+            variant="title"
+            color={voidedAt ? 'muted' : undefined}
+            style={styles.amount}
+          />
           <StatusChip
             label={t(voidedAt ? 'rent.receipts.voidedStatus' : 'rent.receipts.receivedStatus')}
             tone={voidedAt ? 'danger' : 'success'}
           />
         </Row>
-        <Text color="muted">{joinDetails(t(`rent.purposes.${receipt.purpose}`), formatDate(receipt.date))}</Text>
+        <Text color="muted">
+          {joinDetails(t(`rent.purposes.${receipt.purpose}`), formatDate(receipt.date))}
+        </Text>
       </Card>
       {!!voidedAt && (
         <Notice
           tone="danger"
-          message={joinDetails(t('rent.receipts.voidedAt', { time: formatTimestamp(voidedAt) }), receipt.voidReason)}
+          message={joinDetails(
+            t('rent.receipts.voidedAt', { time: formatTimestamp(voidedAt) }),
+            receipt.voidReason,
+          )}
         />
       )}
       <RowGroup>
@@ -77,7 +100,9 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
             receipt.buildingName,
             formatIdentifier(receipt.unitCode),
           )}
-          onPress={canViewContract ? () => router.push(`/contracts/${receipt.contractId}`) : undefined}
+          onPress={
+            canViewContract ? () => router.push(`/contracts/${receipt.contractId}`) : undefined
+          }
         />
         {!!chequeId && (
           <ListRow
@@ -88,8 +113,13 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
         )}
       </RowGroup>
       <RowGroup>
-        <KeyValueRow label={t('rent.fields.paymentMethod')} value={t(`rent.paymentMethods.${receipt.paymentMethod}`)} />
-        {!!reference && !chequeId && <KeyValueRow label={t('rent.fields.reference')} value={formatIdentifier(reference)} />}
+        <KeyValueRow
+          label={t('rent.fields.paymentMethod')}
+          value={t(`rent.paymentMethods.${receipt.paymentMethod}`)}
+        />
+        {!!reference && !chequeId && (
+          <KeyValueRow label={t('rent.fields.reference')} value={formatIdentifier(reference)} />
+        )}
         {!!receipt.notes && <KeyValueRow label={t('rent.fields.notes')} value={receipt.notes} />}
       </RowGroup>
       {isVoiding && (

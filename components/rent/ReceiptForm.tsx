@@ -3,13 +3,26 @@ import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, ChoiceField, DateField, FormScreen, TextField, useSnackbar, useZodForm } from '@/components/ui';
+import {
+  AmountField,
+  ChoiceField,
+  DateField,
+  FormScreen,
+  TextField,
+  useSnackbar,
+  useZodForm,
+} from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { type LeaseAccount, useCreateReceiptMutation } from '@/store/api';
 
 import { LeaseHeaderRow } from './LeaseHeaderRow';
 import { OwnBankAccountField } from './OwnBankAccountField';
-import { createReceiptSchema, RECEIPT_METHODS, RECEIPT_PURPOSES, type ReceiptValues } from './rentSchemas';
+import {
+  createReceiptSchema,
+  RECEIPT_METHODS,
+  RECEIPT_PURPOSES,
+  type ReceiptValues,
+} from './rentSchemas';
 
 interface ReceiptFormProps {
   contractId: string;
@@ -52,7 +65,11 @@ export function ReceiptForm({ contractId, account, initialAmount }: ReceiptFormP
   }
 
   async function saveReceipt(values: ReceiptValues) {
-    const receiptInput = { ...values, contractId, ...(isCash && { bankAccountId: null, reference: null }) };
+    const receiptInput = {
+      ...values,
+      contractId,
+      ...(isCash && { bankAccountId: null, reference: null }),
+    };
     const { id } = await createReceipt({ receiptInput }).unwrap();
     router.replace(`/receipts/${id}`);
     showSuccess(t('rent.receipts.saved'));
@@ -72,22 +89,45 @@ export function ReceiptForm({ contractId, account, initialAmount }: ReceiptFormP
         control={control}
         name="amount"
         label={t('rent.fields.amount')}
-        hint={Big(dueAmount).gt(0) ? t('rent.receipts.dueHint', { amount: dueAmount }) : t('rent.receipts.nothingDueHint')}
+        hint={
+          Big(dueAmount).gt(0)
+            ? t('rent.receipts.dueHint', { amount: dueAmount })
+            : t('rent.receipts.nothingDueHint')
+        }
       />
       <DateField control={control} name="date" label={t('rent.fields.date')} maximumDate={today} />
       <ChoiceField
         control={control}
         name="paymentMethod"
         label={t('rent.fields.paymentMethod')}
-        options={RECEIPT_METHODS.map((value) => ({ value, label: t(`rent.paymentMethods.${value}`) }))}
+        options={RECEIPT_METHODS.map((value) => ({
+          value,
+          label: t(`rent.paymentMethods.${value}`),
+        }))}
       />
       {!isCash && (
         <>
-          <OwnBankAccountField control={control} name="bankAccountId" label={t('rent.fields.receivingAccount')} />
-          <TextField control={control} name="reference" label={t('rent.fields.reference')} content="identifier" isOptional />
+          <OwnBankAccountField
+            control={control}
+            name="bankAccountId"
+            label={t('rent.fields.receivingAccount')}
+          />
+          <TextField
+            control={control}
+            name="reference"
+            label={t('rent.fields.reference')}
+            content="identifier"
+            isOptional
+          />
         </>
       )}
-      <TextField control={control} name="notes" label={t('rent.fields.notes')} multiline isOptional />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('rent.fields.notes')}
+        multiline
+        isOptional
+      />
     </FormScreen>
   );
 }

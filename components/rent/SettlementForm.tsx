@@ -4,7 +4,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BankField } from '@/components/bankAccounts/BankField';
-import { Button, ChoiceField, DateField, FormScreen, goBack, Notice, RowGroup, SwitchField, TextField, useSnackbar, useZodForm } from '@/components/ui';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  FormScreen,
+  goBack,
+  Notice,
+  RowGroup,
+  SwitchField,
+  TextField,
+  useSnackbar,
+  useZodForm,
+} from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { usePermission } from '@/hooks/usePermission';
 import { type SettlementPreview, useSettleContractMutation } from '@/store/api';
@@ -49,7 +61,12 @@ export function SettlementForm({ contractId, preview }: SettlementFormProps) {
   }
 
   return (
-    <FormScreen title={t('rent.settle.title')} form={form} submitLabel={t('rent.settle.confirm')} onSubmit={submitSettlement}>
+    <FormScreen
+      title={t('rent.settle.title')}
+      form={form}
+      submitLabel={t('rent.settle.confirm')}
+      onSubmit={submitSettlement}
+    >
       <LeaseHeaderRow contractId={contractId} />
       <RowGroup>
         <BalanceRow balance={preview.balance} />
@@ -60,7 +77,11 @@ export function SettlementForm({ contractId, preview }: SettlementFormProps) {
         {hasDebt ? (
           <AmountRow label={t('rent.settle.debt')} amount={preview.debtAmount} color="danger" />
         ) : (
-          <AmountRow label={t('rent.settle.refund')} amount={preview.refundAmount} color="success" />
+          <AmountRow
+            label={t('rent.settle.refund')}
+            amount={preview.refundAmount}
+            color="success"
+          />
         )}
       </RowGroup>
       {canAddFee && (
@@ -71,24 +92,48 @@ export function SettlementForm({ contractId, preview }: SettlementFormProps) {
           onPress={() => router.push({ pathname: '/fees/new', params: { contractId } })}
         />
       )}
-      <DateField control={control} name="date" label={t('rent.fields.date')} minimumDate={preview.earliestDate} maximumDate={today} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('rent.fields.date')}
+        minimumDate={preview.earliestDate}
+        maximumDate={today}
+      />
       {hasDebt && (
-        <SwitchField control={control} name="writeOff" label={t('rent.settle.writeOff')} hint={t('rent.settle.writeOffHint')} />
+        <SwitchField
+          control={control}
+          name="writeOff"
+          label={t('rent.settle.writeOff')}
+          hint={t('rent.settle.writeOffHint')}
+        />
       )}
       {hasRefund && (
         <ChoiceField
           control={control}
           name="paymentMethod"
           label={t('rent.settle.refundMethod')}
-          options={refundMethods.map((value) => ({ value, label: t(`rent.paymentMethods.${value}`) }))}
+          options={refundMethods.map((value) => ({
+            value,
+            label: t(`rent.paymentMethods.${value}`),
+          }))}
         />
       )}
       {hasRefund && paymentMethod !== 'cash' && (
-        <OwnBankAccountField control={control} name="bankAccountId" label={t('rent.fields.payingAccount')} />
+        <OwnBankAccountField
+          control={control}
+          name="bankAccountId"
+          label={t('rent.fields.payingAccount')}
+        />
       )}
       {hasRefund && paymentMethod === 'cheque' && (
         <>
-          <TextField control={control} name="chequeNumber" label={t('rent.fields.chequeNumber')} content="identifier" inputMode="numeric" />
+          <TextField
+            control={control}
+            name="chequeNumber"
+            label={t('rent.fields.chequeNumber')}
+            content="identifier"
+            inputMode="numeric"
+          />
           <BankField control={control} name="chequeBank" label={t('rent.fields.chequeBank')} />
           <Notice message={t('rent.settle.chequeHint')} />
         </>

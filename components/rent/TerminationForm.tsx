@@ -2,10 +2,28 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatContractNumber } from '@/components/contracts/contractTerm';
-import { Checkbox, DateField, FormScreen, goBack, ListRow, Notice, QueryContent, RowGroup, SectionHeader, TextField, useSnackbar, useZodForm } from '@/components/ui';
+import {
+  Checkbox,
+  DateField,
+  FormScreen,
+  goBack,
+  ListRow,
+  Notice,
+  QueryContent,
+  RowGroup,
+  SectionHeader,
+  TextField,
+  useSnackbar,
+  useZodForm,
+} from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
-import { type ContractResponse, type TerminationPreview, usePreviewTerminationQuery, useTerminateContractMutation } from '@/store/api';
+import {
+  type ContractResponse,
+  type TerminationPreview,
+  usePreviewTerminationQuery,
+  useTerminateContractMutation,
+} from '@/store/api';
 
 import { LeaseHeaderRow } from './LeaseHeaderRow';
 import { terminationSchema, type TerminationValues } from './rentSchemas';
@@ -41,7 +59,9 @@ export function TerminationForm({ contract, initialPreview }: TerminationFormPro
 
   async function submitTermination(values: TerminationValues) {
     // Someone else may have deposited a selected cheque meanwhile.
-    const cancelChequeIds = values.cancelChequeIds.filter((chequeId) => cheques.some((cheque) => cheque.id === chequeId));
+    const cancelChequeIds = values.cancelChequeIds.filter((chequeId) =>
+      cheques.some((cheque) => cheque.id === chequeId),
+    );
     await terminateContract({ id, body: { ...values, cancelChequeIds } }).unwrap();
     goBack();
     showSuccess(t('contracts.terminate.success'));
@@ -58,7 +78,11 @@ export function TerminationForm({ contract, initialPreview }: TerminationFormPro
       <LeaseHeaderRow contractId={id} />
       <Notice tone="warning" message={t('contracts.terminate.message')} />
       {!!contract.successorContractNumber && (
-        <Notice message={t('rent.terminate.successorStays', { number: formatContractNumber(contract.successorContractNumber) })} />
+        <Notice
+          message={t('rent.terminate.successorStays', {
+            number: formatContractNumber(contract.successorContractNumber),
+          })}
+        />
       )}
       <DateField
         control={control}
@@ -66,7 +90,13 @@ export function TerminationForm({ contract, initialPreview }: TerminationFormPro
         label={t('contracts.fields.terminationDate')}
         maximumDate={initialPreview.terminationDate}
       />
-      <TextField control={control} name="reason" label={t('contracts.fields.terminationReason')} returnKeyType="done" isOptional />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('contracts.fields.terminationReason')}
+        returnKeyType="done"
+        isOptional
+      />
       {initialPreview.figures && (
         <QueryContent query={query} isCompact>
           {({ figures }) => figures && <TerminationSummary figures={figures} />}

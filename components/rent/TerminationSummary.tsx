@@ -16,10 +16,16 @@ export function TerminationSummary({ figures }: { figures: TerminationFigures })
         <AmountRow label={t('rent.terminate.charged')} amount={figures.chargedAmount} />
         <AmountRow label={t('rent.chargeKinds.adjustment')} amount={figures.adjustmentAmount} />
         {!Big(figures.adjustmentVatAmount).eq(0) && (
-          <AmountRow label={t('rent.terminate.adjustmentVat')} amount={figures.adjustmentVatAmount} />
+          <AmountRow
+            label={t('rent.terminate.adjustmentVat')}
+            amount={figures.adjustmentVatAmount}
+          />
         )}
         {figures.droppedChargeCount > 0 && (
-          <AmountRow label={t('rent.terminate.dropped', { total: figures.droppedChargeCount })} amount={figures.droppedAmount} />
+          <AmountRow
+            label={t('rent.terminate.dropped', { total: figures.droppedChargeCount })}
+            amount={figures.droppedAmount}
+          />
         )}
       </RowGroup>
       <RowGroup>

@@ -25,9 +25,21 @@ export function VoidSheet({ title, message, successMessage, onVoid, onClose }: V
   }
 
   return (
-    <FormSheet title={title} form={form} submitLabel={title} isDestructive onSubmit={submitVoid} onClose={onClose}>
+    <FormSheet
+      title={title}
+      form={form}
+      submitLabel={title}
+      isDestructive
+      onSubmit={submitVoid}
+      onClose={onClose}
+    >
       <Notice tone="warning" message={message} />
-      <TextField control={form.control} name="reason" label={t('rent.fields.reason')} returnKeyType="done" />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('rent.fields.reason')}
+        returnKeyType="done"
+      />
     </FormSheet>
   );
 }

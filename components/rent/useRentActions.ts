@@ -17,11 +17,12 @@ export function useRentActions(
   const isSigned = contract.status !== 'draft';
   const isOpen = isSigned && !account?.isSettled;
 
-  const paymentAction: OptionalAction = account && payments.canCreate && {
-    label: t('rent.receipts.new'),
-    icon: 'cash-outline',
-    onPress: () => router.push({ pathname: '/receipts/new', params }),
-  };
+  const paymentAction: OptionalAction = account &&
+    payments.canCreate && {
+      label: t('rent.receipts.new'),
+      icon: 'cash-outline',
+      onPress: () => router.push({ pathname: '/receipts/new', params }),
+    };
   const settleAction: Action = {
     label: t('rent.settle.action'),
     icon: 'checkmark-done-outline',
@@ -45,7 +46,10 @@ export function useRentActions(
   };
 
   return {
-    nextSteps: [payments.canEdit && account?.hasEnded && isOpen && settleAction, isOpen && paymentAction],
+    nextSteps: [
+      payments.canEdit && account?.hasEnded && isOpen && settleAction,
+      isOpen && paymentAction,
+    ],
     otherActions: [
       !isOpen && paymentAction,
       account && isSigned && payments.canCreate && feeAction,

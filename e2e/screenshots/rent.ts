@@ -16,7 +16,10 @@ function pathToChequeLease(route: string) {
 }
 
 function scrollToText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).last().evaluate((element) => element.scrollIntoView());
+  return page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
 }
 
 async function enterCheques(page: Page, t: (key: string) => string) {

@@ -107,6 +107,10 @@ it('renews with the prefilled terms, after naming the deposit that moves', async
 
   const body = await saveAndReadBody('post', '/contracts/:id/renew', 'Renew');
 
-  expect(body).toMatchObject({ startDate: '2027-07-01', endDate: '2028-06-30', amount: '5400.000' });
+  expect(body).toMatchObject({
+    startDate: '2027-07-01',
+    endDate: '2028-06-30',
+    amount: '5400.000',
+  });
   expect(body).not.toHaveProperty('unitId');
 });

@@ -1,7 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { failNextRequest, recordRequests } from '@/tests/server';
-import { addLease, charges, createLeaseCheque, leaseAccount, receipts, settlementPreview, terminationPreview } from '@/tests/server/handlers/rent';
+import {
+  addLease,
+  charges,
+  createLeaseCheque,
+  leaseAccount,
+  receipts,
+  settlementPreview,
+  terminationPreview,
+} from '@/tests/server/handlers/rent';
 import { setMemberAccess } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { fillField, press, pressChip, pressMenuAction } from '@/tests/support/interactions';
@@ -13,7 +21,9 @@ describe('lease detail', () => {
 
     await renderScreen(`/contracts/${lease.id}`);
 
-    expect(await screen.findByRole('button', { name: /Cheque 004127 · Bounced.*Overdue/ })).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: /Cheque 004127 · Bounced.*Overdue/ }),
+    ).toBeVisible();
   });
 
   it('shows no figures to a member who cannot view payments', async () => {
@@ -79,11 +89,15 @@ describe('receipts', () => {
 
     await press('Share voucher');
 
-    await waitFor(() => expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'RV-0001.pdf' })));
+    await waitFor(() =>
+      expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'RV-0001.pdf' })),
+    );
   });
 
   it('names the cause when a void is refused', async () => {
-    failNextRequest('post', '/receipts/:id/void', 409, 'invalid_transition', { params: { reason: 'deposit_released' } });
+    failNextRequest('post', '/receipts/:id/void', 409, 'invalid_transition', {
+      params: { reason: 'deposit_released' },
+    });
     await renderScreen(`/receipts/${receipts.add().id}`);
 
     await pressMenuAction('Void receipt');

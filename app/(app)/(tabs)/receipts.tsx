@@ -21,10 +21,22 @@ export default function ReceiptListScreen() {
       <PagedList
         query={query}
         isFiltered={Boolean(search)}
-        filters={<SearchField placeholder={t('rent.receipts.searchPlaceholder')} onSearch={setSearch} />}
+        filters={
+          <SearchField placeholder={t('rent.receipts.searchPlaceholder')} onSearch={setSearch} />
+        }
         renderItem={(receipt) => <LeaseReceiptRow receipt={receipt} hasTenant />}
-        emptyState={{ icon: 'receipt-outline', title: t('rent.receipts.empty'), message: t('rent.receipts.emptyMessage') }}
-        createAction={canCreate && canViewContracts && { label: t('rent.receipts.new'), onPress: () => setIsPickingLease(true) }}
+        emptyState={{
+          icon: 'receipt-outline',
+          title: t('rent.receipts.empty'),
+          message: t('rent.receipts.emptyMessage'),
+        }}
+        createAction={
+          canCreate &&
+          canViewContracts && {
+            label: t('rent.receipts.new'),
+            onPress: () => setIsPickingLease(true),
+          }
+        }
       />
       {isPickingLease && <LeasePickerSheet onClose={() => setIsPickingLease(false)} />}
     </TabScreen>

@@ -15,7 +15,9 @@ export default function NewReceiptScreen() {
   return (
     <RequirePermission screen="payments" action="canCreate" title={t('rent.receipts.new')}>
       <QueryScreen title={t('rent.receipts.new')} query={query}>
-        {(account) => <ReceiptForm contractId={contractId} account={account} initialAmount={amount} />}
+        {(account) => (
+          <ReceiptForm contractId={contractId} account={account} initialAmount={amount} />
+        )}
       </QueryScreen>
     </RequirePermission>
   );
