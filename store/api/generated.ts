@@ -566,6 +566,7 @@ const injectedRtkApi = api
             unitId: queryArg.unitId,
             buildingId: queryArg.buildingId,
             partyId: queryArg.partyId,
+            isLease: queryArg.isLease,
           },
         }),
         providesTags: ['Contract'],
@@ -683,6 +684,7 @@ const injectedRtkApi = api
             unitId: queryArg.unitId,
             buildingId: queryArg.buildingId,
             partyId: queryArg.partyId,
+            isLease: queryArg.isLease,
           },
         }),
         providesTags: ['Export'],
@@ -1982,6 +1984,7 @@ export type ListContractsApiArg = {
   unitId?: string | null;
   buildingId?: string | null;
   partyId?: string | null;
+  isLease?: boolean | null;
 };
 export type CreateContractApiResponse = /** status 201 Successful Response */ ContractResponse;
 export type CreateContractApiArg = {
@@ -2064,6 +2067,7 @@ export type ExportContractsApiArg = {
   unitId?: string | null;
   buildingId?: string | null;
   partyId?: string | null;
+  isLease?: boolean | null;
 };
 export type ExportChequesApiResponse = /** status 200 Successful Response */ Blob;
 export type ExportChequesApiArg = {
