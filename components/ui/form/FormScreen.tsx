@@ -40,15 +40,17 @@ export function FormScreen<Input extends FieldValues, Output>({
   menuActions,
   ...footerProps
 }: FormScreenProps<Input, Output>) {
+  const [footerHeight, setFooterHeight] = useState<number>();
+
   return (
     <StackScreen
       title={title}
       hasBackButton={hasBackButton}
       headerActions={headerActions}
       menuActions={menuActions}
-      footer={<FormFooter {...footerProps} />}
+      footer={<FormFooter {...footerProps} onHeightChange={setFooterHeight} />}
     >
-      <FormScrollView>{children}</FormScrollView>
+      <FormScrollView footerHeight={footerHeight}>{children}</FormScrollView>
     </StackScreen>
   );
 }
@@ -62,7 +64,8 @@ function FormFooter<Input extends FieldValues, Output>({
   isAvailableOffline,
   secondarySubmit,
   summary,
-}: FormFooterProps<Input, Output>) {
+  onHeightChange,
+}: FormFooterProps<Input, Output> & { onHeightChange: (height: number) => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -94,7 +97,10 @@ function FormFooter<Input extends FieldValues, Output>({
   ]);
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height - insets.bottom)}
+    >
       <ScreenFooter actions={actions}>
         {summary}
         {!!errorMessage && <Notice tone="danger" message={errorMessage} />}

@@ -7,13 +7,23 @@ import {
 
 import { spacing } from '@/lib/theme';
 
-/** The space kept between the focused input and the keyboard, for its error and the footer. */
-const KEYBOARD_CLEARANCE = 120;
+/** The space kept under the focused input, for its error. */
+const FIELD_CLEARANCE = 48;
+const DEFAULT_FOOTER_HEIGHT = 72;
 
 /** Scrolls a field's view to the top of the enclosing form. */
 export const ScrollToFieldContext = createContext<((fieldView: View) => void) | null>(null);
 
-export function FormScrollView({ children }: { children: ReactNode }) {
+interface FormScrollViewProps {
+  children: ReactNode;
+  /** The height of the footer that rises with the keyboard. */
+  footerHeight?: number;
+}
+
+export function FormScrollView({
+  children,
+  footerHeight = DEFAULT_FOOTER_HEIGHT,
+}: FormScrollViewProps) {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -27,7 +37,7 @@ export function FormScrollView({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
