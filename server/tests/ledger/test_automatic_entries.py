@@ -5,6 +5,7 @@ from decimal import Decimal
 from functools import partial
 
 import pytest
+from sqlalchemy import text
 
 from liwan.ledger.automatic import AutomaticEntry, AutomaticLine, post_automatic_entries
 from tests.support.actor import get_error
@@ -161,3 +162,19 @@ def test_user_cannot_reverse_an_automatic_entry(owner, accounts, post_events):
     response = owner.post(f"/journal-entries/{list_entries(owner)[0]['id']}/reverse")
 
     assert get_error(response) == (409, "invalid_transition")
+
+
+def test_bulk_posting_reads_a_bounded_number_of_rows_for_each_entry(server, owner, accounts):
+    events = [build_event(source_key=f"receipt:{index}") for index in range(600)]
+    count_rows_read = text(
+        "SELECT sum(pg_stat_get_xact_tuples_returned(oid)) FROM pg_class "
+        "WHERE relname LIKE 'journal%'"
+    )
+
+    async def post_twice(context):
+        initial_count = await context.session.scalar(count_rows_read)
+        for _ in range(2):
+            await post_automatic_entries(context, events, replaced_group_ids=[GROUP_ID])
+        return await context.session.scalar(count_rows_read) - initial_count
+
+    assert server.call_service(owner, post_twice) < 100 * len(events)
