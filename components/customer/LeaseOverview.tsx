@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { formatPlace } from '@/components/requests/requestLabels';
 import {
   Button,
   InlineList,
@@ -12,7 +13,6 @@ import {
   FilterChips,
   type QueryResult,
 } from '@/components/ui';
-import { formatPlace } from '@/components/requests/requestLabels';
 import { VisitRows } from '@/components/visits/VisitRows';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFormatter } from '@/lib/format';

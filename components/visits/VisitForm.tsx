@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { formatPlace, REQUEST_TYPE_ICONS } from '@/components/requests/requestLabels';
 import type { Target } from '@/components/requests/requestSchemas';
@@ -18,7 +19,6 @@ import {
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFormatter } from '@/lib/format';
 import { type RequestDetail, useCreateVisitMutation } from '@/store/api';
-import { z } from 'zod';
 
 import { useNonWorkingDayConfirm } from './useNonWorkingDayConfirm';
 import { useVisitTimes } from './useVisitTimes';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { VisitDetailView } from '@/components/visits/VisitDetailView';
 import { QueryScreen } from '@/components/ui';
+import { VisitDetailView } from '@/components/visits/VisitDetailView';
 import { useGetVisitQuery } from '@/store/api';
 
 export default function VisitScreen() {
