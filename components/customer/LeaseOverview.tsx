@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LeaseReceiptRow } from '@/components/rent/LeaseReceiptRow';
 import { formatPlace } from '@/components/requests/requestLabels';
 import {
   Button,
   InlineList,
   RetryBanner,
   Row,
+  RowGroup,
   ScrollContent,
   SectionHeader,
   FilterChips,
@@ -21,7 +23,6 @@ import { usePagedQuery } from '@/store/api/paging';
 
 import { BalanceCard } from './BalanceCard';
 import { LeaseCard } from './LeaseCard';
-import { ReceiptRows } from './ReceiptRows';
 
 const VISIT_COUNT = 3;
 const RECEIPT_PAGE_SIZE = 6;
@@ -90,7 +91,13 @@ export function LeaseOverview({ lease, leaseQuery, onSelectLease }: LeaseOvervie
         query={receiptQuery}
         emptyState={{ icon: 'receipt-outline', title: t('customer.noReceipts') }}
       >
-        {(receipts) => <ReceiptRows receipts={receipts} />}
+        {(receipts) => (
+          <RowGroup>
+            {receipts.map((receipt) => (
+              <LeaseReceiptRow key={receipt.id} receipt={receipt} />
+            ))}
+          </RowGroup>
+        )}
       </InlineList>
     </ScrollContent>
   );

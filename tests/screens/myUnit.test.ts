@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { customerLeases, targets } from '@/tests/server/handlers/maintenance';
+import { receipts } from '@/tests/server/handlers/rent';
 import { setMemberAccess } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { press, pressChip } from '@/tests/support/interactions';
@@ -37,6 +38,15 @@ it('shows a negative balance as a credit', async () => {
 
   expect(await screen.findByText('In credit')).toBeVisible();
   expect(screen.getByText('KWD 100.000')).toBeVisible();
+});
+
+it('opens a receipt of the lease', async () => {
+  receipts.add({ contractId: customerLeases.add().id, reference: 'TRF-7781' });
+  await renderScreen('/my-unit');
+
+  await press(/RV-0001/);
+
+  expect(await screen.findByText('TRF-7781')).toBeVisible();
 });
 
 it('raises a request for the selected one of two units', async () => {
