@@ -25,6 +25,8 @@ export interface AppModule {
   audiences?: Audience[];
   /** The screen that staff must be able to view, or a list of which one is enough. */
   screen?: PermissionScreen | PermissionScreen[];
+  /** The permission that `screen` requires. Defaults to viewing. */
+  action?: 'canView' | 'canCreate';
   roles?: OwnMembership['role'][];
 }
 
@@ -45,6 +47,7 @@ const MODULES: AppModule[] = [
   { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart-outline', tone: 'success', group: 'work', screen: ['accounting', 'payments'] },
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 
+  { name: 'imports/new', labelKey: 'imports.screenTitle', icon: 'download-outline', tone: 'success', group: 'company', screen: ['contracts', 'properties', 'cheques', 'accounting'], action: 'canCreate' },
   { name: 'audit-log', labelKey: 'audit.title', icon: 'time-outline', tone: 'neutral', group: 'company', screen: 'audit' },
 
   { name: 'uploads', labelKey: 'attachments.queue.title', icon: 'cloud-upload-outline', tone: 'info', group: 'personal', audiences: ['staff', 'customer'] },
@@ -60,13 +63,13 @@ const MORE_TAB: AppModule = {
 };
 
 function isPermitted(
-  { audiences = ['staff'], screen, roles }: AppModule,
+  { audiences = ['staff'], screen, action = 'canView', roles }: AppModule,
   membership: OwnMembership,
 ): boolean {
   const audience = getAudience(membership);
   if (!audiences.includes(audience) || (roles && !roles.includes(membership.role))) return false;
   if (audience !== 'staff' || !screen) return true;
-  return [screen].flat().some((name) => getPermission(membership, name).canView);
+  return [screen].flat().some((name) => getPermission(membership, name)[action]);
 }
 
 export function getModules(membership: OwnMembership) {

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useImportAction } from '@/components/imports/useImportAction';
 import { type EmptyStateProps, Notice, PagedList } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useGetChequeTotalsQuery, useListChequesQuery } from '@/store/api';
@@ -16,13 +16,14 @@ import { type ChequeFilter, getListOrder, toFilterArgs } from './useChequeFilter
 interface ChequeListProps {
   filter: ChequeFilter;
   onFilterChange: (changes: Partial<ChequeFilter>) => void;
+  search: string;
+  onSearch: (search: string) => void;
 }
 
-export function ChequeList({ filter, onFilterChange }: ChequeListProps) {
+export function ChequeList({ filter, onFilterChange, search, onSearch }: ChequeListProps) {
   const { direction, status, ...optionalFilters } = filter;
   const { t } = useTranslation();
   const { canCreate, canEdit } = usePermission('cheques');
-  const [search, setSearch] = useState('');
   const args = { ...toFilterArgs(filter), search: search || undefined };
   const isFiltered = status !== 'open' || [search, ...Object.values(optionalFilters)].some(Boolean);
 
@@ -36,6 +37,8 @@ export function ChequeList({ filter, onFilterChange }: ChequeListProps) {
   const { currentData: anyCheques } = useListChequesQuery(
     query.currentData?.length === 0 && !isFiltered ? { direction, limit: 1 } : skipToken,
   );
+
+  const importAction = useImportAction('cheques');
 
   const emptyState: EmptyStateProps = anyCheques?.items.length
     ? {
@@ -53,6 +56,7 @@ export function ChequeList({ filter, onFilterChange }: ChequeListProps) {
         icon: 'wallet-outline',
         title: t(`cheques.empty.${direction}.title`),
         message: t(`cheques.empty.${direction}.message`),
+        secondaryAction: importAction,
       };
 
   function refetchAll() {
@@ -65,7 +69,7 @@ export function ChequeList({ filter, onFilterChange }: ChequeListProps) {
     <PagedList
       query={{ ...query, refetch: refetchAll }}
       isFiltered={isFiltered}
-      filters={<ChequeFilterBar filter={filter} onChange={onFilterChange} onSearch={setSearch} />}
+      filters={<ChequeFilterBar filter={filter} onChange={onFilterChange} onSearch={onSearch} />}
       header={
         toDepositCount > 0 && (
           <Notice

@@ -1,7 +1,7 @@
 /** Keeps the queue's files in IndexedDB, so that they survive a reload as on the phone. */
 import axios from 'axios';
 
-import type { UploadStorage } from '@/lib/device/uploadStorage';
+import type { UploadRequest, UploadStorage } from '@/lib/device/uploadStorage';
 import { resizePhoto } from '@/lib/uploads/resizePhoto';
 
 const STORE_NAME = 'files';
@@ -39,6 +39,20 @@ async function restoreObjectUrls() {
 
 void restoreObjectUrls();
 
+async function postFile(file: Blob, { url, headers, fields, signal, onProgress }: UploadRequest) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', file, 'file');
+  const { status, data } = await axios.post<string>(url, form, {
+    headers,
+    signal,
+    responseType: 'text',
+    validateStatus: null,
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+  });
+  return { status, body: data };
+}
+
 export const browserUploadStorage: UploadStorage = {
   async storeFile(fileId, { kind, uri }) {
     const blob = await (await fetch(kind === 'photo' ? await resizePhoto(uri) : uri)).blob();
@@ -48,19 +62,8 @@ export const browserUploadStorage: UploadStorage = {
 
   getFileUri: (fileId) => objectUrls.get(fileId) ?? '',
 
-  async sendFile(fileId, { url, headers, fields, signal, onProgress }) {
-    const form = new FormData();
-    for (const [name, value] of Object.entries(fields)) form.append(name, value);
-    form.append('file', await readFile(fileId), fileId);
-    const { status, data } = await axios.post<string>(url, form, {
-      headers,
-      signal,
-      responseType: 'text',
-      validateStatus: null,
-      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-    });
-    return { status, body: data };
-  },
+  sendFile: async (fileId, request) => postFile(await readFile(fileId), request),
+  sendPickedFile: async ({ uri }, request) => postFile(await (await fetch(uri)).blob(), request),
 
   async deleteFilesExcept(fileIds) {
     for (const fileId of await listFileIds()) {

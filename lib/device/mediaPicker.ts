@@ -15,12 +15,34 @@ const DOCUMENT_TYPES = [
   'image/*',
 ];
 
+// Android names a CSV file's type differently from one file provider to the next.
+const SPREADSHEET_TYPES = [
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.ms-excel',
+  'application/csv',
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/plain',
+];
+
 /** A cancelled picker resolves to an empty list. */
 export interface MediaPicker {
   requestCameraAccess: () => Promise<boolean>;
   requestLibraryAccess: () => Promise<boolean>;
   pickFromLibrary: (maxCount: number) => Promise<PickedFile[]>;
   pickDocuments: () => Promise<PickedFile[]>;
+  pickSpreadsheet: () => Promise<PickedFile[]>;
+}
+
+async function pickFiles(type: string[], multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type, multiple });
+  return (assets ?? []).map(({ uri, name, size, mimeType }) => ({
+    uri,
+    name,
+    kind: getFileKind(mimeType),
+    size: size ?? new File(uri).size,
+  }));
 }
 
 export const nativeMediaPicker: MediaPicker = {
@@ -44,13 +66,6 @@ export const nativeMediaPicker: MediaPicker = {
     }));
   },
 
-  async pickDocuments() {
-    const { assets } = await getDocumentAsync({ type: DOCUMENT_TYPES, multiple: true });
-    return (assets ?? []).map(({ uri, name, size, mimeType }) => ({
-      uri,
-      name,
-      kind: getFileKind(mimeType),
-      size: size ?? new File(uri).size,
-    }));
-  },
+  pickDocuments: () => pickFiles(DOCUMENT_TYPES, true),
+  pickSpreadsheet: () => pickFiles(SPREADSHEET_TYPES, false),
 };

@@ -12,13 +12,20 @@ export interface UploadRequest {
   onProgress: (fraction: number) => void;
 }
 
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
 /** Holds the queue's files by id. It stores no URI, because an iOS update changes them all. */
 export interface UploadStorage {
   /** Copies the file out of the cache directory, which the system may empty. Resizes a photo. */
   storeFile: (fileId: string, source: PickedFile) => Promise<void>;
   getFileUri: (fileId: string) => string;
   /** Posts the file as multipart. It rejects only when no response arrives. */
-  sendFile: (fileId: string, request: UploadRequest) => Promise<{ status: number; body: string }>;
+  sendFile: (fileId: string, request: UploadRequest) => Promise<UploadResponse>;
+  /** Posts a picked file from where it is, outside the queue. */
+  sendPickedFile: (source: PickedFile, request: UploadRequest) => Promise<UploadResponse>;
   deleteFilesExcept: (fileIds: string[]) => Promise<void>;
 }
 
@@ -28,6 +35,18 @@ function getDirectory(): Directory {
 
 function getFile(fileId: string): File {
   return new File(getDirectory(), fileId);
+}
+
+function postFile(file: File, { url, headers, fields, signal, onProgress }: UploadRequest) {
+  return file.upload(url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    mimeType: 'application/octet-stream',
+    parameters: fields,
+    headers,
+    signal,
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, 1)),
+  });
 }
 
 export const nativeUploadStorage: UploadStorage = {
@@ -42,16 +61,8 @@ export const nativeUploadStorage: UploadStorage = {
 
   getFileUri: (fileId) => getFile(fileId).uri,
 
-  sendFile: (fileId, { url, headers, fields, signal, onProgress }) =>
-    getFile(fileId).upload(url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      mimeType: 'application/octet-stream',
-      parameters: fields,
-      headers,
-      signal,
-      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, 1)),
-    }),
+  sendFile: (fileId, request) => postFile(getFile(fileId), request),
+  sendPickedFile: ({ uri }, request) => postFile(new File(uri), request),
 
   async deleteFilesExcept(fileIds) {
     const directory = getDirectory();

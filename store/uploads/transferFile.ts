@@ -23,7 +23,7 @@ export function createError(code: string, status = 0): ApiError {
   return { status, code, fields: [], params: {} };
 }
 
-function parseError(status: number, body: string): ApiError {
+export function parseError(status: number, body: string): ApiError {
   try {
     return { ...createError('server_error', status), ...JSON.parse(body) };
   } catch {

@@ -3,7 +3,7 @@ import axios from 'axios';
 import { readFileSync } from 'node:fs';
 
 import type { MediaPicker } from '@/lib/device/mediaPicker';
-import type { UploadStorage } from '@/lib/device/uploadStorage';
+import type { UploadRequest, UploadStorage } from '@/lib/device/uploadStorage';
 import type { PickedFile } from '@/lib/uploads/files';
 
 const BOUNDARY = 'test-boundary';
@@ -24,6 +24,7 @@ export function createFakeMediaPicker(files: PickedFile[] = []): MediaPicker {
     requestLibraryAccess: async () => true,
     pickFromLibrary: async () => files,
     pickDocuments: async () => files,
+    pickSpreadsheet: async () => files,
   };
 }
 
@@ -40,21 +41,24 @@ function encodeMultipart(fields: Record<string, string>, content: Buffer): Buffe
   ]);
 }
 
+async function postFile(content: Buffer, { url, headers, fields, signal }: UploadRequest) {
+  const { status, data } = await axios.post(url, encodeMultipart(fields, content), {
+    headers: { ...headers, 'Content-Type': `multipart/form-data; boundary=${BOUNDARY}` },
+    signal,
+    responseType: 'text',
+    validateStatus: null,
+  });
+  return { status, body: data };
+}
+
 export function createFakeUploadStorage(): UploadStorage & { files: Map<string, Buffer> } {
   const files = new Map<string, Buffer>();
   return {
     files,
     storeFile: async (fileId) => void files.set(fileId, readFileSync(IMAGE_PATH)),
     getFileUri: (fileId) => `file:///documents/uploads/${fileId}`,
-    async sendFile(fileId, { url, headers, fields, signal }) {
-      const { status, data } = await axios.post(url, encodeMultipart(fields, files.get(fileId)), {
-        headers: { ...headers, 'Content-Type': `multipart/form-data; boundary=${BOUNDARY}` },
-        signal,
-        responseType: 'text',
-        validateStatus: null,
-      });
-      return { status, body: data };
-    },
+    sendFile: (fileId, request) => postFile(files.get(fileId), request),
+    sendPickedFile: ({ name }, request) => postFile(Buffer.from(name), request),
     async deleteFilesExcept(fileIds) {
       for (const fileId of files.keys()) if (!fileIds.includes(fileId)) files.delete(fileId);
     },

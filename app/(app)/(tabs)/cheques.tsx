@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChequeList } from '@/components/cheques/ChequeList';
 import { CHEQUE_DIRECTIONS } from '@/components/cheques/chequeRules';
-import { useChequeFilter } from '@/components/cheques/useChequeFilter';
+import { toFilterArgs, useChequeFilter } from '@/components/cheques/useChequeFilter';
+import { ListMenu } from '@/components/imports/ListMenu';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { ActionSheet, IconButton, type OptionalAction, SegmentedTabs } from '@/components/ui';
+import { type OptionalAction, SegmentedTabs } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { spacing } from '@/lib/theme';
 
@@ -16,7 +17,7 @@ export default function ChequeListScreen() {
   const { t } = useTranslation();
   const { canEdit } = usePermission('cheques');
   const { filter, updateFilter } = useChequeFilter();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [search, setSearch] = useState('');
   const { direction } = filter;
 
   const menuActions: OptionalAction[] = [
@@ -54,11 +55,11 @@ export default function ChequeListScreen() {
     <TabScreen
       title={t('cheques.title')}
       headerActions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('common.actions.moreActions')}
-          isRaised
-          onPress={() => setIsMenuOpen(true)}
+        <ListMenu
+          title={t('cheques.title')}
+          kind="cheques"
+          filter={{ ...toFilterArgs(filter), search: search || undefined }}
+          actions={menuActions}
         />
       }
     >
@@ -69,14 +70,12 @@ export default function ChequeListScreen() {
           options={CHEQUE_DIRECTIONS.map((value) => ({ value, label: t(`cheques.tabs.${value}`) }))}
         />
       </View>
-      <ChequeList filter={filter} onFilterChange={updateFilter} />
-      {isMenuOpen && (
-        <ActionSheet
-          title={t('cheques.title')}
-          actions={menuActions}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      <ChequeList
+        filter={filter}
+        onFilterChange={updateFilter}
+        search={search}
+        onSearch={setSearch}
+      />
     </TabScreen>
   );
 }

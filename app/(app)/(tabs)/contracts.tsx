@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ContractCard } from '@/components/contracts/ContractCard';
 import { CONTRACT_STATUSES, type ContractStatus } from '@/components/contracts/ContractStatusChip';
+import { ListMenu } from '@/components/imports/ListMenu';
+import { useImportAction } from '@/components/imports/useImportAction';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { FilterChips, PagedList, SearchField } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
@@ -14,10 +16,15 @@ export default function ContractListScreen() {
   const { canCreate } = usePermission('contracts');
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<ContractStatus>();
-  const query = usePagedQuery('listContracts', { search: search || undefined, status });
+  const filter = { search: search || undefined, status };
+  const query = usePagedQuery('listContracts', filter);
+  const importAction = useImportAction('contracts');
 
   return (
-    <TabScreen title={t('contracts.title')}>
+    <TabScreen
+      title={t('contracts.title')}
+      headerActions={<ListMenu title={t('contracts.title')} kind="contracts" filter={filter} />}
+    >
       <PagedList
         variant="cards"
         query={query}
@@ -43,6 +50,7 @@ export default function ContractListScreen() {
           icon: 'document-text-outline',
           title: t('contracts.empty.title'),
           message: t('contracts.empty.message'),
+          secondaryAction: importAction,
         }}
         createAction={
           canCreate && { label: t('contracts.new'), onPress: () => router.push('/contracts/new') }

@@ -2,6 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListMenu } from '@/components/imports/ListMenu';
+import { useImportAction } from '@/components/imports/useImportAction';
 import { PropertyTree } from '@/components/properties/PropertyTree';
 import { UnitFilters } from '@/components/properties/UnitFilters';
 import { UnitSearchResults } from '@/components/properties/UnitSearchResults';
@@ -18,6 +20,7 @@ export default function PropertiesScreen() {
   const status = UNIT_STATUSES.find((value) => value === params.status);
   const { canCreate } = usePermission('properties');
   const { currentData: counts } = useGetUnitCountsQuery();
+  const importAction = useImportAction('units');
   const [search, setSearch] = useState('');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -36,6 +39,7 @@ export default function PropertiesScreen() {
     title: t('properties.empty.title'),
     message: t('properties.empty.message'),
     action: canCreate && { ...newBuildingAction, icon: 'add' },
+    secondaryAction: importAction,
   };
   const createAction = canCreate && {
     label: t('common.actions.add'),
@@ -43,7 +47,16 @@ export default function PropertiesScreen() {
   };
 
   return (
-    <TabScreen title={t('properties.title')}>
+    <TabScreen
+      title={t('properties.title')}
+      headerActions={
+        <ListMenu
+          title={t('properties.title')}
+          kind="units"
+          filter={{ search: search || undefined, status }}
+        />
+      }
+    >
       {(counts?.unitCount !== 0 || !!status || !!search) && (
         <UnitFilters
           counts={counts}

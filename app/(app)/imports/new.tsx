@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ImportFlow } from '@/components/imports/ImportFlow';
+import { usePermittedImportKinds } from '@/components/imports/useImportAction';
+import { NoAccessState, StackScreen } from '@/components/ui';
+
+export default function ImportScreen() {
+  const { t } = useTranslation();
+  const { kind } = useLocalSearchParams<{ kind?: string }>();
+  const options = usePermittedImportKinds();
+  const selectedOption = options.find((option) => option.kind === kind) ?? options[0];
+
+  return selectedOption ? (
+    <ImportFlow options={options} selectedOption={selectedOption} />
+  ) : (
+    <StackScreen title={t('imports.screenTitle')}>
+      <NoAccessState />
+    </StackScreen>
+  );
+}

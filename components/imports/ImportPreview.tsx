@@ -1,0 +1,33 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { GroupedCell } from '@/components/ui';
+import { spacing } from '@/lib/theme';
+import type { PreviewRow, RowError } from '@/store/api';
+
+import { ImportErrorRow } from './ImportErrorRow';
+import { ImportPreviewRow } from './ImportPreviewRow';
+import { ImportSummary } from './ImportSummary';
+import type { CheckedFile } from './useImport';
+
+/** Lists every error of a checked file or, without errors, its first rows. */
+export function ImportPreview({ file, result }: CheckedFile) {
+  const items: (RowError | PreviewRow)[] = result.errors.length > 0 ? result.errors : result.rows;
+
+  return (
+    <FlashList
+      data={items}
+      ListHeaderComponent={<ImportSummary file={file} result={result} />}
+      contentContainerStyle={styles.content}
+      renderItem={({ item, index }) => (
+        <GroupedCell isFirst={index === 0} isLast={index === items.length - 1}>
+          {'code' in item ? <ImportErrorRow error={item} /> : <ImportPreviewRow row={item} />}
+        </GroupedCell>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+});
