@@ -6,11 +6,21 @@ import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { selectionSchema } from '@/lib/validation';
 import { useClearChequesMutation } from '@/store/api';
 
+import { type ChequeDirection, getTransitionKey } from './chequeRules';
 import type { ChequeBatch } from './ChequeSelectionScreen';
 
 const schema = z.object({ date: selectionSchema });
 
-export function BatchClearingSheet({ chequeIds, amount, onClose }: ChequeBatch) {
+interface BatchClearingSheetProps extends ChequeBatch {
+  direction: ChequeDirection;
+}
+
+export function BatchClearingSheet({
+  chequeIds,
+  amount,
+  direction,
+  onClose,
+}: BatchClearingSheetProps) {
   const { t } = useTranslation();
   const { today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
@@ -27,9 +37,9 @@ export function BatchClearingSheet({ chequeIds, amount, onClose }: ChequeBatch) 
 
   return (
     <FormSheet
-      title={t('cheques.batchClearing.title')}
+      title={t(`cheques.batchClearing.title.${direction}`)}
       form={form}
-      submitLabel={t('cheques.transitions.clear.confirm')}
+      submitLabel={t(`${getTransitionKey('clear', direction)}.confirm`)}
       onSubmit={submitClearing}
       onClose={onClose}
     >

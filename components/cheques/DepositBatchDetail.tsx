@@ -31,7 +31,7 @@ export function DepositBatchDetail({ batch }: { batch: DepositBatchResponse }) {
           onPress: () => downloadFile(`/deposit-batches/${depositBatchId}/slip`),
         },
         canClear && {
-          label: t('cheques.batchClearing.title'),
+          label: t('cheques.batchClearing.title.in'),
           onPress: () => router.push({ pathname: '/cheques/clear', params: { depositBatchId } }),
         },
       ]}

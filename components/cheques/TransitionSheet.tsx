@@ -23,10 +23,8 @@ import {
   useDepositChequeMutation,
 } from '@/store/api';
 
-import { isStale } from './chequeRules';
+import { getTransitionKey, isStale, type Transition } from './chequeRules';
 import { notesSchema } from './chequeSchema';
-
-export type Transition = 'deposit' | 'clear' | 'bounce' | 'cancel';
 
 const BOUNCE_REASONS = ['insufficientFunds', 'signature', 'accountClosed', 'stopped'] as const;
 
@@ -61,6 +59,7 @@ export function TransitionSheet({
     bounce: useBounceChequeMutation(),
     cancel: useCancelChequeMutation(),
   }[transition];
+  const textKey = getTransitionKey(transition, cheque.direction);
   const isDeposit = transition === 'deposit';
   const hasReason = transition === 'bounce' || transition === 'cancel';
   const form = useZodForm(transitionSchema, {
@@ -73,23 +72,23 @@ export function TransitionSheet({
 
   async function submitTransition(body: z.output<typeof transitionSchema>) {
     await sendTransition({ id, body }).unwrap();
-    showSuccess(t(`cheques.transitions.${transition}.success`));
+    showSuccess(t(`${textKey}.success`));
     onClose();
   }
 
   return (
     <FormSheet
-      title={t(`cheques.transitions.${transition}.title`, { number })}
+      title={t(`${textKey}.title`, { number })}
       form={form}
-      submitLabel={t(`cheques.transitions.${transition}.confirm`)}
+      submitLabel={t(`${textKey}.confirm`)}
       isDestructive={hasReason}
       onSubmit={submitTransition}
       onClose={onClose}
     >
-      {!isDeposit && (
+      {textKey !== 'cheques.transitions.deposit' && (
         <Notice
           tone={hasReason ? 'warning' : 'info'}
-          message={t(`cheques.transitions.${transition}.message`, { amount })}
+          message={t(`${textKey}.message`, { amount })}
         />
       )}
       {isDeposit && date < dueDate && (

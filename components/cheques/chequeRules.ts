@@ -3,6 +3,7 @@ import type { ChequeSummary } from '@/store/api';
 
 export type ChequeStatus = ChequeSummary['status'];
 export type ChequeDirection = ChequeSummary['direction'];
+export type Transition = 'deposit' | 'clear' | 'bounce' | 'cancel';
 
 export const CHEQUE_DIRECTIONS = ['in', 'out'] as const;
 export const CHEQUE_PURPOSES = ['rent', 'deposit', 'guarantee', 'other'] as const;
@@ -19,6 +20,12 @@ export function isStale(dueDate: string, today: string): boolean {
 
 export function isOverdue({ status, purpose, dueDate }: ChequeSummary, today: string): boolean {
   return status === 'pending' && purpose !== 'guarantee' && dueDate < today;
+}
+
+/** Returns the section of a transition's texts. Arabic has a word for clearing in each direction. */
+export function getTransitionKey(transition: Transition, direction: ChequeDirection) {
+  const name = transition === 'clear' && direction === 'out' ? 'clearOutward' : transition;
+  return `cheques.transitions.${name}` as const;
 }
 
 export function formatBatchNumber(batchNumber: number): string {

@@ -13,7 +13,7 @@ import {
 } from '@/store/api';
 
 import { useBounceFollowUps } from './BounceFollowUps';
-import type { Transition } from './TransitionSheet';
+import { getTransitionKey, type Transition } from './chequeRules';
 
 export type ChequeSheet = Transition | 'notes';
 
@@ -31,7 +31,7 @@ export function useChequeActions(cheque: ChequeResponse, openSheet: (sheet: Cheq
 
   function createTransitionAction(transition: Transition): Action {
     return {
-      label: t(`cheques.transitions.${transition}.action`),
+      label: t(`${getTransitionKey(transition, cheque.direction)}.action`),
       isDestructive: transition === 'bounce' || transition === 'cancel',
       onPress: () => openSheet(transition),
     };

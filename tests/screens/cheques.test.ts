@@ -181,7 +181,12 @@ describe('cheque detail', () => {
     await press('Mark bounced');
     await press('Confirm bounce');
 
-    for (const name of ['Add a replacement cheque', 'Record a payment', 'Add a fee', 'Open a case']) {
+    for (const name of [
+      'Add a replacement cheque',
+      'Record a payment',
+      'Add a fee',
+      'Open a case',
+    ]) {
       expect(await screen.findByRole('button', { name })).toBeEnabled();
     }
   });

@@ -3,11 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { failNextRequest } from '@/tests/server';
 import { cheques, dueGroupTotals } from '@/tests/server/handlers/cheques';
 import { parties } from '@/tests/server/handlers/parties';
-import {
-  ageingRows,
-  rentRollRows,
-  tenantStatementRows,
-} from '@/tests/server/handlers/rentReports';
+import { ageingRows, rentRollRows, tenantStatementRows } from '@/tests/server/handlers/rentReports';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { pickRecord, press } from '@/tests/support/interactions';
 

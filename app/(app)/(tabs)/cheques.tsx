@@ -27,7 +27,7 @@ export default function ChequeListScreen() {
       onPress: () => router.push('/cheques/deposit'),
     },
     canEdit && {
-      label: t('cheques.batchClearing.title'),
+      label: t(`cheques.batchClearing.title.${direction}`),
       icon: 'checkmark-done-outline',
       onPress: () => router.push({ pathname: '/cheques/clear', params: { direction } }),
     },

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { BatchClearingSheet } from '@/components/cheques/BatchClearingSheet';
+import { getTransitionKey } from '@/components/cheques/chequeRules';
 import { ChequeSelectionScreen } from '@/components/cheques/ChequeSelectionScreen';
 import { RequirePermission } from '@/components/shell/RequirePermission';
 
@@ -10,8 +11,9 @@ type RouteParams = { direction?: string; depositBatchId?: string };
 /** Offers the deposited cheques of one `direction`, or those of one `depositBatchId`. */
 export default function ClearChequesScreen() {
   const { t } = useTranslation();
-  const { direction, depositBatchId } = useLocalSearchParams<RouteParams>();
-  const title = t('cheques.batchClearing.title');
+  const { depositBatchId, ...params } = useLocalSearchParams<RouteParams>();
+  const direction = params.direction === 'out' ? 'out' : 'in';
+  const title = t(`cheques.batchClearing.title.${direction}`);
 
   return (
     <RequirePermission screen="cheques" action="canEdit" title={title}>
@@ -19,7 +21,7 @@ export default function ClearChequesScreen() {
         title={title}
         args={{
           status: 'deposited',
-          direction: direction === 'out' ? 'out' : 'in',
+          direction,
           depositBatchId,
         }}
         emptyState={{
@@ -28,8 +30,8 @@ export default function ClearChequesScreen() {
           title: t('cheques.batchClearing.emptyTitle'),
           message: t('cheques.batchClearing.emptyMessage'),
         }}
-        submitLabel={t('cheques.transitions.clear.action')}
-        renderSheet={(batch) => <BatchClearingSheet {...batch} />}
+        submitLabel={t(`${getTransitionKey('clear', direction)}.action`)}
+        renderSheet={(batch) => <BatchClearingSheet {...batch} direction={direction} />}
       />
     </RequirePermission>
   );

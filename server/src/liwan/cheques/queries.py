@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from itertools import groupby
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, case, func, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, case, func, literal, select
 from sqlalchemy.orm import aliased
 
 from liwan.bank_accounts.banks import find_bank, list_bank_aliases
@@ -141,16 +141,33 @@ def get_due_group(due_date: date, today: date, query: ChequeFilter) -> str:
 
 
 async def list_cheques(context: CompanyContext, query: ChequeQuery) -> RowPage:
+    # A search may pass over every cheque, so it reads only the columns that an index holds.
+    columns = select(*LIST_ORDER) if query.search else SELECT_SUMMARIES
     page = await fetch_page(
         context.session,
-        select_cheques(context, query),
+        columns.where(*list_filter_conditions(context, query)),
         query,
         order_by=LIST_ORDER,
         descending=query.order == "desc",
     )
-    for row in page.items:
+    rows = await fetch_summaries(context, page.items) if query.search else page.items
+    for row in rows:
         row["due_group"] = get_due_group(row["due_date"], context.today, query)
-    return page
+    return RowPage(rows, page.next_cursor)
+
+
+async def fetch_summaries(
+    context: CompanyContext, keys: list[dict[str, Any]]
+) -> list[dict[str, Any]]:
+    """Fetch the cheques whose `id` is in `keys`, in the same order."""
+    ids = [key["id"] for key in keys]
+    if not ids:
+        return []
+    statement = SELECT_SUMMARIES.where(
+        Cheque.company_id == context.company.id, Cheque.id == any_(literal(ids, ARRAY(Uuid)))
+    )
+    rows_by_id = {row["id"]: row for row in await fetch_rows(context.session, statement)}
+    return [rows_by_id[cheque_id] for cheque_id in ids if cheque_id in rows_by_id]
 
 
 def sum_totals(totals: list[dict[str, Any]]) -> dict[str, Any]:

@@ -113,16 +113,18 @@ async def get_rent_roll_totals(context: CompanyContext, query: PortfolioFilter) 
     report_date = query.get_report_date(context.today)
     terms = (Contract.amount, Contract.start_date, Contract.end_date)
     result = await context.session.execute(
-        select(*terms, func.count())
+        select(*terms, func.count().label("lease_count"))
         .filter_by(**get_scope(context, query))
         .where(Contract.unit_id.is_not(None), build_occupancy_condition(report_date))
         .group_by(*terms)
     )
     groups = result.all()
-    monthly_rents = (calculate_monthly_rent(*terms) * count for *terms, count in groups)
+    monthly_rents = (
+        calculate_monthly_rent(g.amount, g.start_date, g.end_date) * g.lease_count for g in groups
+    )
     return {
         "date": report_date,
         "unit_count": await count_units(context, query),
-        "leased_unit_count": sum(count for *_, count in groups),
+        "leased_unit_count": sum(group.lease_count for group in groups),
         "monthly_rent": sum(monthly_rents, ZERO),
     }
