@@ -38,6 +38,7 @@ async def dismiss_bounce(context: CompanyContext, cheque_id: uuid.UUID) -> None:
     if cheque.status != "bounced":
         raise InvalidTransitionError("cheque", cheque.status, "dismiss")
     cheque.bounce_resolution = cheque.bounce_resolution or "dismissed"
+    await context.session.flush()
 
 
 async def reopen_unreplaced_bounces(

@@ -16,7 +16,7 @@ from sqlalchemy import (
 
 from liwan.cheques.models import IS_OPEN, IS_UNRESOLVED_BOUNCE, Cheque
 from liwan.contracts.models import Contract
-from liwan.core.models import join_on
+from liwan.core.models import select_label
 from liwan.rent.models import Receipt, UnpaidItem
 
 DateValue = date | BindParameter[date]
@@ -27,9 +27,11 @@ IS_PAYABLE_ON_DUE_DATE = and_(
     Cheque.status == literal_column("'pending'"), Cheque.purpose != literal_column("'guarantee'")
 )
 
-IS_LEASE_CHEQUE = (Cheque.direction == literal_column("'in'")) & exists().where(
-    join_on(Contract, Cheque, Cheque.contract_id), Contract.unit_id.is_not(None)
-).correlate(Cheque)
+# With EXISTS in place of the scalar subquery, PostgreSQL hashes all of the company's contracts.
+IS_LEASE_CHEQUE = and_(
+    Cheque.direction == literal_column("'in'"),
+    select_label(Contract.unit_id, Cheque.contract_id).is_not(None),
+)
 # Charges that fell due after the bounce do not count, or each of them would reopen it.
 HAS_UNPAID_RENT = (
     exists()

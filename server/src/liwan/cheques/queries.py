@@ -5,7 +5,18 @@ from datetime import date, timedelta
 from itertools import groupby
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, case, func, literal, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.orm import aliased
 
 from liwan.bank_accounts.banks import find_bank, list_bank_aliases
@@ -16,10 +27,10 @@ from liwan.cheques.models import Cheque, DepositBatch
 from liwan.cheques.schemas import ChequeFilter, ChequeQuery, ChequeState, DuplicateQuery
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.errors import NotFoundError
 from liwan.core.models import join_on, select_label
 from liwan.core.money import ZERO
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
-from liwan.core.records import fetch_record_row
 from liwan.core.text import build_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
@@ -89,7 +100,7 @@ SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
         (Cheque.bounce_resolution != "paid", Cheque.bounce_resolution),
         ((Cheque.status == "bounced") & conditions.IS_PAID_OTHERWISE, "paid"),
     ).label("bounce_resolution"),
-)
+).where(Cheque.company_id == bindparam("company_id"), Cheque.id == bindparam("cheque_id"))
 
 
 def build_state_condition(state: ChequeState, today: date) -> ColumnElement[bool]:
@@ -195,7 +206,11 @@ async def get_cheque_totals(context: CompanyContext, query: ChequeFilter) -> dic
 
 
 async def get_cheque(context: CompanyContext, cheque_id: uuid.UUID) -> dict[str, Any]:
-    cheque = await fetch_record_row(context, Cheque, cheque_id, SELECT_DETAIL)
+    parameters = {"company_id": context.company.id, "cheque_id": cheque_id}
+    row = (await context.session.execute(SELECT_DETAIL, parameters)).mappings().first()
+    if row is None:
+        raise NotFoundError("cheque", cheque_id)
+    cheque = dict(row)
     is_unpaid = cheque["status"] in ("pending", "deposited")
     cheque["has_duplicate"] = is_unpaid and await has_duplicate(context, cheque)
     is_bounced = cheque["status"] == "bounced"

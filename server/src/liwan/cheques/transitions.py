@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from liwan.bank_accounts.models import BankAccount
 from liwan.cheques.bounces import reopen_unreplaced_bounces
@@ -20,17 +20,24 @@ PREVIOUS_STATUS: dict[ChequeStatus, ChequeStatus] = {
     "cancelled": "pending",
 }
 
+SELECT_CHEQUES = (
+    select(Cheque)
+    .where(
+        Cheque.company_id == bindparam("company_id"),
+        Cheque.id == any_(bindparam("cheque_ids", type_=ARRAY(Uuid))),
+    )
+    .execution_options(populate_existing=True)
+)
+# Locking in id order keeps overlapping batches from deadlocking.
+LOCK_CHEQUES = SELECT_CHEQUES.order_by(Cheque.id).with_for_update(key_share=True)
+
 
 async def load_cheques(
     context: CompanyContext, cheque_ids: Sequence[uuid.UUID], *, for_update: bool = False
 ) -> list[Cheque]:
-    statement = select(Cheque).where(
-        Cheque.company_id == context.company.id, Cheque.id.in_(cheque_ids)
-    )
-    if for_update:
-        # Locking in id order keeps overlapping batches from deadlocking.
-        statement = statement.order_by(Cheque.id).with_for_update(key_share=True)
-    cheques = await context.session.scalars(statement.execution_options(populate_existing=True))
+    parameters = {"company_id": context.company.id, "cheque_ids": list(cheque_ids)}
+    statement = LOCK_CHEQUES if for_update else SELECT_CHEQUES
+    cheques = await context.session.scalars(statement, parameters)
     cheques_by_id = {cheque.id: cheque for cheque in cheques}
     if missing_ids := set(cheque_ids) - cheques_by_id.keys():
         raise NotFoundError("cheque", min(missing_ids))
