@@ -48,9 +48,12 @@ const MODULES: AppModule[] = [
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 
   { name: 'imports/new', labelKey: 'imports.screenTitle', icon: 'download-outline', tone: 'success', group: 'company', screen: ['contracts', 'properties', 'cheques', 'accounting'], action: 'canCreate' },
+  { name: 'team', labelKey: 'team.title', icon: 'people-circle-outline', tone: 'accent', group: 'company', roles: ['owner', 'admin'] },
+  { name: 'company-settings', labelKey: 'companySettings.title', icon: 'options-outline', tone: 'info', group: 'company', roles: ['owner', 'admin'] },
   { name: 'audit-log', labelKey: 'audit.title', icon: 'time-outline', tone: 'neutral', group: 'company', screen: 'audit' },
 
   { name: 'uploads', labelKey: 'attachments.queue.title', icon: 'cloud-upload-outline', tone: 'info', group: 'personal', audiences: ['staff', 'customer'] },
+  { name: 'account', labelKey: 'account.title', icon: 'person-circle-outline', tone: 'accent', group: 'personal', audiences: EVERYONE },
   { name: 'settings', labelKey: 'settings.title', icon: 'settings-outline', tone: 'neutral', group: 'personal', audiences: EVERYONE },
 ];
 

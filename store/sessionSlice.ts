@@ -34,6 +34,9 @@ export const sessionSlice = createSlice({
     companySelected: (state, { payload: companyId }: PayloadAction<string>) => {
       state.companyId = companyId;
     },
+    companyClosed: (state) => {
+      state.companyId = null;
+    },
     signedOut: () => ({ ...initialState, isRestored: true }),
   },
   selectors: {
@@ -44,5 +47,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { tokenReceived, userReceived, companySelected, signedOut } = sessionSlice.actions;
+export const { tokenReceived, userReceived, companySelected, companyClosed, signedOut } =
+  sessionSlice.actions;
 export const { selectUser, selectMemberships, selectActiveMembership } = sessionSlice.selectors;

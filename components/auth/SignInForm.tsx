@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { PasswordField, SubmitButton, TextField, useZodForm } from '@/components/ui';
+import { Button, PasswordField, SubmitButton, TextField, useZodForm } from '@/components/ui';
 import { useCreateSessionMutation } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/sessionThunks';
@@ -33,6 +34,13 @@ export function SignInForm() {
         returnKeyType="done"
       />
       <SubmitButton form={form} submitLabel={t('auth.signIn.submit')} onSubmit={signIn} />
+      <Button
+        variant="text"
+        label={t('account.reset.link')}
+        onPress={() =>
+          router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } })
+        }
+      />
     </>
   );
 }

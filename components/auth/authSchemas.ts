@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, emailSchema, toMessageKey } from '@/lib/validation';
 
+export const CODE_LENGTH = 6;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
@@ -14,6 +15,8 @@ export const newPasswordSchema = z
   .min(MIN_PASSWORD_LENGTH, toMessageKey('auth.validation.passwordTooShort'))
   .max(MAX_PASSWORD_LENGTH, toMessageKey('errors.fieldErrorCodes.too_long'));
 
+export const codeSchema = z.string().length(CODE_LENGTH, toMessageKey('account.code.incomplete'));
+
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 export const signUpSchema = z.object({
@@ -22,5 +25,10 @@ export const signUpSchema = z.object({
   password: newPasswordSchema,
 });
 
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({ code: codeSchema, password: newPasswordSchema });
+
+export type PasswordResetValues = z.output<typeof passwordResetSchema>;
 export type SignInValues = z.output<typeof signInSchema>;
 export type SignUpValues = z.output<typeof signUpSchema>;

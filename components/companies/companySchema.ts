@@ -16,6 +16,8 @@ export const companySchema = z.object({
   currency: z.string().pipe(z.custom<CountryResponse['currency']>(Boolean, REQUIRED)),
   timeZone: z.string().pipe(z.custom<CountryResponse['timeZone']>(Boolean, REQUIRED)),
   weekendDays: weekendDaysSchema,
+  defaultLocale: z.enum(['ar', 'en']),
 });
 
+export type CompanyFormInput = z.input<typeof companySchema>;
 export type CompanyValues = z.output<typeof companySchema>;

@@ -24,7 +24,9 @@ function UserSync() {
 /** Exactly one route group is open at a time, and the session decides which. */
 export function RootNavigator() {
   const isSignedIn = useAppSelector((state) => selectUser(state) !== null);
-  const hasCompany = useAppSelector((state) => selectActiveMembership(state) !== undefined);
+  const hasCompany = useAppSelector(
+    (state) => selectActiveMembership(state)?.requiresEmailVerification === false,
+  );
 
   return (
     <>

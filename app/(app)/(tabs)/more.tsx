@@ -34,6 +34,7 @@ export default function MoreScreen() {
               tone="accent"
               title={user.displayName}
               subtitle={formatIdentifier(user.email)}
+              onPress={() => router.push('/account')}
               trailing={
                 <StatusChip tone="neutral" label={t(`companies.roles.${membership.role}`)} />
               }

@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { PermissionsForm } from '@/components/team/PermissionsForm';
+import { NoAccessState, QueryScreen, StackScreen } from '@/components/ui';
+import { useGetMembershipQuery, useGetPermissionMatrixQuery } from '@/store/api';
+
+export default function PermissionsScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const memberQuery = useGetMembershipQuery({ id });
+  const matrixQuery = useGetPermissionMatrixQuery({ id });
+  const title = t('team.permissions.title');
+
+  return (
+    <QueryScreen title={title} query={memberQuery}>
+      {(member) =>
+        member.role === 'member' ? (
+          <QueryScreen title={title} query={matrixQuery}>
+            {({ items }) => <PermissionsForm member={member} matrix={items} />}
+          </QueryScreen>
+        ) : (
+          <StackScreen title={title}>
+            <NoAccessState />
+          </StackScreen>
+        )
+      }
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import { AccountOverview } from '@/components/account/AccountOverview';
+
+export default function AccountWithoutCompanyScreen() {
+  return <AccountOverview />;
+}
