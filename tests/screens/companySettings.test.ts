@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { holidays } from '@/tests/server/handlers/companySettings';
+import { holidays } from '@/tests/server/handlers/holidays';
 import { user } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { confirmDialog, fillField, pickDateTime, press } from '@/tests/support/interactions';
@@ -65,7 +65,7 @@ describe('holidays', () => {
   });
 
   it('deletes a holiday after confirmation', async () => {
-    holidays.add();
+    holidays.add({ name: 'National Day' });
     await renderScreen('/company-settings/holidays');
 
     await press(/National Day/);
