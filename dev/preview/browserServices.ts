@@ -1,8 +1,8 @@
 import { type DeviceServices, phoneServices } from '@/lib/device';
 
 import { browserAttachmentFiles, BrowserVideoPlayer } from './browserAttachments';
-import { browserUploadStorage } from './browserUploadStorage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserUploadStorage } from './browserUploadStorage';
 import { saveBrowserFile } from './saveBrowserFile';
 
 const TOKEN_KEY = 'previewToken';

@@ -3,13 +3,13 @@ import { type ComponentType, createContext, useContext } from 'react';
 import { API_URL } from '@/lib/config';
 
 import { type AttachmentFiles, nativeAttachmentFiles } from './attachmentFiles';
-import { type MediaPicker, nativeMediaPicker } from './mediaPicker';
-import { NativeVideoPlayer, type VideoPlayerProps } from './NativeVideoPlayer';
-import { nativeUploadStorage, type UploadStorage } from './uploadStorage';
 import { type ShareFile, shareFile } from './fileSharing';
+import { type MediaPicker, nativeMediaPicker } from './mediaPicker';
 import { type DateTimePickerProps, NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeVideoPlayer, type VideoPlayerProps } from './NativeVideoPlayer';
 import { shareText } from './textSharing';
 import { secureTokenStore, type TokenStore } from './tokenStore';
+import { nativeUploadStorage, type UploadStorage } from './uploadStorage';
 
 export type { DateTimePickerProps, TokenStore };
 
