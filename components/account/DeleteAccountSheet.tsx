@@ -4,6 +4,7 @@ import { FormSheet, PasswordField, Text, useSnackbar, useZodForm } from '@/compo
 import { type AccountDeletion, useDeleteMeMutation } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/sessionSlice';
+import { discardOwnBatches } from '@/store/uploads/uploadThunks';
 
 import { accountDeletionSchema } from './accountSchemas';
 
@@ -16,6 +17,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 
   async function deleteAccount(accountDeletion: AccountDeletion) {
     await deleteMe({ accountDeletion }).unwrap();
+    dispatch(discardOwnBatches());
     dispatch(signedOut());
     showSuccess(t('account.delete.success'));
   }
