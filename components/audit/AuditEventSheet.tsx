@@ -19,12 +19,16 @@ import type { AuditEventResponse } from '@/store/api';
 import { describeAuditEvent, describeChanges } from './describeAuditEvent';
 
 const ROUTE_BY_ENTITY: Record<string, string> = {
+  account: '/accounts',
   building: '/buildings',
   case: '/cases',
   cheque: '/cheques',
   contract: '/contracts',
+  deposit_batch: '/deposit-batches',
+  journal_entry: '/journal-entries',
   membership: '/team',
   party: '/parties',
+  receipt: '/receipts',
   request: '/requests',
   unit: '/units',
   visit: '/visits',

@@ -50,7 +50,7 @@ async def redeem_code(
     session: AsyncSession, settings: Settings, user: User | None, purpose: CodePurpose, code: str
 ) -> User:
     """Verify the address of the locked `user`, or raise a field error, also for `user=None`."""
-    row = user and await session.get(EmailCode, (user.id, purpose))
+    row = await session.get(EmailCode, (user.id, purpose)) if user else None
     if not (
         user
         and row
