@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, PagedList, Row, RowGroup, Text } from '@/components/ui';
+import { HolidayVisitsSheet } from '@/components/visits/HolidayVisitsSheet';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFormatter } from '@/lib/format';
@@ -22,6 +23,7 @@ export function HolidayList() {
   const isOwner = membership.role === 'owner';
   const [year, setYear] = useState(Number(today.slice(0, 4)));
   const [openSheet, setOpenSheet] = useState<HolidayResponse | 'new' | 'suggestions'>();
+  const [savedHolidays, setSavedHolidays] = useState<HolidayResponse[]>();
   const closeSheet = () => setOpenSheet(undefined);
   const query = usePagedQuery('listHolidays', {
     dateFrom: `${year}-01-01`,
@@ -90,15 +92,25 @@ export function HolidayList() {
         }
       />
       {openSheet === 'suggestions' ? (
-        <PublicHolidaysSheet suggestions={suggestions} onClose={closeSheet} />
+        <PublicHolidaysSheet
+          suggestions={suggestions}
+          onSaved={setSavedHolidays}
+          onClose={closeSheet}
+        />
       ) : (
         openSheet && (
           <HolidaySheet
             holiday={openSheet === 'new' ? undefined : openSheet}
-            onSaved={({ date }) => setYear(Number(date.slice(0, 4)))}
+            onSaved={(holiday) => {
+              setYear(Number(holiday.date.slice(0, 4)));
+              setSavedHolidays([holiday]);
+            }}
             onClose={closeSheet}
           />
         )
+      )}
+      {savedHolidays && !openSheet && (
+        <HolidayVisitsSheet holidays={savedHolidays} onClose={() => setSavedHolidays(undefined)} />
       )}
     </>
   );

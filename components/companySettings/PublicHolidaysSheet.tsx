@@ -6,16 +6,21 @@ import { BottomSheet, Button, Checkbox, ListRow, StatusChip, Text } from '@/comp
 import { useAction } from '@/hooks/useAction';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
-import { type HolidaySuggestion, useCreateHolidaysMutation } from '@/store/api';
+import {
+  type HolidayResponse,
+  type HolidaySuggestion,
+  useCreateHolidaysMutation,
+} from '@/store/api';
 
 import { formatHolidayDates, getHolidayName } from './holidayText';
 
 interface PublicHolidaysSheetProps {
   suggestions: HolidaySuggestion[];
+  onSaved: (holidays: HolidayResponse[]) => void;
   onClose: () => void;
 }
 
-export function PublicHolidaysSheet({ suggestions, onClose }: PublicHolidaysSheetProps) {
+export function PublicHolidaysSheet({ suggestions, onSaved, onClose }: PublicHolidaysSheetProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { runAction, isRunning } = useAction();
@@ -64,7 +69,10 @@ export function PublicHolidaysSheet({ suggestions, onClose }: PublicHolidaysShee
             runAction({
               request: () => createHolidays({ holidayBatchInput: { items } }).unwrap(),
               successMessage: t('companySettings.suggestions.saved'),
-              onSuccess: onClose,
+              onSuccess: (page) => {
+                onSaved(page.items);
+                onClose();
+              },
             })
           }
         />

@@ -5,7 +5,7 @@ import { createFormatter } from '@/lib/format';
 import { press } from '@/tests/support/interactions';
 
 import { createOwner, renderScreenAs } from './support/accounts';
-import { inviteUser } from './support/members';
+import { createMember } from './support/team';
 import { createUnit } from './support/units';
 
 const { formatLongDate } = createFormatter({ language: 'en' });
@@ -31,7 +31,7 @@ it("disables a company holiday in the customer's visit form", async () => {
   });
   const holidayDate = getFirstMondayOfNextMonth(owner.today);
   await owner.client.post('/holidays', { date: holidayDate, name: 'Founders Day' });
-  await renderScreenAs(await inviteUser(owner, { role: 'customer', partyId: party.id }), '/');
+  await renderScreenAs(await createMember(owner, { role: 'customer', partyId: party.id }), '/');
 
   await press('Book a visit');
   await press('Next month');

@@ -4,12 +4,12 @@ import { addCalendarDays } from '@/lib/dates';
 import { press, pressTab } from '@/tests/support/interactions';
 
 import { createOwner, renderScreenAs } from './support/accounts';
-import { inviteUser } from './support/members';
+import { createMember } from './support/team';
 import { createUnit } from './support/units';
 
 it('shows a technician no action on their assigned visit', async () => {
   const owner = await createOwner();
-  const technician = await inviteUser(owner, {
+  const technician = await createMember(owner, {
     role: 'member',
     permissionPreset: 'technician',
     isTechnician: true,

@@ -10,6 +10,7 @@ import { renderScreen } from '@/tests/server/renderScreen';
 import {
   confirmDialog,
   fillField,
+  pickDateTime,
   press,
   pressChip,
   pressMenuAction,
@@ -218,6 +219,21 @@ describe('supervisor', () => {
     await press('More actions');
 
     expect(screen.queryByRole('button', { name: /Confirm|Reschedule|Cancel visit/ })).toBeNull();
+  });
+});
+
+describe('new holiday', () => {
+  it('tells the owner which visits are booked on it', async () => {
+    visits.add({ start: '2027-01-12T07:00:00Z' });
+    await renderScreen('/company-settings/holidays');
+
+    await press('New holiday');
+    await fillField('Name', 'Founders Day');
+    await pickDateTime('Date', '2027-01-12');
+    await press('Save');
+
+    expect(await screen.findByText('Visits on a holiday')).toBeOnTheScreen();
+    expect(screen.getByText('12 Jan, 10:00 am')).toBeOnTheScreen();
   });
 });
 
