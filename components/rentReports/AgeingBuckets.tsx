@@ -20,9 +20,9 @@ export function AgeingBuckets({ amounts, hidesEmptyBuckets }: AgeingBucketsProps
   const describeRange = (firstDay: number, lastDay: number) =>
     t('rentReports.ageing.bucketUpTo', { firstDay, lastDay });
   const allBuckets = [
-    { amount: amounts.overdueUpTo30, label: describeRange(1, 30), color: chartColors.neutral },
-    { amount: amounts.overdueUpTo60, label: describeRange(31, 60), color: chartColors.primary },
-    { amount: amounts.overdueUpTo90, label: describeRange(61, 90), color: chartColors.warning },
+    { amount: amounts.overdueUpTo30, label: describeRange(1, 30), color: chartColors.primary },
+    { amount: amounts.overdueUpTo60, label: describeRange(31, 60), color: chartColors.warning },
+    { amount: amounts.overdueUpTo90, label: describeRange(61, 90), color: tones.accent.foreground },
     {
       amount: amounts.overdueOver90,
       label: t('rentReports.ageing.bucketOver', { dayCount: 90 }),

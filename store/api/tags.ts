@@ -10,7 +10,7 @@ const DEPENDENT_TAGS: Partial<Record<Tag, Tag[]>> = {
   BankAccount: ['Cheque', 'DepositBatch'],
   Building: ['Floor', 'Unit', 'Contract', 'Request', 'Visit'],
   Case: ['Cheque'],
-  Charge: ['Contract', 'Ledger'],
+  Charge: ['Cheque', 'Contract', 'Ledger'],
   Cheque: ['Charge', 'Contract', 'DepositBatch', 'Ledger', 'Receipt'],
   Company: ['Me', 'Holiday'],
   Contract: ['Building', 'Unit', 'Charge', 'Cheque', 'Ledger', 'Receipt'],
