@@ -7,6 +7,7 @@ from dataclasses import asdict, dataclass
 
 from sqlalchemy import select
 
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.imports.fields import Field
 from liwan.imports.rows import Row
@@ -14,7 +15,6 @@ from liwan.imports.text import fold_text
 from liwan.parties.models import Party, PartyKind
 from liwan.parties.schemas import PartyUpdate
 from liwan.parties.service import update_party
-from liwan.rent.bulk import insert_rows
 
 # A Gulf number without its country code and trunk prefix has at least this many digits.
 LOCAL_PHONE_DIGIT_COUNT = 8

@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import select
 
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.imports import fields
 from liwan.imports.rows import Row
@@ -14,7 +15,6 @@ from liwan.imports.text import fold_text
 from liwan.properties.floors import parse_floor_level
 from liwan.properties.models import Building, Floor, Unit, UnitType
 from liwan.properties.schemas import MAX_FLOOR_LEVEL
-from liwan.rent.bulk import insert_rows
 
 DEFAULT_UNIT_TYPE: UnitType = "flat"
 

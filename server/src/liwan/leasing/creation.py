@@ -9,13 +9,13 @@ from decimal import Decimal
 from liwan.cheques.service import create_cheques
 from liwan.contracts.models import Contract
 from liwan.contracts.service import create_contracts
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
 from liwan.jobs.service import enqueue_job
 from liwan.leasing.initialization import BACKFILL_JOB
 from liwan.leasing.payment_plans import build_cheque_series, resolve_schedule
 from liwan.leasing.schemas import LeaseInput
-from liwan.rent.bulk import insert_rows
 from liwan.rent.charges import build_rent_row
 from liwan.rent.leases import save_unposted_totals, synchronize_leases
 from liwan.rent.models import Charge, ReceiptPurpose

@@ -11,12 +11,12 @@ from typing import Any
 from sqlalchemy import select
 
 from liwan.contracts.models import Contract
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidTransitionError
 from liwan.core.models import get_current_time
 from liwan.core.money import ZERO
 from liwan.core.records import apply_changes, get_record, insert_record
-from liwan.rent.bulk import insert_rows
 from liwan.rent.leases import lock_contract, lock_referenced_leases, synchronize_leases
 from liwan.rent.models import Charge
 from liwan.rent.periods import check_event_dates

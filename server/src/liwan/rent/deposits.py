@@ -14,8 +14,8 @@ from sqlalchemy import any_, delete, select
 from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract, build_successor_condition
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
-from liwan.rent.bulk import insert_rows
 from liwan.rent.history import COMPANY_ID, CONTRACT_IDS, DEPOSIT_SIGNS, LeaseHistory, load_histories
 from liwan.rent.leases import lock_contracts
 from liwan.rent.models import SettlementItem

@@ -9,9 +9,9 @@ from pydantic_core import to_json
 from sqlalchemy import any_, select, text
 
 from liwan.contracts.models import Contract
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError, NotFoundError
-from liwan.rent.bulk import insert_rows
 from liwan.rent.history import (
     COMPANY_ID,
     CONTRACT_IDS,

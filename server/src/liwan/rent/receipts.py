@@ -9,12 +9,12 @@ from decimal import Decimal
 
 from sqlalchemy import text
 
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.counters import allocate_numbers
 from liwan.core.errors import ApiError, InvalidTransitionError
 from liwan.core.models import get_current_time
 from liwan.core.records import get_record
-from liwan.rent.bulk import insert_rows
 from liwan.rent.deposits import plan_deposit_moves
 from liwan.rent.history import load_history
 from liwan.rent.leases import lock_contract, lock_referenced_leases, synchronize_leases

@@ -7,8 +7,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from liwan.contracts.models import Contract
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
-from liwan.rent.bulk import insert_rows
 from liwan.rent.deposits import plan_deposit_moves
 from liwan.rent.leases import lock_referenced_leases, synchronize_leases
 from liwan.rent.models import PaymentMethod, SettlementItem
