@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useImportAction } from '@/components/imports/useImportAction';
 import { PartyRow } from '@/components/parties/PartyRow';
 import { PARTY_KINDS } from '@/components/parties/partySchema';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -15,6 +16,8 @@ export default function PartyListScreen() {
   const { t } = useTranslation();
   const { formatIdentifier, joinDetails } = useFormatter();
   const { canCreate } = usePermission('parties');
+  // A rent roll creates its tenants.
+  const importAction = useImportAction('contracts');
   const [search, setSearch] = useState('');
   const [kind, setKind] = useState<PartyResponse['kind']>();
   const query = usePagedQuery('listParties', { search: search || undefined, kind });
@@ -50,6 +53,7 @@ export default function PartyListScreen() {
           icon: 'people-outline',
           title: t('parties.empty.title'),
           message: t('parties.empty.message'),
+          secondaryAction: importAction,
         }}
         createAction={
           canCreate && { label: t('parties.new'), onPress: () => router.push('/parties/new') }
