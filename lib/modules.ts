@@ -44,6 +44,7 @@ const MODULES: AppModule[] = [
   { name: 'visits', labelKey: 'visits.title', icon: 'calendar-outline', tone: 'info', group: 'work', screen: 'visits', audiences: EVERYONE },
   { name: 'accounting', labelKey: 'accounting.title', icon: 'calculator-outline', tone: 'success', group: 'work', screen: 'accounting' },
   { name: 'receipts', labelKey: 'rent.receipts.title', icon: 'receipt-outline', tone: 'success', group: 'work', screen: 'payments' },
+  { name: 'cases', labelKey: 'cases.title', icon: 'briefcase-outline', tone: 'accent', group: 'work', screen: 'cases' },
   { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart-outline', tone: 'success', group: 'work', screen: ['accounting', 'payments'] },
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 

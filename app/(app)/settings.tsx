@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
+import { DailyEmailSwitch } from '@/components/home/DailyEmailSwitch';
 import { Button, Card, DetailScreen, SegmentedTabs, SwitchRow, Text } from '@/components/ui';
 import { useSignOutAction } from '@/hooks/useSignOutAction';
 import { LANGUAGE_NAMES } from '@/lib/i18n/language';
@@ -45,6 +46,7 @@ export default function PreferencesScreen() {
           onChange={(appearance) => dispatch(preferencesChanged({ appearance }))}
         />
       </Card>
+      <DailyEmailSwitch />
       <Button variant="secondary" {...signOutAction} />
       <Text variant="caption" color="muted" isCentered>
         {t('settings.version', { version: Constants.expoConfig?.version })}

@@ -3,69 +3,52 @@ import { useTranslation } from 'react-i18next';
 
 import { OccupancyCard } from '@/components/properties/OccupancyCard';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { Card, EmptyState, QueryContent, ScrollContent } from '@/components/ui';
-import { usePermission } from '@/hooks/usePermission';
-import { api, type Dashboard, useGetDashboardQuery } from '@/store/api';
-import { useAppDispatch } from '@/store/hooks';
+import { QueryContent, ScrollContent } from '@/components/ui';
+import { type Dashboard, useGetDashboardQuery } from '@/store/api';
 
-import { RenewingUnits } from './RenewingUnits';
+import { ActionItemsPreview } from './ActionItemsPreview';
+import { CountTiles } from './CountTiles';
+import { EmailVerificationPrompt } from './EmailVerificationPrompt';
+import { FirstStepsCard } from './FirstStepsCard';
+import { RentCard } from './RentCard';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { canCreate } = usePermission('properties');
   const query = useGetDashboardQuery();
 
-  function refreshSections() {
-    dispatch(api.util.invalidateTags(['Unit']));
-    return query.refetch();
-  }
+  return (
+    <TabScreen title={t('home.title')}>
+      <ScrollContent onRefresh={query.refetch}>
+        <EmailVerificationPrompt />
+        <QueryContent query={query}>
+          {(dashboard) => <DashboardSections dashboard={dashboard} />}
+        </QueryContent>
+      </ScrollContent>
+    </TabScreen>
+  );
+}
 
-  function renderSections({ vacantUnitCount, rentedUnitCount, renewingUnitCount }: Dashboard) {
-    if (vacantUnitCount === null || rentedUnitCount === null || renewingUnitCount === null) {
-      return (
-        <EmptyState
-          icon="home-outline"
-          title={t('home.welcome.title')}
-          message={t('home.welcome.message')}
-        />
-      );
-    }
-    return (
-      <>
+function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
+  const { vacantUnitCount, rentedUnitCount, renewingUnitCount, firstSteps, actionGroups } =
+    dashboard;
+  const hasNoContracts = firstSteps?.hasContracts === false;
+  const firstStepsCard = firstSteps && <FirstStepsCard firstSteps={firstSteps} />;
+
+  return (
+    <>
+      {hasNoContracts && firstStepsCard}
+      {vacantUnitCount !== null && rentedUnitCount !== null && renewingUnitCount !== null && (
         <OccupancyCard
           counts={{ vacantUnitCount, rentedUnitCount, renewingUnitCount }}
           onSelectStatus={(status) =>
             router.navigate({ pathname: '/properties', params: { status } })
           }
         />
-        {vacantUnitCount + rentedUnitCount + renewingUnitCount > 0 ? (
-          <RenewingUnits />
-        ) : (
-          <Card>
-            <EmptyState
-              icon="business-outline"
-              title={t('home.welcome.title')}
-              message={t('properties.empty.message')}
-              action={
-                canCreate && {
-                  label: t('properties.building.new'),
-                  icon: 'add',
-                  onPress: () => router.push('/buildings/new'),
-                }
-              }
-            />
-          </Card>
-        )}
-      </>
-    );
-  }
-
-  return (
-    <TabScreen title={t('home.title')}>
-      <ScrollContent onRefresh={refreshSections}>
-        <QueryContent query={query}>{renderSections}</QueryContent>
-      </ScrollContent>
-    </TabScreen>
+      )}
+      <CountTiles dashboard={dashboard} />
+      {(actionGroups.length > 0 || !hasNoContracts) && <ActionItemsPreview groups={actionGroups} />}
+      {!hasNoContracts && <RentCard dashboard={dashboard} />}
+      {!hasNoContracts && firstStepsCard}
+    </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompanySwitcher } from '@/components/companies/CompanySwitcher';
+import { SearchButton } from '@/components/search/SearchButton';
 import { BackButton, Screen, Text } from '@/components/ui';
 import { useModules } from '@/hooks/useModules';
 import { spacing } from '@/lib/theme';
@@ -10,7 +11,7 @@ import { spacing } from '@/lib/theme';
 interface TabScreenProps {
   title: string;
   children: ReactNode;
-  /** Raised icon buttons at the header's trailing edge. */
+  /** Raised icon buttons before the search button. */
   headerActions?: ReactNode;
 }
 
@@ -34,6 +35,7 @@ export function TabScreen({ title, children, headerActions }: TabScreenProps) {
           </Text>
         </View>
         {headerActions}
+        <SearchButton />
       </View>
       {children}
     </Screen>

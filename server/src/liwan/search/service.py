@@ -12,6 +12,8 @@ from liwan.search.statements import build_search_statement
 PREVIEW_ROW_COUNT = 5
 SINGLE_GROUP_ROW_COUNT = 50
 MAX_LEADING_ZERO_COUNT = 7
+# Sorts after every character of a cheque number.
+LAST_CHARACTER = "\U0010ffff"
 
 CONTRACT_NUMBER_PATTERN = re.compile(r"(?:c[- ]?)?(\d{1,9})", re.ASCII | re.IGNORECASE)
 PHONE_PUNCTUATION_PATTERN = re.compile(r"[()+]|(?<=\d{3})-(?=\d{3})")
@@ -57,10 +59,12 @@ async def search_records(context: CompanyContext, query: RecordSearchQuery) -> d
 
     matches: dict[str, list[Any]] = {group: [] for group in SCREEN_BY_GROUP}
     if words and groups:
+        prefixes = list_cheque_prefixes(search)
         parameters = {
             "company_id": context.company.id,
             "contract_number": parse_contract_number(search),
-            "cheque_prefixes": list_cheque_prefixes(search),
+            "cheque_prefixes": prefixes,
+            "cheque_upper_bounds": [prefix + LAST_CHARACTER for prefix in prefixes],
             **{f"word_{index}": word for index, word in enumerate(words)},
             **build_date_parameters(context.today),
         }

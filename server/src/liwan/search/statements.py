@@ -27,8 +27,10 @@ Statement = Select[*tuple[Any, ...]]
 
 CONTRACT_NUMBER = bindparam("contract_number", type_=Integer)
 CHEQUE_PREFIXES = bindparam("cheque_prefixes", type_=ARRAY(Text))
-# Sorts after every character of a cheque number.
-LAST_CHARACTER = "\U0010ffff"
+# A bound that SQL concatenates is not leakproof, and so cannot be an index condition.
+CHEQUE_UPPER_BOUNDS = bindparam("cheque_upper_bounds", type_=ARRAY(Text))
+# Bounds the lookups for a text that matches many phone numbers but no name.
+PARTY_COUNT_PER_CONTRACT_ROW = 10
 
 
 class SearchStatements:
@@ -38,10 +40,13 @@ class SearchStatements:
         self.row_count = row_count
         self.words = [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
         # Parties and contracts share this scan, which runs only as far as their rows need.
-        self.matching_parties = (
+        party_ids = (
             select(Party.id)
             .where(Party.company_id == COMPANY_ID, self.match_words(Party.search_text))
             .order_by(Party.sort_key, Party.id)
+        )
+        self.matching_parties = (
+            limit_rows(party_ids, row_count * PARTY_COUNT_PER_CONTRACT_ROW)
             .cte("matching_parties")
             .prefix_with("MATERIALIZED")
         )
@@ -96,11 +101,15 @@ class SearchStatements:
 
     def select_cheques(self) -> Statement:
         """Select the cheques whose number starts with a prefix, whole numbers first."""
-        prefixes = func.unnest(CHEQUE_PREFIXES).table_valued("prefix").render_derived()
+        prefixes = (
+            func.unnest(CHEQUE_PREFIXES, CHEQUE_UPPER_BOUNDS)
+            .table_valued("prefix", "upper_bound")
+            .render_derived()
+        )
         cheques = limit_rows(
             select(Cheque.id, Cheque.number)
             .where(Cheque.company_id == COMPANY_ID, Cheque.number >= prefixes.c.prefix)
-            .where(Cheque.number < prefixes.c.prefix.concat(LAST_CHARACTER))
+            .where(Cheque.number < prefixes.c.upper_bound)
             .order_by(Cheque.number)
             .correlate(prefixes),
             self.row_count,

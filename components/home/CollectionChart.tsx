@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { AmountText, Row, Text, Touchable } from '@/components/ui';
+import { useFormatter } from '@/lib/format';
+import { chartColors, spacing, useAppTheme } from '@/lib/theme';
+import type { MonthlyAmount } from '@/store/api';
+
+const BAR_HEIGHT = 72;
+const MIN_BAR_HEIGHT = 3;
+const LABEL_HEIGHT = 26;
+const BAR_WIDTH_FRACTION = 0.7;
+
+/** Rent collected by month. Pressing a bar shows its amount; the last month starts selected. */
+export function CollectionChart({ months }: { months: MonthlyAmount[] }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { formatAmount, formatMonth, formatMonthYear, joinList } = useFormatter();
+  const [selectedIndex, setSelectedIndex] = useState(months.length - 1);
+  const [width, setWidth] = useState(0);
+  const selectedMonth = months[selectedIndex];
+
+  const columnWidth = width / months.length;
+  const barSpacing = columnWidth * (1 - BAR_WIDTH_FRACTION);
+  // Floats only size the bars. Every amount that is shown stays a decimal string.
+  const maxAmount = Math.max(1, ...months.map(({ amount }) => Number(amount)));
+  const bars = months.map(({ amount }, index) => {
+    const fillColor = index === selectedIndex ? colors.primary : chartColors.primary;
+    return {
+      value: Math.max(MIN_BAR_HEIGHT, (Number(amount) / maxAmount) * BAR_HEIGHT),
+      frontColor: Number(amount) > 0 ? fillColor : colors.border,
+    };
+  });
+
+  return (
+    <View style={styles.container}>
+      <Row style={styles.header}>
+        <View>
+          <Text variant="heading" role="heading">
+            {t('home.rent.collected')}
+          </Text>
+          <Text variant="caption" color="muted">
+            {selectedMonth && formatMonthYear(selectedMonth.month)}
+          </Text>
+        </View>
+        {selectedMonth && (
+          <AmountText amount={selectedMonth.amount} variant="heading" style={styles.amount} />
+        )}
+      </Row>
+      <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        {width > 0 && (
+          <BarChart
+            data={bars}
+            width={width}
+            height={BAR_HEIGHT}
+            maxValue={BAR_HEIGHT}
+            barWidth={columnWidth - barSpacing}
+            spacing={barSpacing}
+            initialSpacing={barSpacing / 2}
+            endSpacing={0}
+            barBorderTopLeftRadius={4}
+            barBorderTopRightRadius={4}
+            yAxisLabelWidth={0}
+            yAxisExtraHeight={0}
+            hideAxesAndRules
+            hideYAxisText
+            xAxisThickness={0}
+            yAxisThickness={0}
+            disableScroll
+            disablePress
+          />
+        )}
+        <View style={[StyleSheet.absoluteFill, styles.columns]}>
+          {months.map(({ month, amount }, index) => (
+            <Touchable
+              key={month}
+              aria-label={joinList([formatMonthYear(month), formatAmount(amount)])}
+              aria-selected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+              style={styles.column}
+            >
+              <Text
+                variant={index === selectedIndex ? 'captionStrong' : 'caption'}
+                color={index === selectedIndex ? 'primary' : 'muted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
+                {formatMonth(month)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  header: { alignItems: 'flex-start' },
+  amount: { flexShrink: 1 },
+  chart: { height: BAR_HEIGHT + LABEL_HEIGHT, marginHorizontal: -spacing.sm, overflow: 'hidden' },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,13 @@
+import { defineScreenshots, type Scenario } from '../support/screenshots';
+
+function searchFor(text: string): Scenario {
+  return { path: '/search', interact: (page) => page.getByRole('searchbox').fill(text) };
+}
+
+defineScreenshots('search', {
+  start: { path: '/search' },
+  name: searchFor('Dana'),
+  number: searchFor('41'),
+  'no-matches': searchFor('Zayed'),
+  error: { ...searchFor('Dana'), state: 'error' },
+});
