@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 
 import { resources } from '@/lib/i18n/resources';
 
+import { lengthenResponses } from './longContent';
 import { type AccountName, getApiUrl, getSession, openPreview } from './preview';
 
 const ANIMATION_DURATION_MS = 400;
@@ -13,8 +14,8 @@ const VARIANTS = {
   ar: { language: 'ar', appearance: 'light', width: 390, height: 844 },
   'en-dark': { language: 'en', appearance: 'dark', width: 390, height: 844 },
   'ar-dark': { language: 'ar', appearance: 'dark', width: 390, height: 844 },
-  'en-narrow': { language: 'en', appearance: 'light', width: 320, height: 640 },
-  'ar-narrow': { language: 'ar', appearance: 'light', width: 320, height: 640 },
+  'en-narrow': { language: 'en', appearance: 'light', width: 320, height: 640, isLong: true },
+  'ar-narrow': { language: 'ar', appearance: 'light', width: 320, height: 640, isLong: true },
 };
 
 const ERROR_STATUSES = {
@@ -62,12 +63,13 @@ async function waitForContent(page: Page, state: Scenario['state']) {
 
 async function captureScenario(page: Page, scenario: Scenario, variant, filePath: string) {
   const { path, account = 'owner', hasOpenCompany = true, state, interact } = scenario;
-  const { language, appearance, width, height } = variant;
+  const { language, appearance, width, height, isLong } = variant;
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
 
   const session = account ? await getSession(account) : undefined;
   await page.setViewportSize({ width, height });
+  if (isLong) await lengthenResponses(page);
   await forceState(page, state);
   await openPreview(page, typeof path === 'string' ? path : await path(session.client), {
     ...session,
@@ -81,6 +83,7 @@ async function captureScenario(page: Page, scenario: Scenario, variant, filePath
   if (state === 'offline') await page.context().setOffline(true);
   await waitForContent(page, state);
   await page.screenshot({ path: filePath });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   expect(pageErrors).toEqual([]);
 }
 
