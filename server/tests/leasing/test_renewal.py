@@ -117,3 +117,15 @@ def test_deposit_stays_if_the_successor_never_starts(owner, lease, travel_to, en
     travel_to("2028-01-01")
 
     assert list_deposits(owner, lease) == ["1000.000"]
+
+
+def test_concurrent_receipts_on_a_lease_and_its_successor_all_succeed(owner, lease):
+    successor = run_action(owner, lease, "renew")
+
+    def pay_deposits(paid_lease):
+        for _ in range(5):
+            create_receipt(owner, paid_lease, "10", "2027-05-10", purpose="deposit")
+
+    run_concurrently(lambda: pay_deposits(lease), lambda: pay_deposits(successor))
+
+    assert list_deposits(owner, lease, successor) == ["1050.000", "50.000"]

@@ -5,7 +5,7 @@ Until that day it is a plan that follows each change to the deposit or to the su
 """
 
 import uuid
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
@@ -33,6 +33,14 @@ class DepositMove(NamedTuple):
     successor_id: uuid.UUID
     date: date
     amount: Decimal
+
+
+async def lock_successors(context: CompanyContext, contract_ids: Collection[uuid.UUID]) -> None:
+    """Lock each later lease that a deposit can move to, for a caller that takes a counter next."""
+    while contract_ids:
+        parameters = {"company_id": context.company.id, "contract_ids": list(contract_ids)}
+        statement = SELECT_SIGNED_SUCCESSORS.with_for_update(key_share=True, of=Contract)
+        contract_ids = [lease.id for lease in await context.session.scalars(statement, parameters)]
 
 
 async def plan_deposit_moves(

@@ -119,16 +119,15 @@ def build_event_entry(lease: Contract, event: LeaseEvent) -> AutomaticEntry:
     if event.vat_amount:
         lines.append(build_line(lease, chart.OUTPUT_VAT, -event.vat_amount))
 
-    numbers = format_contract_number(lease.number)
-    if event.number:
-        numbers = f"{format_receipt_number(event.number)} · {numbers}"
+    numbers = [format_receipt_number(event.number)] if event.number else []
+    numbers.append(format_contract_number(lease.number))
     return AutomaticEntry(
         source_key=f"{event.kind}:{event.id}",
         source_type="receipt" if event.number else "contract",
         source_id=event.id if event.number else lease.id,
         date=event.date,
-        memo=f"{rule.memo} · {numbers}",
-        memo_ar=f"{rule.memo_ar} · {numbers}",
+        memo=" · ".join([rule.memo, *numbers]),
+        memo_ar="، ".join([rule.memo_ar, *numbers]),
         lines=lines,
         group_id=lease.id,
         is_opening=event.payment_method == "opening",
@@ -143,7 +142,7 @@ def build_earning_entry(lease: Contract, earning_date: date, amount: Decimal) ->
         source_id=lease.id,
         date=earning_date,
         memo=f"Rent earned · {number}",
-        memo_ar=f"إيراد الإيجار · {number}",
+        memo_ar=f"إيراد الإيجار، {number}",
         lines=[
             build_line(lease, chart.UNEARNED_RENT, amount),
             build_line(lease, chart.RENT_INCOME, -amount),

@@ -16,6 +16,7 @@ from sqlalchemy import (
     literal_column,
     null,
     select,
+    type_coerce,
     union_all,
 )
 from sqlalchemy.orm import aliased
@@ -53,7 +54,7 @@ def select_total(column: Any) -> ColumnElement[Decimal]:
 
 
 def build_signed_amount(kind: Any, amount: Any, signs: Signs) -> ColumnElement[Decimal]:
-    return case(dict(signs), value=kind, else_=0) * amount
+    return type_coerce(case(dict(signs), value=kind, else_=0) * amount, Numeric())
 
 
 def select_overdue_amount(today: Today) -> ColumnElement[Decimal]:

@@ -15,7 +15,7 @@ from liwan.core.counters import allocate_numbers
 from liwan.core.errors import ApiError, InvalidTransitionError
 from liwan.core.models import get_current_time
 from liwan.core.records import get_record
-from liwan.rent.deposits import plan_deposit_moves
+from liwan.rent.deposits import lock_successors, plan_deposit_moves
 from liwan.rent.history import load_history
 from liwan.rent.leases import lock_contract, lock_referenced_leases, synchronize_leases
 from liwan.rent.models import PaymentMethod, Receipt, ReceiptPurpose
@@ -49,9 +49,11 @@ async def record_receipts(
     if not receipts:
         return []
     leases = await lock_referenced_leases(context, {receipt.contract_id for receipt in receipts})
+    deposit_lease_ids = {r.contract_id for r in receipts if r.purpose == "deposit"}
+    await lock_successors(context, deposit_lease_ids)
     receipt_ids = await insert_receipts(context, receipts)
     contracts = list(leases.values())
-    if any(receipt.purpose == "deposit" for receipt in receipts):
+    if deposit_lease_ids:
         contracts = await plan_deposit_moves(context, contracts)
     await synchronize_leases(context, contracts, max(receipt.date for receipt in receipts))
     return receipt_ids
