@@ -57,10 +57,7 @@ export function RenewalForm({ contract, preview }: RenewalFormProps) {
         <Notice message={t('rent.renew.depositMoves', { amount: depositHeld })} />
       )}
       {balance !== null && Big(balance).gt(0) && (
-        <Notice
-          tone="warning"
-          message={t('rent.renew.balanceStays', { amount: balance, number })}
-        />
+        <Notice tone="warning" message={t('rent.renew.balanceStays', { amount: balance })} />
       )}
       <ContractFields
         form={form}

@@ -11,13 +11,6 @@ defineScreenshots('contracts', {
     path: pathToFirst('/contracts?status=terminated', '/contracts/:id'),
     interact: (page, t) => press(page, t('contracts.tabs.activity'), 'tab'),
   },
-  terminate: {
-    path: detailPath,
-    interact: async (page, t) => {
-      await press(page, t('common.actions.moreActions'));
-      await press(page, t('contracts.terminate.action'));
-    },
-  },
   form: { path: '/contracts/new', interact: (page, t) => press(page, t('common.actions.save')) },
   'party-picker': {
     path: '/contracts/new',

@@ -21,7 +21,9 @@ describe('lease detail', () => {
 
     await renderScreen(`/contracts/${lease.id}`);
 
-    expect(await screen.findByRole('button', { name: 'Cheque 004127 · Bounced' })).toHaveTextContent(/Overdue$/);
+    expect(
+      await screen.findByRole('button', { name: 'Cheque 004127 · Bounced' }),
+    ).toHaveTextContent(/Overdue$/);
   });
 
   it('shows no figures to a member who cannot view payments', async () => {
