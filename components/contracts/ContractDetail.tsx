@@ -55,7 +55,9 @@ export function ContractDetail({ contract, query }: ContractDetailProps) {
         </QueryContent>
       )}
       {tab === 'terms' && <ContractTerms contract={contract} />}
-      {tab === 'files' && <AttachmentSection parentType="contract" parentId={contract.id} hasHeader={false} />}
+      {tab === 'files' && (
+        <AttachmentSection parentType="contract" parentId={contract.id} hasHeader={false} />
+      )}
       {tab === 'activity' && <ContractActivity contractId={contract.id} />}
     </DetailScreen>
   );
