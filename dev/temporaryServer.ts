@@ -19,10 +19,10 @@ export interface TemporaryServer {
 
 function isHealthy(apiUrl: string): Promise<boolean> {
   return new Promise((resolve) => {
-    get(`${apiUrl}/health`, (response) => resolve(response.resume().statusCode === 200)).on(
-      'error',
-      () => resolve(false),
-    );
+    // Without `agent: false`, the first test would reuse this socket after the server closed it.
+    get(`${apiUrl}/health`, { agent: false }, (response) =>
+      resolve(response.resume().statusCode === 200),
+    ).on('error', () => resolve(false));
   });
 }
 
