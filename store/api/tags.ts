@@ -8,22 +8,31 @@ export type Tag = (typeof addTagTypes)[number];
  */
 const DEPENDENT_TAGS: Partial<Record<Tag, Tag[]>> = {
   BankAccount: ['Cheque', 'DepositBatch'],
-  Building: ['Floor', 'Unit', 'Contract', 'Request', 'Visit'],
+  Building: [
+    'Floor',
+    'Unit',
+    'Case',
+    'Cheque',
+    'Contract',
+    'Ledger',
+    'Receipt',
+    'Request',
+    'Visit',
+  ],
   Case: ['Cheque'],
   Charge: ['Cheque', 'Contract', 'Ledger'],
   Cheque: ['Charge', 'Contract', 'DepositBatch', 'Ledger', 'Receipt'],
-  Case: ['Cheque'],
   Company: ['Me', 'Holiday'],
   Contract: ['Building', 'Unit', 'Charge', 'Cheque', 'Ledger', 'Receipt'],
   DepositBatch: ['Cheque', 'Contract'],
   Floor: ['Building', 'Unit', 'Contract'],
   Holiday: ['Visit'],
   Me: ['Membership'],
-  Membership: ['Me'],
-  Party: ['Unit', 'Contract', 'Cheque', 'Case'],
+  Membership: ['Me', 'Case', 'Request', 'Visit'],
+  Party: ['Unit', 'Contract', 'Cheque', 'Case', 'Ledger', 'Membership', 'Receipt'],
   Receipt: ['Charge', 'Cheque', 'Contract', 'Ledger'],
   Request: ['Visit'],
-  Unit: ['Building', 'Floor', 'Contract', 'Request', 'Visit'],
+  Unit: ['Building', 'Floor', 'Case', 'Cheque', 'Contract', 'Receipt', 'Request', 'Visit'],
 };
 
 /** Every change is audited, and may alter a figure on Home or in a rent report. */
