@@ -49,7 +49,7 @@ export function CaseHearings({ caseId }: { caseId: string }) {
 
 function HearingRow({ hearing }: { hearing: HearingResponse }) {
   const { t } = useTranslation();
-  const { formatTimestamp } = useFormatter();
+  const { formatName, formatTimestamp } = useFormatter();
   const { company, today } = useActiveCompany();
   const { canEdit, canDelete } = usePermission('cases');
   const [deleteHearing] = useDeleteHearingMutation();
@@ -88,7 +88,7 @@ function HearingRow({ hearing }: { hearing: HearingResponse }) {
       />
       {!!hearing.notes && (
         <Text selectable style={styles.notes}>
-          {hearing.notes}
+          {formatName(hearing.notes)}
         </Text>
       )}
       {sheet === 'menu' && <ActionSheet title={time} actions={actions} onClose={closeSheet} />}

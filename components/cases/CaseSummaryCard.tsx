@@ -11,7 +11,7 @@ import { CaseStatusChip } from './CaseStatusChip';
 export function CaseSummaryCard({ legalCase }: { legalCase: CaseResponse }) {
   const { status, courtNumber, claimAmount, nextHearingAt, description } = legalCase;
   const { t } = useTranslation();
-  const { formatTimestamp } = useFormatter();
+  const { formatName, formatTimestamp } = useFormatter();
 
   return (
     <RowGroup>
@@ -33,7 +33,7 @@ export function CaseSummaryCard({ legalCase }: { legalCase: CaseResponse }) {
       )}
       {!!description && (
         <Text selectable style={styles.description}>
-          {description}
+          {formatName(description)}
         </Text>
       )}
     </RowGroup>

@@ -17,7 +17,7 @@ const STATUS_ICONS: Record<CaseStatus, IconName> = {
 
 export function CaseTimeline({ caseId }: { caseId: string }) {
   const { t } = useTranslation();
-  const { formatTimestamp, joinDetails } = useFormatter();
+  const { formatName, formatTimestamp, joinDetails } = useFormatter();
   const query = usePagedQuery('listCaseTimeline', { id: caseId });
 
   function describeItem(item: CaseTimelineItem): { icon: IconName; tone: Tone; title: string } {
@@ -45,7 +45,7 @@ export function CaseTimeline({ caseId }: { caseId: string }) {
               caption={joinDetails(item.userName, formatTimestamp(item.at))}
               isLast={index === items.length - 1}
             >
-              {!!item.note && <Text selectable>{item.note}</Text>}
+              {!!item.note && <Text selectable>{formatName(item.note)}</Text>}
             </TimelineItem>
           ))}
         </Card>

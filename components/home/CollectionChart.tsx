@@ -58,7 +58,7 @@ export function CollectionChart({ months }: { months: MonthlyAmount[] }) {
             maxValue={BAR_HEIGHT}
             barWidth={columnWidth - barSpacing}
             spacing={barSpacing}
-            initialSpacing={barSpacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}

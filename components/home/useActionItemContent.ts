@@ -20,13 +20,13 @@ interface ActionItemContent {
 }
 
 export function useActionItemContent(item: ActionItem): ActionItemContent {
-  const { id, partyName, amount, chequeNumber: number } = item;
+  const { id, partyName, buildingName, unitCode, amount, chequeNumber: number } = item;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const formatRelativeTimestamp = useRelativeTimestamp();
   const { today } = useActiveCompany();
   const canViewContracts = usePermission('contracts').canView;
-  const { joinDetails } = formatter;
+  const { formatIdentifier, joinDetails } = formatter;
 
   const dayCount = countDaysBetween(today, item.date ?? today);
   const time = item.dateTime && formatRelativeTimestamp(item.dateTime);
@@ -66,7 +66,7 @@ export function useActionItemContent(item: ActionItem): ActionItemContent {
           dayCount === 0
             ? t('home.items.leaseEndsToday')
             : t('home.items.endingLease', { count: dayCount }),
-        details: joinDetails(unitLabel, partyName),
+        details: joinDetails(buildingName, unitCode && formatIdentifier(unitCode), partyName),
         path: leasePath,
       };
     case 'unsettled_lease': {
