@@ -64,7 +64,7 @@ export function BankAccountSheet({ bankAccount, onCreated, onClose }: BankAccoun
         name="iban"
         label={t('cheques.bankAccounts.fields.iban')}
         content="identifier"
-        returnKeyType="done"
+        returnKeyType="default"
         isOptional
       />
       <PostingAccountField

@@ -27,7 +27,7 @@ export function CompanyFields({ control, onCountrySelect }: CompanyFieldsProps) 
         name="nameEn"
         label={t('companies.fields.nameEn')}
         autoCapitalize="words"
-        returnKeyType="done"
+        returnKeyType="default"
       />
       <QueryContent query={countriesQuery} isCompact>
         {({ items: countries }) => (

@@ -81,7 +81,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps) {
         control={form.control}
         name="nameAr"
         label={t('companySettings.holidays.fields.nameAr')}
-        returnKeyType="done"
+        returnKeyType="default"
         isOptional
       />
       <FieldRow>

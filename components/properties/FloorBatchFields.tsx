@@ -57,7 +57,7 @@ export function FloorBatchFields<Input extends FieldValues, Output>({
         {...getFieldProps('firstLevel')}
         label={t('properties.batch.firstLevel')}
         hint={t('properties.batch.firstLevelHint')}
-        returnKeyType="done"
+        returnKeyType="default"
       />
       <ChoiceField
         {...getFieldProps('unitType')}

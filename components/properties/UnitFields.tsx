@@ -55,7 +55,7 @@ export function UnitFields({ form, isBuildingFixed }: UnitFieldsProps) {
         name="code"
         label={t('properties.unit.code')}
         content="identifier"
-        returnKeyType="done"
+        returnKeyType="default"
       />
       <ChoiceField
         control={control}

@@ -47,7 +47,7 @@ export function FeeForm({ contractId }: { contractId: string }) {
         control={control}
         name="description"
         label={t('rent.fields.description')}
-        returnKeyType="done"
+        returnKeyType="default"
       />
       <FilterChips
         options={suggestions.map((text) => ({ value: text, label: text }))}

@@ -73,7 +73,7 @@ export function InvitationForm({ role, email, party }: InvitationFormProps) {
         label={t('team.fields.email')}
         content="email"
         autoComplete="off"
-        returnKeyType="done"
+        returnKeyType="default"
       />
       <RoleFields
         control={form.control}

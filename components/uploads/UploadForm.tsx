@@ -50,7 +50,7 @@ export function UploadForm({ parentType, parentId }: AttachmentParent) {
         name="description"
         label={t('attachments.upload.description')}
         placeholder={t('attachments.upload.descriptionExample')}
-        returnKeyType="done"
+        returnKeyType="default"
       />
       {canShareWithTenant && (
         <SwitchField control={form.control} name="isShared" label={t('attachments.tenant.show')} />

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { filterActions } from '../Action';
 import { Notice } from '../Notice';
 import { FormScrollView } from './FormScrollView';
+import { useKeyboardSubmit } from './keyboardSubmit';
 import { useDiscardConfirm } from './useDiscardConfirm';
 import { type SubmitHandler, useFormSubmit } from './useFormSubmit';
 import type { ZodForm } from './useZodForm';
@@ -95,6 +96,7 @@ function FormFooter<Input extends FieldValues, Output>({
     { ...createSubmitAction(submitLabel ?? t('common.actions.save'), onSubmit), isDestructive },
     secondarySubmit && createSubmitAction(secondarySubmit.label, secondarySubmit.onSubmit),
   ]);
+  useKeyboardSubmit(form.control, secondarySubmit ? undefined : actions[0]);
 
   return (
     <KeyboardStickyView

@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { useKeyboardSubmit } from './keyboardSubmit';
 import { type SubmitHandler, useFormSubmit } from './useFormSubmit';
 import type { ZodForm } from './useZodForm';
 
@@ -20,15 +21,18 @@ export function SubmitButton<Input extends FieldValues, Output>({
   isDestructive,
 }: SubmitButtonProps<Input, Output>) {
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
+  const action = {
+    label: submitLabel,
+    isLoading: isSubmitting,
+    isDestructive,
+    onPress: () => submitForm(onSubmit),
+  };
+  useKeyboardSubmit(form.control, action);
+
   return (
     <>
       {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button
-        label={submitLabel}
-        isLoading={isSubmitting}
-        isDestructive={isDestructive}
-        onPress={() => submitForm(onSubmit)}
-      />
+      <Button {...action} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { spacing } from '@/lib/theme';
 import { TextInput } from '../TextInput';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
+import { submitFromKeyboard } from './keyboardSubmit';
 import { type FieldProps, useField } from './useField';
 
 const CONTENT_PROPS = {
@@ -16,6 +17,19 @@ const CONTENT_PROPS = {
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
 } satisfies Record<string, TextInputProps>;
+
+function getReturnKeyProps(
+  control: object,
+  { multiline, returnKeyType }: TextInputProps,
+): TextInputProps {
+  if (returnKeyType === 'done') return { onSubmitEditing: () => submitFromKeyboard(control) };
+  if (multiline || returnKeyType) return {};
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+  };
+}
 
 export interface TextFieldProps<Input extends FieldValues, Output>
   extends
@@ -27,7 +41,10 @@ export interface TextFieldProps<Input extends FieldValues, Output>
   accessory?: ReactNode;
 }
 
-/** A text input. Its return key moves to the next input, unless `returnKeyType` is set. */
+/**
+ * A text input. Its return key moves to the next input. With `returnKeyType="done"` it submits the
+ * form, and with `"default"` it closes the keyboard, for a last input that other controls follow.
+ */
 export function TextField<Input extends FieldValues, Output>({
   control,
   name,
@@ -45,12 +62,6 @@ export function TextField<Input extends FieldValues, Output>({
     Output
   >({ control, name, label, hint, isOptional });
   const [isFocused, setIsFocused] = useState(false);
-  const nextKeyProps: TextInputProps | false = !inputProps.multiline &&
-    !inputProps.returnKeyType && {
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => KeyboardController.setFocusTo('next'),
-    };
 
   return (
     <FieldFrame {...frameProps}>
@@ -67,7 +78,7 @@ export function TextField<Input extends FieldValues, Output>({
             onBlur();
           }}
           {...CONTENT_PROPS[content]}
-          {...nextKeyProps}
+          {...getReturnKeyProps(control, inputProps)}
           {...inputProps}
           style={[
             content !== 'text' && styles.leftToRight,
