@@ -29,7 +29,7 @@ export function FloorUnits({ floor, menu }: FloorUnitsProps) {
   return (
     <View style={styles.floor}>
       <Row>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.label}>
           {formatter.joinDetails(
             formatFloorLabel(t, formatter, floor.label),
             floor.unitCount === 0 && t('properties.occupancy.noUnits'),
@@ -48,7 +48,7 @@ export function FloorUnits({ floor, menu }: FloorUnitsProps) {
                 onPress={() => router.push(`/units/${id}`)}
                 style={[styles.tile, { backgroundColor: tones[tone].background }]}
               >
-                <Text variant="bodyStrong" color={tone} numberOfLines={1}>
+                <Text variant="bodyStrong" color={tone} numberOfLines={1} adjustsFontSizeToFit>
                   {formatter.formatIdentifier(code)}
                 </Text>
                 <Text variant="caption" color={tone} numberOfLines={1} style={styles.status}>
@@ -65,6 +65,7 @@ export function FloorUnits({ floor, menu }: FloorUnitsProps) {
 
 const styles = StyleSheet.create({
   floor: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  label: { flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   tile: { paddingStart: spacing.sm, paddingVertical: 5, borderRadius: radii.input },

@@ -58,7 +58,13 @@ export function OccupancyCard({ counts, selectedStatus, onSelectStatus }: Occupa
             >
               <View style={styles.legend}>
                 <View style={[styles.dot, { backgroundColor: color }]} />
-                <Text variant="caption" color="muted">
+                <Text
+                  variant="caption"
+                  color="muted"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  style={styles.label}
+                >
                   {label}
                 </Text>
               </View>
@@ -78,5 +84,6 @@ const styles = StyleSheet.create({
   counts: { flexDirection: 'row', gap: spacing.sm },
   count: { flex: 1, alignItems: 'flex-start' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

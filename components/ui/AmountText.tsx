@@ -17,13 +17,21 @@ export function AmountText({
   amount,
   hideCurrency,
   variant = 'bodyStrong',
+  style,
   ...textProps
 }: AmountTextProps) {
   const { leading, fraction, trailing } = useFormatter().splitAmount(amount, { hideCurrency });
   const fractionSize = Math.round(typography[variant].fontSize * FRACTION_SCALE);
 
   return (
-    <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+    <Text
+      variant={variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      testID="amount"
+      {...textProps}
+      style={[styles.amount, style]}
+    >
       {leading}
       <NativeText style={[styles.fraction, { fontSize: fractionSize }]}>{fraction}</NativeText>
       {trailing}
@@ -32,5 +40,7 @@ export function AmountText({
 }
 
 const styles = StyleSheet.create({
+  // The font shrinks only in a bounded width, which a row gives only to a child that can shrink.
+  amount: { flexShrink: 1 },
   fraction: { fontFamily: fontFamilies.regular },
 });

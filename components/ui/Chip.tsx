@@ -42,7 +42,7 @@ export function Chip({ label, onPress, icon, isSelected = false, role = 'button'
         ]}
       >
         {icon && <Icon name={icon} color={labelColor} size={16} />}
-        <Text variant="label" color={labelColor} numberOfLines={1}>
+        <Text variant="label" color={labelColor} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -51,7 +51,8 @@ export function Chip({ label, onPress, icon, isSelected = false, role = 'button'
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  label: { flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

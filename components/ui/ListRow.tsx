@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   texts: { flex: 1 },
-  trailing: { alignItems: 'flex-end', gap: 2 },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
   accessory: { marginEnd: spacing.sm },
 });

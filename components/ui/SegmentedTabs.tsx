@@ -37,7 +37,13 @@ export function SegmentedTabs<Value>({ options, value, onChange }: SegmentedTabs
               isSelected && { backgroundColor: colors.surface, boxShadow: shadows.card },
             ]}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'muted'} isCentered>
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'muted'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -50,7 +56,8 @@ export function SegmentedTabs<Value>({ options, value, onChange }: SegmentedTabs
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.button, borderWidth: 1 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget - spacing.sm,
     paddingHorizontal: spacing.xs,

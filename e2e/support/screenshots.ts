@@ -61,6 +61,19 @@ async function waitForContent(page: Page, state: Scenario['state']) {
     await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
 }
 
+/** Does what `adjustsFontSizeToFit` does on a phone, which react-native-web ignores. */
+function shrinkAmountsToFit(page: Page) {
+  return page.getByTestId('amount').evaluateAll((amounts: HTMLElement[]) => {
+    for (const amount of amounts) {
+      for (let step = 0; step < 20 && amount.scrollWidth > amount.clientWidth; step += 1) {
+        for (const text of [amount, ...amount.querySelectorAll('span')]) {
+          text.style.fontSize = `${parseFloat(getComputedStyle(text).fontSize) * 0.95}px`;
+        }
+      }
+    }
+  });
+}
+
 async function captureScenario(page: Page, scenario: Scenario, variant, filePath: string) {
   const { path, account = 'owner', hasOpenCompany = true, state, interact } = scenario;
   const { language, appearance, width, height, isLong } = variant;
@@ -82,6 +95,7 @@ async function captureScenario(page: Page, scenario: Scenario, variant, filePath
   if (interact) await interact(page, await createInstance().init({ resources, lng: language }));
   if (state === 'offline') await page.context().setOffline(true);
   await waitForContent(page, state);
+  await shrinkAmountsToFit(page);
   await page.screenshot({ path: filePath });
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   expect(pageErrors).toEqual([]);

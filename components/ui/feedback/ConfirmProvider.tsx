@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { radii, spacing, useAppTheme } from '@/lib/theme';
@@ -37,10 +37,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const confirm = useCallback<Confirm>(
-    (confirmation) => new Promise((resolve) => setPending({ ...confirmation, resolve })),
-    [],
-  );
+  const confirm = useCallback<Confirm>((confirmation) => {
+    // The keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setPending({ ...confirmation, resolve }));
+  }, []);
 
   function closeDialog(isConfirmed: boolean) {
     pending?.resolve(isConfirmed);
