@@ -17,7 +17,7 @@ export function RegisterCompanyScreen(screenProps: RegisterCompanyScreenProps) {
   const { language } = useFormatter();
   const dispatch = useAppDispatch();
   const switchCompany = useSwitchCompany();
-  const [createCompany] = useCreateCompanyMutation();
+  const [createCompany, { data: createdCompany }] = useCreateCompanyMutation();
   const form = useZodForm(companySchema, {
     nameAr: '',
     nameEn: '',
@@ -37,7 +37,8 @@ export function RegisterCompanyScreen(screenProps: RegisterCompanyScreenProps) {
   }
 
   async function registerCompany(companyInput: CompanyValues) {
-    const company = await createCompany({ companyInput }).unwrap();
+    // A retry after `refreshUser` failed must not register the company again.
+    const company = createdCompany ?? (await createCompany({ companyInput }).unwrap());
     await dispatch(refreshUser());
     switchCompany(company.id);
   }

@@ -1,8 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { http, HttpResponse } from 'msw';
 
+import { server } from '@/tests/server';
 import { parties } from '@/tests/server/handlers/parties';
 import { addCompany, setMemberAccess, user } from '@/tests/server/handlers/session';
+import { API_URL } from '@/tests/server/http';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { fillField, press, pressChip, selectOption } from '@/tests/support/interactions';
 
@@ -43,6 +46,21 @@ describe('Register company', () => {
 
     await screen.findByRole('button', { name: 'Switch company: Khor Properties' });
     expect(user.memberships[1].company.currency).toBe('KWD');
+  });
+
+  it('registers one company when the connection drops after its creation', async () => {
+    await renderScreen('/companies/new');
+    await fillCompanyNames();
+    await pressChip('UAE');
+    server.use(http.get(`${API_URL}/me`, () => HttpResponse.error()));
+    await press('Register company');
+    await screen.findByText(/reach/);
+    server.resetHandlers();
+
+    await press('Register company');
+
+    await screen.findByRole('button', { name: 'Switch company: Khor Properties' });
+    expect(user.memberships).toHaveLength(2);
   });
 });
 
