@@ -2,6 +2,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 
+import { removeDirectionMarks } from '@/lib/format/bidi';
 import { parseDecimalInput, toWesternDigits } from '@/lib/format/digits';
 import type { TranslationKey } from '@/lib/i18n';
 
@@ -29,16 +30,22 @@ export function createOptionalSchema<Output>(schema: z.ZodType<Output, string>) 
 
 /** For a code or number that is stored with Western digits and its leading zeros. */
 export function createIdentifierSchema(maxLength = 40) {
-  return createTextSchema(maxLength).transform(toWesternDigits);
+  return z
+    .string()
+    .transform((text) => toWesternDigits(removeDirectionMarks(text)))
+    .pipe(createTextSchema(maxLength));
 }
 
-export const emailSchema = createTextSchema(254).pipe(
+export const emailSchema = createIdentifierSchema(254).pipe(
   z.email(toMessageKey('errors.fieldErrorCodes.invalid_email')),
 );
 
-export const phoneSchema = createIdentifierSchema(30).pipe(
-  z.string().regex(/^\+?[\d\s()-]{5,}$/, toMessageKey('errors.fieldErrorCodes.invalid_phone')),
-);
+/** A number copied from a contact has non-breaking spaces and hyphens. */
+export const phoneSchema = createIdentifierSchema(30)
+  .transform((text) => text.replace(/\s/g, ' ').replace(/\u2011/g, '-'))
+  .pipe(
+    z.string().regex(/^\+?[\d\s()-]{5,}$/, toMessageKey('errors.fieldErrorCodes.invalid_phone')),
+  );
 
 /** For `DateField`, `TimeField` and `SelectField`, whose empty value is ''. */
 export const selectionSchema = z.string().min(1, REQUIRED);

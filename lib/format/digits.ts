@@ -1,3 +1,5 @@
+import { removeDirectionMarks } from './bidi';
+
 const ARABIC_INDIC_ZERO = 0x0660;
 const PERSIAN_ZERO = 0x06f0;
 const DECIMAL_INPUT = /^(-?)(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d*))?$/;
@@ -18,8 +20,7 @@ export function toArabicIndicDigits(text: string): string {
  * A comma only groups thousands, so "1,5" is rejected instead of being read as 15.
  */
 export function parseDecimalInput(text: string): string | null {
-  const normalizedText = toWesternDigits(text)
-    .replace(/[\u061C\u200E\u200F\u2066-\u2069]/g, '')
+  const normalizedText = toWesternDigits(removeDirectionMarks(text))
     .replace(/٫/g, '.')
     .replace(/[٬،]/g, ',')
     .trim();

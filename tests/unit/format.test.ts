@@ -1,6 +1,6 @@
 import { getToday, splitTimestamp, toTimestamp } from '@/lib/dates';
 import { createFormatter, parseDecimalInput } from '@/lib/format';
-import { createAmountSchema } from '@/lib/validation';
+import { createAmountSchema, emailSchema, phoneSchema } from '@/lib/validation';
 
 const KUWAIT = { country: 'KW', currency: 'KWD', currencyDecimals: 3, utcOffsetMinutes: 180 };
 const UAE = { country: 'AE', currency: 'AED', currencyDecimals: 2, utcOffsetMinutes: 240 };
@@ -82,5 +82,15 @@ describe('dates', () => {
       date: '2027-02-22',
       time: '01:00',
     });
+  });
+});
+
+describe('pasted text', () => {
+  it('accepts a phone number copied from a contact', () => {
+    expect(phoneSchema.parse('\u202A+965\u00A05550\u20111201\u202C')).toBe('+965 5550-1201');
+  });
+
+  it('accepts an email address copied from a right-to-left screen', () => {
+    expect(emailSchema.parse('\u2066dana@example.com\u2069 ')).toBe('dana@example.com');
   });
 });
