@@ -1,8 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#1565C0';
-const CAMERA_PURPOSE = 'Liwan uses the camera to attach photos and videos to your records.';
-const MICROPHONE_PURPOSE = 'Liwan records sound with the videos that you attach.';
+const CAMERA_PURPOSE = 'Liwan uses the camera to attach photos to your records.';
 const PHOTOS_PURPOSE = 'Liwan attaches the photos and videos that you choose to your records.';
 
 const variant = process.env.APP_VARIANT ?? 'development';
@@ -50,7 +49,8 @@ const config: ExpoConfig = {
       'expo-camera',
       {
         cameraPermission: CAMERA_PURPOSE,
-        microphonePermission: MICROPHONE_PURPOSE,
+        microphonePermission: false,
+        recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },
     ],
@@ -59,7 +59,7 @@ const config: ExpoConfig = {
       {
         photosPermission: PHOTOS_PURPOSE,
         cameraPermission: CAMERA_PURPOSE,
-        microphonePermission: MICROPHONE_PURPOSE,
+        microphonePermission: false,
       },
     ],
     [
