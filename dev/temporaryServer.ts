@@ -12,8 +12,6 @@ const POLL_INTERVAL_MS = 200;
 
 export interface TemporaryServer {
   apiUrl: string;
-  /** The file with everything that the server prints, which includes its mail. */
-  logPath: string;
   stop: () => Promise<void>;
 }
 
@@ -55,5 +53,5 @@ export async function startTemporaryServer({ hasDemoData = false } = {}): Promis
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  return { apiUrl, logPath, stop };
+  return { apiUrl, stop };
 }

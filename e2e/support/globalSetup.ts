@@ -31,7 +31,6 @@ export default async function startServers() {
   await once(previewServer, 'listening');
 
   process.env.E2E_API_URL = apiServer.apiUrl;
-  process.env.E2E_SERVER_LOG = apiServer.logPath;
   process.env.E2E_PREVIEW_URL = `http://127.0.0.1:${previewServer.address().port}`;
 
   return async () => {

@@ -3,5 +3,4 @@ import { startTemporaryServer } from '../../../dev/temporaryServer';
 export default async function startServer() {
   globalThis.temporaryServer = await startTemporaryServer();
   process.env.ACCEPTANCE_API_URL = globalThis.temporaryServer.apiUrl;
-  process.env.ACCEPTANCE_SERVER_LOG = globalThis.temporaryServer.logPath;
 }
