@@ -807,6 +807,14 @@ const injectedRtkApi = api
         }),
         providesTags: ['Receipt'],
       }),
+      voidReceipt: build.mutation<VoidReceiptApiResponse, VoidReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/receipts/${encodeURIComponent(String(queryArg.id))}/void`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Receipt'],
+      }),
       initializeLedger: build.mutation<InitializeLedgerApiResponse, InitializeLedgerApiArg>({
         query: (queryArg) => ({
           url: `/ledger/initialize`,
@@ -1300,14 +1308,6 @@ const injectedRtkApi = api
       getReceipt: build.query<GetReceiptApiResponse, GetReceiptApiArg>({
         query: (queryArg) => ({ url: `/receipts/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['Receipt'],
-      }),
-      voidReceipt: build.mutation<VoidReceiptApiResponse, VoidReceiptApiArg>({
-        query: (queryArg) => ({
-          url: `/receipts/${encodeURIComponent(String(queryArg.id))}/void`,
-          method: 'POST',
-          body: queryArg.body,
-        }),
-        invalidatesTags: ['Receipt'],
       }),
       getReceiptVoucher: build.query<GetReceiptVoucherApiResponse, GetReceiptVoucherApiArg>({
         query: (queryArg) => ({
@@ -2154,6 +2154,11 @@ export type ListReceiptsApiArg = {
   contractId?: string | null;
   chequeId?: string | null;
 };
+export type VoidReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
+export type VoidReceiptApiArg = {
+  id: string;
+  body: VoidInput | null;
+};
 export type InitializeLedgerApiResponse =
   | (/** status 200 Successful Response */ LedgerSettingsResponse | AcceptedJob)
   | /** status 202 Accepted */ AcceptedJob;
@@ -2484,11 +2489,6 @@ export type VoidFeeApiArg = {
 export type GetReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
 export type GetReceiptApiArg = {
   id: string;
-};
-export type VoidReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
-export type VoidReceiptApiArg = {
-  id: string;
-  body: VoidInput | null;
 };
 export type GetReceiptVoucherApiResponse = /** status 200 Successful Response */ Blob;
 export type GetReceiptVoucherApiArg = {
@@ -3713,6 +3713,9 @@ export type PageReceiptSummary = {
   items: ReceiptSummary[];
   nextCursor: string | null;
 };
+export type VoidInput = {
+  reason?: string | null;
+};
 export type LedgerSettingsResponse = {
   ledgerStartDate: string | null;
   lockDate: string | null;
@@ -4185,9 +4188,6 @@ export type FeeInput = {
   /** Today or earlier. Default: today. */
   dueDate?: string | null;
   description?: string | null;
-};
-export type VoidInput = {
-  reason?: string | null;
 };
 export type TenantStatementRow = {
   id: string;
@@ -4664,6 +4664,7 @@ export const {
   useCreateReceiptMutation,
   useListReceiptsQuery,
   useLazyListReceiptsQuery,
+  useVoidReceiptMutation,
   useInitializeLedgerMutation,
   useGetLedgerSettingsQuery,
   useLazyGetLedgerSettingsQuery,
@@ -4752,7 +4753,6 @@ export const {
   useVoidFeeMutation,
   useGetReceiptQuery,
   useLazyGetReceiptQuery,
-  useVoidReceiptMutation,
   useGetReceiptVoucherQuery,
   useLazyGetReceiptVoucherQuery,
   useGetTenantStatementQuery,

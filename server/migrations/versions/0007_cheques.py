@@ -255,6 +255,7 @@ def upgrade() -> None:
             "status",
             "contract_id",
             "bounce_date",
+            "charge_due_date",
         ],
         postgresql_where=sa.text(
             "(cheques.status IN ('pending', 'deposited') OR cheques.status = 'bounced' AND cheques.bounce_resolution IS NULL)"

@@ -1,5 +1,6 @@
 import pytest
 
+from liwan.cheques.entries import backfill_cheque_entries
 from tests.support.actor import get_error, get_field_errors
 from tests.support.cheques import (
     build_cheque_body,
@@ -130,6 +131,19 @@ def test_initializing_the_ledger_posts_earlier_cheques_once(server, owner):
 
     balances = get_balances(server, owner)
     assert (balances["1120"], balances["1900"]) == (550, -100)
+
+
+def test_later_backfill_keeps_a_posted_cheque_in_its_account(server, owner):
+    initialize_ledger(owner)
+    bank_account = create_bank_account(owner)
+    create_cheque(owner, "cleared")
+    account = owner.create("/accounts", {"code": "1121", "name": "KFH", "type": "asset"})
+    path = f"/bank-accounts/{bank_account['id']}"
+    owner.request("PATCH", path, {"accountId": account["id"]}).raise_for_status()
+
+    server.call_service(owner, backfill_cheque_entries)
+
+    assert get_balances(server, owner) == {"1120": 450, "1900": -450}
 
 
 def test_clearing_in_a_locked_period_is_refused(owner):

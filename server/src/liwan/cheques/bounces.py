@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import exists, update
+from sqlalchemy import Update, exists, update
 from sqlalchemy.orm import aliased
 
 from liwan.cheques.conditions import IS_PAID_OTHERWISE
@@ -62,24 +62,35 @@ async def reopen_unreplaced_bounces(
     )
 
 
+def build_resolution_update(context: CompanyContext, resolution: BounceResolution | None) -> Update:
+    return (
+        update(Cheque)
+        .filter_by(company_id=context.company.id, direction="in", status="bounced")
+        .values(bounce_resolution=resolution, version=Cheque.version + 1)
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def reopen_unpaid_bounces(
+    context: CompanyContext, contract_id: uuid.UUID | None = None
+) -> None:
+    """Clear each stored `paid` that no longer holds, on one lease or on all of them."""
+    statement = build_resolution_update(context, None).where(
+        Cheque.bounce_resolution == "paid", ~IS_PAID_OTHERWISE
+    )
+    if contract_id:
+        statement = statement.where(Cheque.contract_id == contract_id)
+    await context.session.execute(statement)
+
+
 async def store_paid_bounces(context: CompanyContext) -> None:
-    """Store `paid` as the resolution where it holds, and clear it where a void has undone it.
+    """Store `paid` as the resolution where it holds, and clear it where it no longer does.
 
     Reads derive it for the bounces without a resolution, so this keeps those few.
     """
-    statement = (
-        update(Cheque)
-        .filter_by(company_id=context.company.id, direction="in", status="bounced")
-        .values(version=Cheque.version + 1)
-        .execution_options(synchronize_session=False)
-    )
     await context.session.execute(
-        statement.where(Cheque.bounce_resolution.is_(None), IS_PAID_OTHERWISE).values(
-            bounce_resolution="paid"
+        build_resolution_update(context, "paid").where(
+            Cheque.bounce_resolution.is_(None), IS_PAID_OTHERWISE
         )
     )
-    await context.session.execute(
-        statement.where(Cheque.bounce_resolution == "paid", ~IS_PAID_OTHERWISE).values(
-            bounce_resolution=None
-        )
-    )
+    await reopen_unpaid_bounces(context)

@@ -32,13 +32,22 @@ IS_LEASE_CHEQUE = and_(
     Cheque.direction == literal_column("'in'"),
     select_label(Contract.unit_id, Cheque.contract_id).is_not(None),
 )
-# Charges that fell due after the bounce do not count, or each of them would reopen it.
-HAS_UNPAID_RENT = (
+# Later charges do not count, or each of them would reopen the bounce. A cheque can bounce before
+# its own charge falls due, such as the one handed over at signing.
+LAST_COVERED_DUE_DATE = func.greatest(
+    Cheque.bounce_date,
+    Cheque.due_date,
+    Cheque.charge_due_date,
+    select_label(Contract.start_date, Cheque.contract_id),
+)
+# A draft has no `UnpaidItem` rows, although none of its rent is paid.
+IS_DRAFT_CHEQUE = select_label(Contract.status, Cheque.contract_id) == literal_column("'draft'")
+HAS_UNPAID_RENT = IS_DRAFT_CHEQUE | (
     exists()
     .where(
         UnpaidItem.company_id == Cheque.company_id,
         UnpaidItem.contract_id == Cheque.contract_id,
-        UnpaidItem.due_date <= func.greatest(Cheque.bounce_date, Cheque.due_date),
+        UnpaidItem.due_date <= LAST_COVERED_DUE_DATE,
     )
     .correlate(Cheque)
 )

@@ -14,6 +14,7 @@ from liwan.core.models import select_label
 from liwan.core.paging import fetch_rows
 from liwan.ledger.automatic import AutomaticEntry, AutomaticLine, post_automatic_entries
 from liwan.ledger.chart import BANK, SUSPENSE
+from liwan.ledger.models import JournalEntry
 from liwan.rent.models import Receipt, SettlementItem
 
 BACKFILL_BATCH_SIZE = 2000
@@ -64,7 +65,13 @@ async def post_cheque_entries(context: CompanyContext, cheque_ids: Sequence[uuid
 
 
 async def backfill_cheque_entries(context: CompanyContext) -> None:
-    """Post the entries of the cheques that cleared before the ledger was initialized."""
+    """Post the entries of the cheques that cleared before the ledger was initialized.
+
+    A posted cheque is left out, because its bank account may name another ledger account by now.
+    """
+    has_entry = exists().where(
+        JournalEntry.company_id == Cheque.company_id, JournalEntry.source_id == Cheque.id
+    )
     has_receipt = exists().where(
         Receipt.company_id == Cheque.company_id, Receipt.cheque_id == Cheque.id
     )
@@ -74,7 +81,7 @@ async def backfill_cheque_entries(context: CompanyContext) -> None:
     result = await context.session.scalars(
         select(Cheque.id)
         .filter_by(company_id=context.company.id, status="cleared")
-        .where(~has_receipt, ~has_refund)
+        .where(~has_receipt, ~has_refund, ~has_entry)
         .order_by(Cheque.clearing_date)
     )
     cheque_ids = result.all()

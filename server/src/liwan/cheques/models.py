@@ -19,6 +19,7 @@ IS_OPEN = f"(cheques.status IN ('pending', 'deposited') OR {IS_UNRESOLVED_BOUNCE
 
 LIST_ORDER = ("due_date", "number", "id")
 FILTER_COLUMNS = ["amount", "purpose", "bank", "search_text"]
+BOUNCE_COLUMNS = ["status", "contract_id", "bounce_date", "charge_due_date"]
 
 
 def build_reference_index(column_name: str) -> Index:
@@ -62,7 +63,7 @@ class Cheque(Versioned, CompanyRecord):
             "company_id",
             "direction",
             *LIST_ORDER,
-            postgresql_include=[*FILTER_COLUMNS, "status", "contract_id", "bounce_date"],
+            postgresql_include=[*FILTER_COLUMNS, *BOUNCE_COLUMNS],
             postgresql_where=text(IS_OPEN),
         ),
         Index(

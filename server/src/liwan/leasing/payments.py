@@ -1,13 +1,14 @@
-"""Records receipts that staff enter, into the company's bank accounts."""
+"""The receipt writes that also involve a bank account or a cheque."""
 
 import uuid
 
 from liwan.bank_accounts.models import BankAccount
+from liwan.cheques.bounces import reopen_unpaid_bounces
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError
 from liwan.core.records import get_referenced_record
 from liwan.rent.models import PaymentMethod
-from liwan.rent.receipts import NewReceipt, record_receipts
+from liwan.rent.receipts import NewReceipt, record_receipts, void_receipt
 from liwan.rent.schemas import ReceiptInput
 
 
@@ -26,3 +27,9 @@ async def create_receipt(context: CompanyContext, body: ReceiptInput) -> uuid.UU
     account_id = bank_account.account_id if bank_account else None
     [receipt_id] = await record_receipts(context, [NewReceipt(**dict(body), account_id=account_id)])
     return receipt_id
+
+
+async def void_payment(context: CompanyContext, receipt_id: uuid.UUID, reason: str | None) -> None:
+    """Void a receipt, and reopen the bounces that it had resolved."""
+    receipt = await void_receipt(context, receipt_id, reason)
+    await reopen_unpaid_bounces(context, receipt.contract_id)

@@ -38,7 +38,7 @@ from liwan.ledger.access import CanCreate as CanCreateAccounting
 from liwan.ledger.periods import load_ledger_periods
 from liwan.ledger.schemas import LedgerInitializationInput, LedgerSettingsResponse
 from liwan.rent.queries import get_receipt
-from liwan.rent.schemas import ReceiptInput, ReceiptResponse
+from liwan.rent.schemas import ReceiptInput, ReceiptResponse, VoidInput
 
 router = create_router("/contracts", "Contract")
 schedule_router = create_router("/schedule-preview", "SchedulePreview")
@@ -137,6 +137,14 @@ async def settle_contract(
 @receipt_router.post("", status_code=201, response_model=ReceiptResponse)
 async def create_receipt(context: CanCreatePayments, body: ReceiptInput) -> object:
     return await get_receipt(context, await payments.create_receipt(context, body))
+
+
+@receipt_router.post("/{id}/void", response_model=ReceiptResponse)
+async def void_receipt(
+    context: CanEditPayments, id: uuid.UUID, body: VoidInput | None = None
+) -> object:
+    await payments.void_payment(context, id, body.reason if body else None)
+    return await get_receipt(context, id)
 
 
 @ledger_router.post("/initialize", responses={202: {"model": AcceptedJob}})

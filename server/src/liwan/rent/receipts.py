@@ -75,7 +75,9 @@ async def insert_receipts(
     return receipt_ids
 
 
-async def void_receipt(context: CompanyContext, receipt_id: uuid.UUID, reason: str | None) -> None:
+async def void_receipt(
+    context: CompanyContext, receipt_id: uuid.UUID, reason: str | None
+) -> Receipt:
     receipt = await get_record(context, Receipt, receipt_id)
     contracts = [await lock_contract(context, receipt.contract_id)]
     await context.session.refresh(receipt)
@@ -98,6 +100,7 @@ async def void_receipt(context: CompanyContext, receipt_id: uuid.UUID, reason: s
     if receipt.purpose == "deposit":
         contracts = await plan_deposit_moves(context, contracts)
     await synchronize_leases(context, contracts)
+    return receipt
 
 
 async def add_to_collections(
