@@ -19,6 +19,7 @@ def upgrade() -> None:
         "cheques",
         ["company_id", "due_date", "number", "id"],
         unique=False,
+        postgresql_include=["amount", "purpose", "bank", "search_text"],
     )
     op.create_foreign_key(
         op.f("cheques_company_id_account_id_fkey"),

@@ -48,7 +48,8 @@ class Cheque(Versioned, CompanyRecord):
             "AND (cancellation_date IS NOT NULL) = (status = 'cancelled')",
             name="step_dates",
         ),
-        Index(None, "company_id", *LIST_ORDER),
+        # Were it the smallest index, the planner would also take it for a status filter.
+        Index(None, "company_id", *LIST_ORDER, postgresql_include=FILTER_COLUMNS),
         Index(None, "company_id", "direction", *LIST_ORDER, postgresql_include=FILTER_COLUMNS),
         Index(
             "cheques_by_status_index",

@@ -3,14 +3,14 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import Select, null, select
+from sqlalchemy import Select, any_, func, null, select
 from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract, ContractParty, build_successor_condition
 from liwan.contracts.schemas import ContractFilter, ContractQuery
 from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
-from liwan.core.paging import RowPage, fetch_page, fetch_rows
+from liwan.core.paging import RowPage, apply_page, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
 from liwan.core.text import build_search_condition
 from liwan.parties.models import Party
@@ -82,6 +82,15 @@ def select_contracts(context: CompanyContext, query: ContractFilter) -> Select[*
 
 async def list_contracts(context: CompanyContext, query: ContractQuery) -> RowPage:
     statement = select_contracts(context, query)
+    if query.search:
+        # Finding the numbers first reads only the index, however few contracts match.
+        numbers = apply_page(
+            statement.with_only_columns(Contract.number), query, [Contract.number], descending=True
+        )
+        statement = SELECT_SUMMARIES.where(
+            Contract.company_id == context.company.id,
+            Contract.number == any_(func.array(numbers.correlate(None).scalar_subquery())),
+        )
     return await fetch_page(
         context.session, statement, query, order_by=[Contract.number], descending=True
     )

@@ -2,8 +2,7 @@
 
 import uuid
 
-from sqlalchemy import ForeignKey
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ForeignKey, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.context import CompanyContext
@@ -18,19 +17,21 @@ class Counter(Base):
     last_number: Mapped[int]
 
 
+INCREMENT_COUNTER = text("""
+    INSERT INTO counters (company_id, name, last_number) VALUES (:company_id, :name, :count)
+    ON CONFLICT (company_id, name)
+    DO UPDATE SET last_number = counters.last_number + excluded.last_number
+    RETURNING last_number
+""")
+
+
 async def allocate_numbers(context: CompanyContext, name: str, count: int = 1) -> range:
     """Allocate `count` consecutive numbers of the counter `name`.
 
     The counter's row stays locked until the transaction ends, so a rollback leaves no gap.
     """
-    result = await context.session.execute(
-        insert(Counter)
-        .values(company_id=context.company.id, name=name, last_number=count)
-        .on_conflict_do_update(
-            index_elements=[Counter.company_id, Counter.name],
-            set_={"last_number": Counter.last_number + count},
-        )
-        .returning(Counter.last_number)
-    )
+    parameters = {"company_id": context.company.id, "name": name, "count": count}
+    await context.session.flush()
+    result = await context.session.execute(INCREMENT_COUNTER, parameters)
     last_number = result.scalar_one()
     return range(last_number - count + 1, last_number + 1)

@@ -6,8 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from fastapi import Request, Response
-from sqlalchemy import select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -25,6 +24,18 @@ class IdempotencyKey(Base):
     media_type: Mapped[str | None]
     response_body: Mapped[bytes | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+
+
+INSERT_KEY = text("""
+    INSERT INTO idempotency_keys (key_hash, user_id, request_hash, created_at)
+    VALUES (:key_hash, :user_id, :request_hash, :now)
+    ON CONFLICT DO NOTHING RETURNING key_hash
+""")
+SAVE_RESPONSE = text("""
+    UPDATE idempotency_keys
+    SET status_code = :status_code, media_type = :media_type, response_body = :body
+    WHERE key_hash = :key_hash
+""")
 
 
 class RepeatedRequestError(Exception):
@@ -74,12 +85,8 @@ async def claim_idempotency_key(
     body = body_digest or await request.body()
     request_hash = hashlib.sha256(request.scope["query_string"] + body).digest()
 
-    inserted_hash = await session.scalar(
-        insert(IdempotencyKey)
-        .values(key_hash=key_hash, user_id=user_id, request_hash=request_hash)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyKey.key_hash)
-    )
+    parameters = {"key_hash": key_hash, "user_id": user_id, "request_hash": request_hash}
+    inserted_hash = await session.scalar(INSERT_KEY, parameters | {"now": get_current_time()})
     if inserted_hash is not None:
         request.state.claimed_key = ClaimedKey(session, key_hash)
         return
@@ -97,13 +104,10 @@ async def store_idempotent_response(request: Request, response: Response) -> Non
     claimed_key: ClaimedKey | None = getattr(request.state, "claimed_key", None)
     if claimed_key is None:
         return
-    await claimed_key.session.execute(
-        update(IdempotencyKey)
-        .filter_by(key_hash=claimed_key.key_hash)
-        .values(
-            status_code=response.status_code,
-            media_type=response.media_type,
-            response_body=bytes(response.body),
-        )
-        .execution_options(synchronize_session=False)
-    )
+    parameters = {
+        "key_hash": claimed_key.key_hash,
+        "status_code": response.status_code,
+        "media_type": response.media_type,
+        "body": bytes(response.body),
+    }
+    await claimed_key.session.execute(SAVE_RESPONSE, parameters)

@@ -55,18 +55,28 @@ async def fetch_page(
     `order_by` lists non-null columns that together are unique and that `statement` selects. For
     a deep page to cost the same as the first, an index must end with them.
     """
+    rows = await fetch_rows(session, apply_page(statement, query, order_by, descending=descending))
+    if len(rows) <= query.limit:
+        return RowPage(rows, None)
+    rows.pop()
+    return RowPage(rows, encode_cursor([rows[-1][column.key] for column in order_by]))
+
+
+def apply_page(
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    order_by: Sequence[Any],
+    *,
+    descending: bool,
+) -> Select[*tuple[Any, ...]]:
+    """Restrict `statement` to the page, plus one row that shows whether another page follows."""
     if query.cursor is not None:
         key = tuple_(*order_by)
         last_key = tuple_(*decode_cursor(query.cursor, order_by))
         statement = statement.where(key < last_key if descending else key > last_key)
     statement = statement.order_by(*(c.desc() if descending else c for c in order_by))
     # With a literal LIMIT, PostgreSQL reuses the prepared plan and skips planning.
-    rows = await fetch_rows(session, statement.limit(literal_column(str(query.limit + 1))))
-
-    if len(rows) <= query.limit:
-        return RowPage(rows, None)
-    rows.pop()
-    return RowPage(rows, encode_cursor([rows[-1][column.key] for column in order_by]))
+    return statement.limit(literal_column(str(query.limit + 1)))
 
 
 async def fetch_rows(
