@@ -6,10 +6,9 @@ TEXTS: dict[Locale, dict[str, str]] = {
     "en": {
         "subject": "Join {company} on Liwan",
         "introduction": "{inviter} invited you to {company}.",
-        "sign_up": "Open the Liwan app and create an account with this email address.",
-        "sign_in": "Open the Liwan app and choose the company from the list at the top.",
+        "sign_up": "Open the Liwan app and create an account with the address {email}.",
+        "sign_in": "Sign in to the Liwan app as {email} and choose the company at the top.",
         "footnote": "If you did not expect this invitation, you can ignore it.",
-        "email": "Email",
         "role": "Role",
         "owner": "Owner",
         "admin": "Admin",
@@ -19,10 +18,9 @@ TEXTS: dict[Locale, dict[str, str]] = {
     "ar": {
         "subject": "انضم إلى {company} على ليوان",
         "introduction": "وصلتك دعوة من {inviter} للانضمام إلى {company}.",
-        "sign_up": "افتح تطبيق ليوان وأنشئ حسابًا بهذا البريد الإلكتروني.",
-        "sign_in": "افتح تطبيق ليوان واختر الشركة من القائمة في أعلى الشاشة.",
+        "sign_up": "افتح تطبيق ليوان وأنشئ حسابًا بالبريد الإلكتروني {email}.",
+        "sign_in": "سجّل الدخول إلى تطبيق ليوان بالبريد {email} واختر الشركة من أعلى الشاشة.",
         "footnote": "إن لم تكن تتوقع هذه الدعوة فيمكنك تجاهلها.",
-        "email": "البريد الإلكتروني",
         "role": "الدور",
         "owner": "مالك الحساب",
         "admin": "مسؤول",
@@ -46,8 +44,8 @@ def build_invitation_mail(
         subject=texts["subject"].format(company=company_name),
         paragraphs=[
             texts["introduction"].format(inviter=isolate_text(inviter_name), company=company_name),
-            texts["sign_in" if has_account else "sign_up"],
+            texts["sign_in" if has_account else "sign_up"].format(email=isolate_text(email)),
         ],
-        tables=[MailTable([(texts["email"], email), (texts["role"], texts[role])])],
+        tables=[MailTable([(texts["role"], texts[role])])],
         footnote=texts["footnote"],
     )

@@ -8,7 +8,7 @@
 </head>
 <body style="margin:0;background:#F5F6F8">
 {# Webmail clients drop the attributes of html and body, so the direction is repeated here. #}
-<div dir="{{ direction }}" style="max-width:560px;margin:0 auto;padding:24px 16px;text-align:{{ start }};color:#111827;font:15px/24px 'IBM Plex Sans Arabic',Tahoma,Arial,sans-serif">
+<div dir="{{ direction }}" style="max-width:560px;margin:0 auto;padding:24px 16px;text-align:{{ start }};overflow-wrap:break-word;color:#111827;font:15px/24px 'IBM Plex Sans Arabic',Tahoma,Arial,sans-serif">
 <p style="margin:0 0 12px;color:#1565C0;font-size:19px;font-weight:700">{{ brand_name or product_name }}</p>
 <div style="padding:24px;background:#FFFFFF;border:1px solid #E5E7EB;border-radius:12px">
 <h1 style="margin:0;font-size:20px;line-height:30px">{{ mail.subject }}</h1>
@@ -22,11 +22,11 @@
 {% if table.title %}
 <h2 style="margin:20px 0 0;font-size:16px">{{ table.title }}</h2>
 {% endif %}
-<table role="presentation" width="100%" style="margin-top:12px;border-collapse:collapse;font:inherit">
+<table role="presentation" width="100%" style="margin-top:12px;border-collapse:collapse;table-layout:fixed;font:inherit">
 {% for label, value in table.rows %}
 <tr>
-<td style="padding:8px 0;border-top:1px solid #E5E7EB;color:#5F6775;text-align:{{ start }}">{{ label }}</td>
-<td style="padding:8px 0;border-top:1px solid #E5E7EB;font-weight:600;text-align:{{ end }}"><bdi>{{ value }}</bdi></td>
+<td style="padding:8px 0;padding-{{ end }}:12px;border-top:1px solid #E5E7EB;color:#5F6775;text-align:{{ start }}">{{ label }}</td>
+<td width="45%" style="padding:8px 0;border-top:1px solid #E5E7EB;font-weight:600;text-align:{{ end }}"><bdi>{{ value }}</bdi></td>
 </tr>
 {% endfor %}
 </table>
