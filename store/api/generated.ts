@@ -2787,6 +2787,7 @@ export type AuditEventResponse = {
   entity: string;
   entityId: string;
   parentId: string | null;
+  parentEntity: string | null;
   parentLabel: string | null;
   /** The record's name, code or number. */
   label: string | null;

@@ -1,4 +1,17 @@
-from tests.support.factories import create_contract, create_lease, create_party, create_unit
+import pytest
+
+from tests.support.attachments import create_attachment
+from tests.support.cheques import create_cheque
+from tests.support.factories import (
+    create_contract,
+    create_lease,
+    create_party,
+    create_unit,
+    get_relative_date,
+)
+from tests.support.rent import create_receipt
+
+CONTRACT_ENTITIES = {"contract", "contract_party", "attachment"}
 
 
 def list_activity(actor, contract):
@@ -57,7 +70,26 @@ def test_activity_includes_an_added_party(owner):
     owner.patch(f"/contracts/{contract['id']}", {"partyIds": party_ids})
 
     event = next(e for e in list_activity(owner, contract) if e["entity"] == "contract_party")
-    assert get_change(event, "partyId") == (None, "Guarantor")
+    assert (event["action"], event["label"]) == ("create", "Guarantor")
+
+
+def test_activity_names_a_removed_party(owner):
+    tenant, guarantor = create_party(owner), create_party(owner, name="Guarantor")
+    contract = create_contract(owner, partyIds=[tenant["id"], guarantor["id"]])
+
+    owner.patch(f"/contracts/{contract['id']}", {"partyIds": [tenant["id"]]})
+
+    event = next(e for e in list_activity(owner, contract) if e["entity"] == "contract_party")
+    assert (event["action"], event["label"]) == ("delete", "Guarantor")
+
+
+def test_event_names_its_record_and_its_parent_by_their_formatted_numbers(owner):
+    receipt = create_receipt(owner, create_lease(owner), "100", get_relative_date(0))
+
+    [event] = owner.list_items("/audit-events", entityId=receipt["id"])
+
+    assert event["label"] == "RV-0001"
+    assert (event["parentEntity"], event["parentLabel"]) == ("contract", "C-0001")
 
 
 def test_scheduled_change_has_the_system_source_and_no_user(server, owner, travel_to):
@@ -76,3 +108,25 @@ def test_member_sees_no_event_of_a_screen_without_permission(server, owner):
     member = server.add_member(owner, permissions={"audit": ["view"], "parties": ["view"]})
 
     assert {event["entity"] for event in member.list_items("/audit-events")} == {"party"}
+
+
+@pytest.mark.parametrize(
+    ("screen", "expected_entities"),
+    [
+        ("contracts", set()),
+        ("parties", {"party"}),
+        ("payments", {"charge", "receipt"}),
+        ("cheques", {"cheque"}),
+    ],
+)
+def test_activity_holds_only_the_screens_of_the_member(server, owner, screen, expected_entities):
+    lease = create_lease(owner)
+    owner.patch(f"/parties/{lease['partyIds'][0]}", {"name": "Noor Clinic"})
+    create_receipt(owner, lease, "100", get_relative_date(0))
+    create_cheque(owner, contractId=lease["id"])
+    create_attachment(owner, "contract", lease["id"])
+    member = server.add_member(owner, permissions={"contracts": ["view"], screen: ["view"]})
+
+    entities = {event["entity"] for event in list_activity(member, lease)}
+
+    assert entities == CONTRACT_ENTITIES | expected_entities

@@ -18,6 +18,17 @@ from tests.support.team import build_actor, sign_in
 ROUTES = [route for route in list_routes() if route.rules]
 ALL_PERMISSIONS = dict.fromkeys(SCREENS, ACTIONS)
 DENIED = (403, "permission_denied")
+ENTITIES_BY_SCREEN = {
+    "contracts": {"contract", "contract_party"},
+    "properties": {"building", "floor", "unit"},
+    "parties": {"party"},
+    "payments": {"charge", "receipt", "settlement_item"},
+    "cheques": {"cheque", "deposit_batch", "bank_account"},
+    "accounting": {"ledger_settings", "account", "journal_entry", "journal_line"},
+    "cases": {"case", "hearing", "case_event"},
+    "requests": {"request", "request_comment"},
+    "visits": {"visit"},
+}
 
 
 def parametrize_routes(is_selected=lambda route: True):
@@ -125,3 +136,17 @@ def test_list_holds_no_record_of_another_company(actors, demo_record_ids, route)
     text = call_route(actors["owner"], route).text
 
     assert [table for table, record_id in demo_record_ids.items() if record_id in text] == []
+
+
+@pytest.mark.parametrize("screen", ENTITIES_BY_SCREEN)
+def test_audit_log_holds_only_the_screen_of_the_member(server, demo_owner, screen):
+    member = server.add_member(demo_owner, permissions={"audit": ["view"], screen: ["view"]})
+
+    events = [
+        event
+        for entity in demo_owner.list_items("/audit-events/entities")
+        for event in member.list_items("/audit-events", entity=entity)
+    ]
+
+    entities = {e["parentEntity"] if e["entity"] == "attachment" else e["entity"] for e in events}
+    assert entities == ENTITIES_BY_SCREEN[screen]

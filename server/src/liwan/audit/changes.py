@@ -93,15 +93,14 @@ def parse_changes(entity: str, diff_json: str) -> list[dict[str, Any]]:
 
 
 async def add_changes(context: CompanyContext, events: list[dict[str, Any]]) -> None:
-    """Set `changes` and `parent_label` on each event row, and the `label` of a membership."""
+    """Set `changes` and `parent_label` on each event row, and a `label` that is not stored."""
     for event in events:
         event["changes"] = parse_changes(event["entity"], event["diff_json"])
     references = [c for event in events for c in event["changes"] if c["value_type"] == "reference"]
-    membership_events = [event for event in events if event["entity"] == "membership"]
     ids = [
         *(change[side] for change in references for side in ("old_value", "new_value")),
         *(event["parent_id"] for event in events),
-        *(event["entity_id"] for event in membership_events),
+        *(event["entity_id"] for event in events if event["entity"] == "membership"),
     ]
     labels = await fetch_labels(context, {str(record_id) for record_id in ids if record_id})
 
@@ -110,5 +109,8 @@ async def add_changes(context: CompanyContext, events: list[dict[str, Any]]) -> 
         change["new_value"] = labels.get(change["new_value"])
     for event in events:
         event["parent_label"] = labels.get(str(event["parent_id"]))
-    for event in membership_events:
-        event["label"] = labels[str(event["entity_id"])]
+        if event["entity"] == "membership":
+            event["label"] = labels[str(event["entity_id"])]
+        elif event["entity"] == "contract_party":
+            [party_change] = event["changes"]
+            event["label"] = party_change["new_value"] or party_change["old_value"]

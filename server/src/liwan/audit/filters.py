@@ -16,7 +16,7 @@ from liwan.core.text import build_search_condition
 def list_entities(context: CompanyContext) -> list[str]:
     if context.is_owner_or_admin:
         return sorted(model.audited_entity.name for model in list_models() if model.audited_entity)
-    return list_visible_entities(context)
+    return sorted(["attachment", *list_visible_entities(context)])
 
 
 async def list_authors(context: CompanyContext, query: SearchQuery) -> RowPage:

@@ -9,12 +9,25 @@ from liwan.auth.models import User
 from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
 
+NUMBER_PREFIXES = {
+    "contract": "C-",
+    "deposit_batch": "D-",
+    "journal_entry": "JE-",
+    "receipt": "RV-",
+    "request": "R-",
+}
+PADDED_NUMBER = func.lpad(AuditEvent.label, func.greatest(4, func.length(AuditEvent.label)), "0")
+# The trigger stores a record's number bare, and users know it as "C-0042".
+EVENT_LABEL = func.coalesce(
+    case(NUMBER_PREFIXES, value=AuditEvent.entity).concat(PADDED_NUMBER), AuditEvent.label
+)
+
 REFERENCED_ID = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).column_valued("referenced_id")
 # The log itself holds the last label of every record, deleted ones included.
 LAST_LABEL = (
-    select(AuditEvent.label)
+    select(EVENT_LABEL)
     .where(AuditEvent.company_id == bindparam("company_id"), AuditEvent.entity_id == REFERENCED_ID)
-    .order_by(AuditEvent.at.desc())
+    .order_by(AuditEvent.at.desc(), AuditEvent.sequence_number.desc())
     .limit(1)
     .correlate_except(AuditEvent)
 )

@@ -39,6 +39,7 @@ class AuditEventResponse(Schema):
     entity: str
     entity_id: uuid.UUID
     parent_id: uuid.UUID | None
+    parent_entity: str | None
     parent_label: str | None
     label: str | None = Field(description="The record's name, code or number.")
     action: AuditAction

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, Text, case, cast, exists, or_, select
 from sqlalchemy.orm import aliased
 
 from liwan.audit.changes import add_changes
+from liwan.audit.labels import EVENT_LABEL
 from liwan.audit.models import AuditEvent
 from liwan.audit.schemas import AuditQuery
 from liwan.auth.models import User
@@ -15,21 +16,6 @@ from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import get_record
 from liwan.maintenance.models import Visit
 from liwan.maintenance.visibility import build_visit_condition, is_restricted_technician
-
-SELECT_EVENTS = select(
-    AuditEvent.id,
-    AuditEvent.entity,
-    AuditEvent.entity_id,
-    AuditEvent.parent_id,
-    AuditEvent.label,
-    AuditEvent.action,
-    AuditEvent.at,
-    AuditEvent.sequence_number,
-    AuditEvent.source,
-    AuditEvent.user_id,
-    select(User.display_name).where(User.id == AuditEvent.user_id).label("user_name"),
-    cast(AuditEvent.diff, Text).label("diff_json"),
-)
 
 PARENT_EVENT = aliased(AuditEvent)
 PARENT_ENTITY = (
@@ -43,6 +29,22 @@ PARENT_ENTITY = (
 )
 # The entity whose screen shows the event. For an attachment, that is its parent.
 GOVERNING_ENTITY = case((AuditEvent.entity == "attachment", PARENT_ENTITY), else_=AuditEvent.entity)
+
+SELECT_EVENTS = select(
+    AuditEvent.id,
+    AuditEvent.entity,
+    AuditEvent.entity_id,
+    AuditEvent.parent_id,
+    PARENT_ENTITY.label("parent_entity"),
+    EVENT_LABEL.label("label"),
+    AuditEvent.action,
+    AuditEvent.at,
+    AuditEvent.sequence_number,
+    AuditEvent.source,
+    AuditEvent.user_id,
+    select(User.display_name).where(User.id == AuditEvent.user_id).label("user_name"),
+    cast(AuditEvent.diff, Text).label("diff_json"),
+)
 
 
 def list_visible_entities(context: CompanyContext) -> list[str]:
