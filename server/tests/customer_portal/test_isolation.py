@@ -28,14 +28,14 @@ QUERY_VALUES = {"parentType": "request", "month": "2027-01"}
 
 
 @dataclass(frozen=True)
-class Stranger:
+class OtherTenant:
     """Another tenant, with the id of one record of each kind, by entity."""
 
     tenant: Tenant
     ids: dict
 
 
-def add_stranger(server, owner, unit_id):
+def add_other_tenant(server, owner, unit_id):
     party = create_party(owner, name=f"{SECRET} Trading")
     tenant = add_tenant(server, owner, unitId=unit_id, partyIds=[party["id"]])
     actor, lease_id = tenant.actor, tenant.lease["id"]
@@ -57,7 +57,7 @@ def add_stranger(server, owner, unit_id):
         "receipt": owner.create("/receipts", receipt_body | {"reference": SECRET}),
     }
     ids = {entity: record["id"] for entity, record in records.items()}
-    return Stranger(tenant, ids | {"membership": actor.membership_id})
+    return OtherTenant(tenant, ids | {"membership": actor.membership_id})
 
 
 @pytest.fixture(params=["neighbour", "previous tenant"])
@@ -65,12 +65,12 @@ def tenants(request, server, owner, travel_to):
     travel_to(TODAY)
     floor = create_floor(owner)
     unit_id = create_unit(owner, floorId=floor["id"])["id"]
-    stranger = add_stranger(server, owner, unit_id)
+    other_tenant = add_other_tenant(server, owner, unit_id)
     if request.param == "neighbour":
         unit_id = create_unit(owner, floorId=floor["id"], code="102")["id"]
     else:
-        owner.create(f"/contracts/{stranger.ids['contract']}/terminate")
-    return add_tenant(server, owner, unitId=unit_id, startDate=TODAY).actor, stranger
+        owner.create(f"/contracts/{other_tenant.ids['contract']}/terminate")
+    return add_tenant(server, owner, unitId=unit_id, startDate=TODAY).actor, other_tenant
 
 
 def list_read_attempts(path, record_ids):
@@ -86,9 +86,9 @@ def list_read_attempts(path, record_ids):
     return [(path, params | extra) for extra in [{}, {"search": SECRET}, *filters]]
 
 
-def list_leaking_paths(actor, stranger):
-    secrets = [SECRET, *stranger.ids.values()]
-    record_ids = [*stranger.ids.values(), stranger.tenant.unit_id]
+def list_leaking_paths(actor, other_tenant):
+    secrets = [SECRET, *other_tenant.ids.values()]
+    record_ids = [*other_tenant.ids.values(), other_tenant.tenant.unit_id]
     leaking_paths = set()
     for path in READ_PATHS:
         for url, params in list_read_attempts(path, record_ids):
@@ -101,16 +101,16 @@ def list_leaking_paths(actor, stranger):
 
 
 def test_no_read_route_returns_their_records(tenants):
-    customer, stranger = tenants
+    customer, other_tenant = tenants
 
-    assert list_leaking_paths(customer, stranger) == set()
+    assert list_leaking_paths(customer, other_tenant) == set()
 
 
 def test_same_reads_find_the_records_for_their_own_tenant(server, owner, travel_to):
     travel_to(TODAY)
-    stranger = add_stranger(server, owner, create_unit(owner)["id"])
+    other_tenant = add_other_tenant(server, owner, create_unit(owner)["id"])
 
-    paths = list_leaking_paths(stranger.tenant.actor, stranger)
+    paths = list_leaking_paths(other_tenant.tenant.actor, other_tenant)
 
     assert paths >= {"/visits", "/charges", "/receipts/{id}", "/attachments/{id}/content"}
 
@@ -122,8 +122,8 @@ def test_calendar_marks_none_of_their_visits(tenants):
 
 
 def test_no_write_route_touches_their_records(tenants):
-    customer, stranger = tenants
-    ids = stranger.ids
+    customer, other_tenant = tenants
+    ids = other_tenant.ids
     visit_body = {"requestId": ids["request"], "start": MONDAY_MORNING}
 
     responses = {
@@ -142,8 +142,8 @@ def test_no_write_route_touches_their_records(tenants):
 
 
 def test_no_live_event_names_their_records(server, owner, tenants):
-    customer, stranger = tenants
-    ids = stranger.ids
+    customer, other_tenant = tenants
+    ids = other_tenant.ids
 
     with open_event_socket(server, customer) as socket:
         owner.create(f"/requests/{ids['request']}/start")

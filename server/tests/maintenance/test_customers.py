@@ -52,7 +52,8 @@ def test_former_tenant_cannot_book_through_an_old_request(owner, tenant):
 
     response = tenant.actor.post("/visits", {"requestId": request["id"], "start": MONDAY_MORNING})
 
-    assert get_field_errors(response) == {"requestId": "not_found"}
+    assert get_field_errors(response) == {"requestId": "not_allowed"}
+    assert response.json()["params"] == {"reason": "lease_ended"}
 
 
 def test_former_tenant_sees_no_later_visit_for_an_old_request(owner, tenant):

@@ -114,6 +114,15 @@ def test_customer_cannot_be_the_technician(owner, tenant):
     assert get_field_errors(response) == {"technicianId": "not_found"}
 
 
+def test_technician_who_cannot_view_visits_is_refused(server, owner):
+    member = server.add_member(owner, permissions={"cheques": ["view"]}, is_technician=True)
+    body = {"technicianId": member.membership_id}
+
+    response = post_action(owner, create_visit(owner), "confirm", body)
+
+    assert get_field_errors(response) == {"technicianId": "not_allowed"}
+
+
 @pytest.mark.parametrize(("time", "conflict_count"), [("09:00", 0), ("09:01", 1), ("11:00", 0)])
 def test_visits_less_than_an_hour_apart_conflict(owner, technician, time, conflict_count):
     create_visit(owner, technicianId=technician.membership_id)

@@ -52,7 +52,7 @@ async def add_demo_data(context: CompanyContext) -> None:
         await add_batch(context, ("unit", unit_id), "صور الوحدة بعد الصبغ", PHOTOS)
 
     request_ids = await context.session.scalars(
-        select(ServiceRequest.id).order_by(ServiceRequest.number.desc()).limit(2)
+        select(ServiceRequest.id).where(ServiceRequest.status == "in_progress")
     )
     for request_id in request_ids.all():
         first_photos = dict(list(PHOTOS.items())[:2])

@@ -35,20 +35,30 @@ def check_supervisor(context: CompanyContext) -> None:
 async def check_technician(context: CompanyContext, membership_id: uuid.UUID) -> None:
     if context.is_customer:
         raise ApiError("permission_denied", "a customer cannot set technicianId")
-    await get_assignee(context, membership_id, "technicianId", require_technician=True)
+    await get_assignee(
+        context, membership_id, "technicianId", require_technician=True, screen="visits"
+    )
 
 
 async def resolve_request(context: CompanyContext, request_id: uuid.UUID) -> ServiceRequest:
     request = await find_visible_request(context, request_id)
     if request is None:
         raise InvalidFieldError("requestId", "not_found", f"requestId={request_id} does not exist")
+    target = Target(request.building_id, request.unit_id)
+    if context.is_customer and not await is_current_tenant(context, request.party_id, target):
+        raise InvalidFieldError(
+            "requestId",
+            "not_allowed",
+            f"the customer has no current lease for the target of requestId={request_id}",
+            params={"reason": "lease_ended"},
+        )
     return request
 
 
 async def resolve_visit_target(
     context: CompanyContext, body: VisitInput, request: ServiceRequest | None
 ) -> Target:
-    """Return the place that `body` names, which defaults to its request's and lies within it."""
+    """Return the target that `body` names, which defaults to its request's and lies within it."""
     if body.unit_id:
         target = await resolve_target(context, "unit", body.unit_id, "unitId")
     elif request:

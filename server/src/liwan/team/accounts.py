@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.companies.models import Membership
 from liwan.core.errors import ApiError
+from liwan.maintenance.technicians import unassign_future_visits
 from liwan.team.rules import is_last_owner, lock_team
 
 
@@ -53,6 +54,7 @@ async def leave_all_companies(session: AsyncSession, user_id: uuid.UUID, email: 
         if membership.status == "active" and await is_last_owner(session, membership):
             await close_team(session, membership)
         membership.status = "removed"
+        await unassign_future_visits(session, membership)
     await session.flush()
     await session.execute(
         update(Membership).filter_by(invite_email=email, status="removed").values(invite_email=None)

@@ -12,6 +12,7 @@ from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import apply_changes, check_version, fetch_record_row, get_record
 from liwan.core.text import build_search_condition
+from liwan.maintenance.technicians import unassign_future_visits
 from liwan.parties.models import Party
 from liwan.team.permissions import write_matrix
 from liwan.team.presets import MATRIX_BY_PRESET, PermissionPreset
@@ -91,6 +92,7 @@ async def remove_membership(context: CompanyContext, membership_id: uuid.UUID) -
         check_manages_role(caller_role, membership.role)
     await check_not_last_owner(context.session, membership)
     membership.status = "removed"
+    await unassign_future_visits(context.session, membership)
 
 
 async def reset_matrix(
