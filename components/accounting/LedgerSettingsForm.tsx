@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useImportAction } from '@/components/imports/useImportAction';
 import {
+  Button,
   DateField,
   FormScreen,
   goBack,
@@ -28,6 +30,7 @@ export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsRespo
   const { today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
   const [updateSettings] = useUpdateLedgerSettingsMutation();
+  const importAction = useImportAction('balances');
   const version = useInitialValue(settings.version);
   const form = useZodForm(settingsSchema, {
     lockDate: settings.lockDate ?? '',
@@ -65,6 +68,14 @@ export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsRespo
         hint={t('accounting.settings.fiscalYearHint')}
         options={monthOptions}
       />
+      {!!settings.ledgerStartDate && importAction && (
+        <Button
+          {...importAction}
+          variant="text"
+          icon="download-outline"
+          label={t('accounting.settings.importBalances')}
+        />
+      )}
     </FormScreen>
   );
 }

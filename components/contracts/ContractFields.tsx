@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,16 +11,13 @@ import {
   SelectField,
   TextField,
 } from '@/components/ui';
-import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useListCountriesQuery } from '@/store/api';
 
 import { type ContractFormState, PAYMENT_INTERVALS } from './contractSchema';
 import { PaymentPlanFields } from './PaymentPlanFields';
 import { RentAmountField } from './RentAmountField';
 import { TermFields } from './TermFields';
 import { useSchedulePreview } from './useSchedulePreview';
-
-const COMMERCIAL_UNIT_TYPES = ['office', 'shop', 'warehouse'];
+import { useSuggestedVatRate } from './useSuggestedVatRate';
 
 interface ContractFieldsProps {
   form: ContractFormState;
@@ -39,17 +35,14 @@ export function ContractFields({
 }: ContractFieldsProps) {
   const { control } = form;
   const { t } = useTranslation();
-  const { company } = useActiveCompany();
-  const { data: countries } = useListCountriesQuery();
+  const { getVatRate } = useSuggestedVatRate();
   const partySource = usePartySource();
   const unitSource = useUnitSource();
   const preview = useSchedulePreview(form);
   const unit = useWatch({ control, name: 'unitId' });
 
-  function suggestVatRate(unitType = '') {
-    const rate = countries?.items.find(({ code }) => code === company.country)?.commercialVatRate;
-    if (!rate || Big(rate).eq(0) || form.getFieldState('vatRate').isDirty) return;
-    form.setValue('vatRate', COMMERCIAL_UNIT_TYPES.includes(unitType) ? rate : '');
+  function suggestVatRate(unitType?: string) {
+    if (!form.getFieldState('vatRate').isDirty) form.setValue('vatRate', getVatRate(unitType));
   }
 
   return (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LeaseChargeRow } from '@/components/rent/LeaseChargeRow';
 import { LeaseReceiptRow } from '@/components/rent/LeaseReceiptRow';
 import { formatPlace } from '@/components/requests/requestLabels';
 import {
@@ -26,6 +27,7 @@ import { LeaseCard } from './LeaseCard';
 
 const VISIT_COUNT = 3;
 const RECEIPT_PAGE_SIZE = 6;
+const CHARGE_PAGE_SIZE = 12;
 
 interface LeaseOverviewProps {
   lease: CustomerLease;
@@ -43,6 +45,10 @@ export function LeaseOverview({ lease, leaseQuery, onSelectLease }: LeaseOvervie
     contractId: lease.id,
     limit: RECEIPT_PAGE_SIZE,
   });
+  const chargeQuery = usePagedQuery('listCharges', {
+    contractId: lease.id,
+    limit: CHARGE_PAGE_SIZE,
+  });
   const visitQuery = usePagedQuery('listVisits', {
     dateFrom: today,
     isBooked: true,
@@ -50,7 +56,9 @@ export function LeaseOverview({ lease, leaseQuery, onSelectLease }: LeaseOvervie
   });
 
   function refetchAll() {
-    return Promise.all([leaseQuery, receiptQuery, visitQuery].map((query) => query.refetch()));
+    return Promise.all(
+      [leaseQuery, receiptQuery, chargeQuery, visitQuery].map((query) => query.refetch()),
+    );
   }
 
   return (
@@ -95,6 +103,19 @@ export function LeaseOverview({ lease, leaseQuery, onSelectLease }: LeaseOvervie
           <RowGroup>
             {receipts.map((receipt) => (
               <LeaseReceiptRow key={receipt.id} receipt={receipt} />
+            ))}
+          </RowGroup>
+        )}
+      </InlineList>
+      <SectionHeader title={t('customer.charges')} />
+      <InlineList
+        query={chargeQuery}
+        emptyState={{ icon: 'cash-outline', title: t('customer.noCharges') }}
+      >
+        {(charges) => (
+          <RowGroup>
+            {charges.map((charge) => (
+              <LeaseChargeRow key={charge.id} charge={{ ...charge, cheques: [] }} />
             ))}
           </RowGroup>
         )}

@@ -20,7 +20,7 @@ interface Step {
   name: keyof FirstSteps;
   icon: IconName;
   formPath: string;
-  importKind?: 'units' | 'contracts' | 'cheques' | 'balances';
+  importKind?: 'units' | 'contracts' | 'cheques';
 }
 
 // prettier-ignore
@@ -28,7 +28,7 @@ const STEPS: Step[] = [
   { name: 'hasUnits', icon: 'business-outline', formPath: '/buildings/new', importKind: 'units' },
   { name: 'hasContracts', icon: 'document-text-outline', formPath: '/contracts/new', importKind: 'contracts' },
   { name: 'hasCheques', icon: 'wallet-outline', formPath: '/cheques/new', importKind: 'cheques' },
-  { name: 'hasAccounts', icon: 'book-outline', formPath: '/accounting', importKind: 'balances' },
+  { name: 'hasAccounts', icon: 'book-outline', formPath: '/accounting' },
   { name: 'hasColleagues', icon: 'people-outline', formPath: '/team/invite' },
 ];
 
@@ -42,19 +42,18 @@ export function FirstStepsCard({ firstSteps }: { firstSteps: FirstSteps }) {
     else router.navigate(step.formPath);
   }
 
-  function listActions({ name, formPath, importKind }: Step): Action[] {
+  function listActions(importKind: NonNullable<Step['importKind']>, formPath: string): Action[] {
     const importAction: Action = {
-      label: t(importKind === 'balances' ? 'home.steps.importBalances' : 'home.steps.import'),
+      label: t('home.steps.import'),
       icon: 'cloud-upload-outline',
       onPress: () => router.push(`/imports/new?kind=${importKind}`),
     };
     const formAction: Action = {
-      label: t(`home.steps.${name}.action`),
+      label: t(`home.steps.formActions.${importKind}`),
       icon: 'add',
       onPress: () => router.navigate(formPath),
     };
-    // Opening balances need the accounts first.
-    return importKind === 'balances' ? [formAction, importAction] : [importAction, formAction];
+    return [importAction, formAction];
   }
 
   return (
@@ -95,10 +94,10 @@ export function FirstStepsCard({ firstSteps }: { firstSteps: FirstSteps }) {
           ),
         )}
       </RowGroup>
-      {openStep && (
+      {openStep?.importKind && (
         <ActionSheet
           title={t(`home.steps.${openStep.name}.title`)}
-          actions={listActions(openStep)}
+          actions={listActions(openStep.importKind, openStep.formPath)}
           onClose={() => setOpenStep(undefined)}
         />
       )}

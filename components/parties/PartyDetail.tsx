@@ -32,6 +32,8 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
   const { t } = useTranslation();
   const { formatIdentifier } = useFormatter();
   const { canEdit, canDelete } = usePermission('parties');
+  const canViewCheques = usePermission('cheques').canView;
+  const canViewPayments = usePermission('payments').canView;
   const inviteAction = useInviteCustomerAction(id);
   const historyAction = useHistoryAction('party', id);
   const { callPhone, composeEmail } = useContactLinks();
@@ -41,6 +43,18 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
     label: t('parties.edit'),
     icon: 'create-outline',
     onPress: () => router.push(`/parties/${id}/edit`),
+  };
+  const chequesAction: Action = {
+    label: t('cheques.title'),
+    icon: 'wallet-outline',
+    isAvailableOffline: true,
+    onPress: () => router.push({ pathname: '/cheques', params: { partyId: id } }),
+  };
+  const statementAction: Action = {
+    label: t('rent.statement'),
+    icon: 'reader-outline',
+    isAvailableOffline: true,
+    onPress: () => router.push({ pathname: '/reports/tenant-statement', params: { partyId: id } }),
   };
   const deleteAction = useDeleteAction({
     label: t('parties.delete.action'),
@@ -55,7 +69,14 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
     <DetailScreen
       title={t('parties.detailTitle')}
       query={query}
-      menuActions={[canEdit && editAction, inviteAction, historyAction, canDelete && deleteAction]}
+      menuActions={[
+        canEdit && editAction,
+        canViewCheques && chequesAction,
+        canViewPayments && statementAction,
+        inviteAction,
+        historyAction,
+        canDelete && deleteAction,
+      ]}
       footerActions={[
         !!phone && {
           label: t('parties.call'),

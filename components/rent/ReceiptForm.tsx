@@ -23,11 +23,13 @@ import {
   RECEIPT_PURPOSES,
   type ReceiptValues,
 } from './rentSchemas';
+import { useDefaultBankAccount } from './useDefaultBankAccount';
 
 interface ReceiptFormProps {
   contractId: string;
   account: LeaseAccount;
-  /** Replaces the suggested amount of rent. */
+  initialPurpose: ReceiptValues['purpose'];
+  /** Replaces the suggested amount. */
   initialAmount?: string;
 }
 
@@ -40,20 +42,26 @@ function suggestAmount(account: LeaseAccount, purpose: ReceiptValues['purpose'])
   return amounts.find((amount) => Big(amount).gt(0)) ?? '';
 }
 
-export function ReceiptForm({ contractId, account, initialAmount }: ReceiptFormProps) {
+export function ReceiptForm({
+  contractId,
+  account,
+  initialPurpose,
+  initialAmount,
+}: ReceiptFormProps) {
   const { t } = useTranslation();
   const { company, today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
   const [createReceipt] = useCreateReceiptMutation();
   const form = useZodForm(createReceiptSchema(company.currencyDecimals), {
-    purpose: 'rent',
-    amount: initialAmount ?? suggestAmount(account, 'rent'),
+    purpose: initialPurpose,
+    amount: initialAmount ?? suggestAmount(account, initialPurpose),
     date: today,
     paymentMethod: 'transfer',
     bankAccountId: null,
     reference: '',
     notes: '',
   });
+  useDefaultBankAccount(form);
   const { control } = form;
   const [purpose, paymentMethod] = useWatch({ control, name: ['purpose', 'paymentMethod'] });
   const isCash = paymentMethod === 'cash';

@@ -25,6 +25,7 @@ import { AmountRow, BalanceRow } from './AmountRow';
 import { LeaseHeaderRow } from './LeaseHeaderRow';
 import { OwnBankAccountField } from './OwnBankAccountField';
 import { REFUND_METHODS, settlementSchema, type SettlementValues } from './rentSchemas';
+import { useDefaultBankAccount } from './useDefaultBankAccount';
 
 interface SettlementFormProps {
   contractId: string;
@@ -46,6 +47,7 @@ export function SettlementForm({ contractId, preview }: SettlementFormProps) {
     chequeBank: '',
     writeOff: false,
   });
+  useDefaultBankAccount(form);
   const { control } = form;
   const paymentMethod = useWatch({ control, name: 'paymentMethod' });
   const hasRefund = Big(preview.refundAmount).gt(0);

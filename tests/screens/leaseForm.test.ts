@@ -4,7 +4,7 @@ import { recordRequests } from '@/tests/server';
 import { parties } from '@/tests/server/handlers/parties';
 import { units } from '@/tests/server/handlers/properties';
 import { addLease, charges } from '@/tests/server/handlers/rent';
-import { setMemberAccess } from '@/tests/server/handlers/session';
+import { setMemberAccess, user } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { fillField, pickDateTime, press, pressChip, pressTab } from '@/tests/support/interactions';
 
@@ -33,6 +33,14 @@ it('sends the bank and the first number of a cheque series with the lease', asyn
   const body = await saveAndReadBody('post', '/contracts');
 
   expect(body).toMatchObject({ chequeBank: 'NBK', firstChequeNumber: '000417' });
+});
+
+it("suggests the country's VAT rate when opened from a commercial unit", async () => {
+  user.memberships[0].company.country = 'AE';
+
+  await renderScreen(`/contracts/new?unitId=${units.add({ type: 'shop' }).id}`);
+
+  expect(await screen.findByLabelText('VAT')).toHaveDisplayValue('5');
 });
 
 it('saves the total that the server computes from the monthly rent', async () => {

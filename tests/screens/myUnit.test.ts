@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { customerLeases, targets } from '@/tests/server/handlers/maintenance';
-import { receipts } from '@/tests/server/handlers/rent';
+import { charges, receipts } from '@/tests/server/handlers/rent';
 import { setMemberAccess } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { press, pressChip } from '@/tests/support/interactions';
@@ -38,6 +38,14 @@ it('shows a negative balance as a credit', async () => {
 
   expect(await screen.findByText('In credit')).toBeVisible();
   expect(screen.getByText('KWD 100.000')).toBeVisible();
+});
+
+it('lists the charges of the lease', async () => {
+  charges.add({ contractId: customerLeases.add().id, kind: 'fee', description: 'Lost key' });
+
+  await renderScreen('/my-unit');
+
+  expect(await screen.findByText('Lost key')).toBeVisible();
 });
 
 it('opens a receipt of the lease', async () => {

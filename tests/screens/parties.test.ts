@@ -167,6 +167,14 @@ describe('party form', () => {
 });
 
 describe('party detail', () => {
+  it("opens the party's cheques", async () => {
+    await renderScreen(`/parties/${parties.add().id}`);
+
+    await pressMenuAction('Cheques');
+
+    expect(await screen.findByRole('button', { name: 'One party' })).toBeVisible();
+  });
+
   it('dials the phone number', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const party = parties.add({ phone: '+965 2222 1234' });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { failNextRequest, recordRequests } from '@/tests/server';
+import { bankAccounts } from '@/tests/server/handlers/cheques';
 import {
   addLease,
   charges,
@@ -64,6 +65,23 @@ describe('lease detail', () => {
 });
 
 describe('receipts', () => {
+  it("takes the purpose from a bounced deposit cheque's link", async () => {
+    await renderScreen(`/receipts/new?contractId=${addLease().id}&amount=450&purpose=deposit`);
+
+    await press('Save');
+
+    await screen.findByText('Receipt RV-0001');
+    expect(receipts.list()).toMatchObject([{ purpose: 'deposit' }]);
+  });
+
+  it("preselects the company's only bank account", async () => {
+    bankAccounts.add({ name: 'Rent collections' });
+
+    await renderScreen(`/receipts/new?contractId=${addLease().id}`);
+
+    expect(await screen.findByText('Rent collections')).toBeVisible();
+  });
+
   it('suggests the balance and opens the new receipt', async () => {
     leaseAccount.set({ balance: '240.500' });
     await renderScreen(`/receipts/new?contractId=${addLease().id}`);

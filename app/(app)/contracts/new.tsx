@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ContractForm } from '@/components/contracts/ContractForm';
+import { useSuggestedVatRate } from '@/components/contracts/useSuggestedVatRate';
 import { toUnitOption } from '@/components/properties/unitOption';
 import { RequirePermission } from '@/components/shell/RequirePermission';
 import { DetailScreen, Skeleton } from '@/components/ui';
@@ -20,10 +21,11 @@ export default function NewContractScreen() {
   const { data: unit, isLoading: isUnitLoading } = useGetUnitQuery(
     unitId ? { id: unitId } : skipToken,
   );
+  const { getVatRate, isLoading: isVatRateLoading } = useSuggestedVatRate();
 
   return (
     <RequirePermission screen="contracts" action="canCreate" title={t('contracts.new')}>
-      {isPartyLoading || isUnitLoading ? (
+      {isPartyLoading || isUnitLoading || (unit && isVatRateLoading) ? (
         <DetailScreen title={t('contracts.new')}>
           <Skeleton />
         </DetailScreen>
@@ -32,6 +34,7 @@ export default function NewContractScreen() {
           prefill={{
             partyIds: party ? [{ id: party.id, label: party.name }] : [],
             unitId: unit ? toUnitOption(formatter, unit) : null,
+            vatRate: getVatRate(unit?.type),
           }}
         />
       )}

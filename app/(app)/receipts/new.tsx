@@ -6,17 +6,24 @@ import { RequirePermission } from '@/components/shell/RequirePermission';
 import { QueryScreen } from '@/components/ui';
 import { useGetLeaseAccountQuery } from '@/store/api';
 
-/** The `amount` parameter prefills the form. */
+type RouteParams = { contractId: string; amount?: string; purpose?: string };
+
+/** The `amount` and `purpose` parameters prefill the form. */
 export default function NewReceiptScreen() {
   const { t } = useTranslation();
-  const { contractId, amount } = useLocalSearchParams<{ contractId: string; amount?: string }>();
+  const { contractId, amount, purpose } = useLocalSearchParams<RouteParams>();
   const query = useGetLeaseAccountQuery({ id: contractId });
 
   return (
     <RequirePermission screen="payments" action="canCreate" title={t('rent.receipts.new')}>
       <QueryScreen title={t('rent.receipts.new')} query={query}>
         {(account) => (
-          <ReceiptForm contractId={contractId} account={account} initialAmount={amount} />
+          <ReceiptForm
+            contractId={contractId}
+            account={account}
+            initialPurpose={purpose === 'deposit' ? 'deposit' : 'rent'}
+            initialAmount={amount}
+          />
         )}
       </QueryScreen>
     </RequirePermission>
