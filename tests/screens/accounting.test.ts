@@ -137,11 +137,12 @@ describe('entry form', () => {
     await fillEntry('100', '100');
     failNextRequest('post', '/journal-entries', 422, 'period_locked', {
       fields: [{ field: 'date', code: 'period_locked' }],
+      params: { lockDate: '2026-12-31' },
     });
 
     await press('Post');
 
-    expect(await screen.findByText('This date is in a locked period.')).toBeVisible();
+    expect(await screen.findByText(/locked through 31 Dec 2026/)).toBeVisible();
   });
 
   it('posts an edited draft on the second attempt after a refusal', async () => {
