@@ -1,7 +1,7 @@
 import pytest
-from tests.support.cheques import create_cheque
 
 from tests.support.cases import create_case
+from tests.support.cheques import create_cheque
 
 
 @pytest.fixture
@@ -45,3 +45,11 @@ def test_deleting_one_of_two_cases_keeps_the_bounce_resolved(owner, cheque):
     owner.delete(f"/cases/{create_case(owner, chequeId=cheque['id'])['id']}")
 
     assert get_resolution(owner, cheque) == "case_opened"
+
+
+def test_deleting_the_case_of_a_replaced_cheque_keeps_it_replaced(owner, cheque):
+    create_cheque(owner, replacedChequeId=cheque["id"])
+
+    owner.delete(f"/cases/{create_case(owner, chequeId=cheque['id'])['id']}")
+
+    assert get_resolution(owner, cheque) == "replaced"

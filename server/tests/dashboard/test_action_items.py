@@ -1,8 +1,8 @@
 import pytest
-from tests.support.cheques import create_cheque
 
 from tests.support.actor import get_error
 from tests.support.cases import create_case, create_hearing
+from tests.support.cheques import create_cheque
 from tests.support.factories import create_lease, create_party, get_relative_date
 from tests.support.maintenance import create_visit
 

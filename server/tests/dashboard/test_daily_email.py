@@ -1,6 +1,5 @@
-from tests.support.cheques import create_cheque
-
 from tests.support.cases import create_case, create_hearing
+from tests.support.cheques import create_cheque
 from tests.support.factories import create_lease, create_party
 from tests.support.mail import list_mail
 

@@ -1,7 +1,6 @@
-from tests.support.cheques import create_cheque
-
 from tests.support.actor import get_error
 from tests.support.cases import create_case, create_hearing
+from tests.support.cheques import create_cheque
 from tests.support.factories import create_lease, create_party, create_unit, get_relative_date
 from tests.support.ledger import initialize_ledger
 
@@ -36,6 +35,15 @@ def test_due_cheques_run_from_today_through_seven_days(owner):
         create_cheque(owner, dueDate=get_relative_date(day_count))
 
     assert get_dashboard(owner)["dueChequeCount"] == 2
+
+
+def test_due_outward_cheques_are_also_counted_separately(owner):
+    for direction in ("in", "in", "out"):
+        create_cheque(owner, direction=direction, dueDate=get_relative_date(1))
+
+    dashboard = get_dashboard(owner)
+
+    assert (dashboard["dueChequeCount"], dashboard["dueOutwardChequeCount"]) == (3, 1)
 
 
 def test_guarantee_and_deposited_cheques_are_not_due(owner):
@@ -110,6 +118,7 @@ def test_member_gets_only_the_figures_of_viewable_screens(server, owner):
 
     assert {name for name, value in dashboard.items() if value is not None} == {
         "dueChequeCount",
+        "dueOutwardChequeCount",
         "actionGroups",
     }
 

@@ -1,8 +1,8 @@
 import pytest
-from tests.support.cheques import create_cheque
 
 from tests.support.actor import get_error, get_field_errors
 from tests.support.cases import create_case
+from tests.support.cheques import create_cheque
 from tests.support.factories import (
     create_building,
     create_contract,
@@ -72,6 +72,25 @@ def test_contract_is_found_by_its_second_party(owner):
     create_contract(owner, partyIds=party_ids)
 
     assert find_values(owner, "farouk", "contracts", "tenantName") == ["Noor Clinic"]
+
+
+def test_contract_is_found_when_many_parties_precede_its_tenant(owner):
+    for _ in range(61):
+        create_party(owner, name="Ahmad Mutairi")
+    create_contract(owner, partyIds=[create_party(owner, name="Zaid Mutairi")["id"]])
+
+    assert find_values(owner, "mutairi", "contracts", "tenantName") == ["Zaid Mutairi"]
+
+
+def test_contracts_of_two_matching_parties_are_the_latest_five_and_truncated(owner):
+    party_ids = [create_party(owner, name=name)["id"] for name in ("Ali Farouk", "Omar Farouk")]
+    for contract_party_ids in [party_ids] * 3 + [party_ids[1:]] * 4:
+        create_contract(owner, partyIds=contract_party_ids)
+
+    results = owner.read("/search", search="farouk")
+
+    assert [contract["number"] for contract in results["contracts"]] == [7, 6, 5, 4, 3]
+    assert results["truncatedGroups"] == ["contracts"]
 
 
 def test_contract_is_not_found_by_a_phone_that_the_member_cannot_view(server, owner):

@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import Update, exists, update
+from sqlalchemy import Update, exists, select, update
 from sqlalchemy.orm import aliased
 
 from liwan.cheques.conditions import IS_PAID_OTHERWISE
@@ -11,6 +11,13 @@ from liwan.cheques.models import BounceResolution, Cheque
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidTransitionError
 from liwan.core.records import get_record
+
+REPLACEMENT = aliased(Cheque)
+HAS_REPLACEMENT = exists().where(
+    REPLACEMENT.company_id == Cheque.company_id,
+    REPLACEMENT.replaced_cheque_id == Cheque.id,
+    REPLACEMENT.status != "cancelled",
+)
 
 
 async def resolve_bounce(
@@ -29,7 +36,12 @@ async def reopen_bounce(
     """Undo `resolve_bounce`, unless the bounce has another resolution by now."""
     cheque = await get_record(context, Cheque, cheque_id, for_update=True)
     if cheque.bounce_resolution == resolution:
-        cheque.bounce_resolution = None
+        is_replaced = await context.session.scalar(
+            select(HAS_REPLACEMENT)
+            .select_from(Cheque)
+            .where(Cheque.company_id == context.company.id, Cheque.id == cheque_id)
+        )
+        cheque.bounce_resolution = "replaced" if is_replaced else None
         await context.session.flush()
 
 
@@ -48,16 +60,10 @@ async def reopen_unreplaced_bounces(
     bounced_ids = {c.replaced_cheque_id for c in withdrawn_cheques if c.replaced_cheque_id}
     if not bounced_ids:
         return
-    replacement = aliased(Cheque)
-    has_replacement = exists().where(
-        replacement.company_id == Cheque.company_id,
-        replacement.replaced_cheque_id == Cheque.id,
-        replacement.status != "cancelled",
-    )
     await context.session.execute(
         update(Cheque)
         .filter_by(company_id=context.company.id, bounce_resolution="replaced")
-        .where(Cheque.id.in_(bounced_ids), ~has_replacement)
+        .where(Cheque.id.in_(bounced_ids), ~HAS_REPLACEMENT)
         .values(bounce_resolution=None, version=Cheque.version + 1)
     )
 

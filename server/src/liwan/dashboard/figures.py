@@ -19,9 +19,9 @@ from liwan.occupancy.status import TODAY
 from liwan.properties.models import Unit
 from liwan.rent.models import MonthlyCollection
 
-SELECT_DUE_CHEQUE_COUNT = select(func.count()).where(
-    Cheque.company_id == COMPANY_ID, build_due_between_condition(TODAY, LAST_DUE_DATE)
-)
+SELECT_DUE_CHEQUE_COUNTS = select(
+    func.count().label("total"), func.count().filter(Cheque.direction == "out").label("outward")
+).where(Cheque.company_id == COMPANY_ID, build_due_between_condition(TODAY, LAST_DUE_DATE))
 SELECT_OPEN_CASE_COUNT = select(func.count()).where(Case.company_id == COMPANY_ID, IS_NOT_CLOSED)
 SELECT_NEXT_HEARING = limit_rows(
     SELECT_HEARINGS.with_only_columns(Hearing.date_time).order_by(Hearing.date_time), 1
@@ -32,7 +32,7 @@ SELECT_COLLECTIONS = select(MonthlyCollection.month, MonthlyCollection.amount).w
 
 COLUMNS_BY_SCREEN: dict[Screen, list[Any]] = {
     "properties": [select_json_rows(SELECT_COMPANY_COUNTS).label("unit_counts")],
-    "cheques": [SELECT_DUE_CHEQUE_COUNT.label("due_cheque_count")],
+    "cheques": [select_json_rows(SELECT_DUE_CHEQUE_COUNTS).label("due_cheque_counts")],
     "cases": [
         SELECT_OPEN_CASE_COUNT.label("open_case_count"),
         SELECT_NEXT_HEARING.label("next_hearing_at"),

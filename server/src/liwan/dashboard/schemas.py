@@ -74,6 +74,7 @@ class Dashboard(Schema):
     rented_unit_count: int | None
     renewing_unit_count: int | None
     due_cheque_count: int | None
+    due_outward_cheque_count: int | None = Field(description="Included in `dueChequeCount`.")
     open_case_count: int | None
     next_hearing_at: datetime.datetime | None
     overdue_amount: Amount | None

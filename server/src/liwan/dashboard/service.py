@@ -40,11 +40,13 @@ async def get_dashboard(context: CompanyContext) -> Dashboard:
     statement = select_dashboard(screens, kinds, context.is_owner_or_admin)
     row = await fetch_row(context, statement) if screens or kinds else {}
     [unit_counts] = row.get("unit_counts", [{}])
+    [due_cheque_counts] = row.get("due_cheque_counts", [{}])
     return Dashboard(
         vacant_unit_count=unit_counts.get("vacant_unit_count"),
         rented_unit_count=unit_counts.get("rented_unit_count"),
         renewing_unit_count=unit_counts.get("renewing_unit_count"),
-        due_cheque_count=row.get("due_cheque_count"),
+        due_cheque_count=due_cheque_counts.get("total"),
+        due_outward_cheque_count=due_cheque_counts.get("outward"),
         open_case_count=row.get("open_case_count"),
         next_hearing_at=row.get("next_hearing_at"),
         overdue_amount=row.get("overdue_amount"),

@@ -1,13 +1,13 @@
 """Builds the one statement that searches every group.
 
-Row-level security rules out LIKE and trigram indexes. Names are matched in covering indexes, and
-contracts and cheques, which grow each year, are reached by index lookups only.
+Row-level security rules out LIKE and trigram indexes. Names are matched in covering indexes.
+Contracts and cheques grow each year, and so are reached by index lookups where possible.
 """
 
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ARRAY, Integer, Select, Text, bindparam, func, select, true, union
+from sqlalchemy import ARRAY, Integer, Select, Text, Uuid, bindparam, case, func, select, true
 
 from liwan.cases.models import Case
 from liwan.cheques.models import Cheque
@@ -29,8 +29,13 @@ CONTRACT_NUMBER = bindparam("contract_number", type_=Integer)
 CHEQUE_PREFIXES = bindparam("cheque_prefixes", type_=ARRAY(Text))
 # A bound that SQL concatenates is not leakproof, and so cannot be an index condition.
 CHEQUE_UPPER_BOUNDS = bindparam("cheque_upper_bounds", type_=ARRAY(Text))
-# Bounds the lookups for a text that matches many phone numbers but no name.
-PARTY_COUNT_PER_CONTRACT_ROW = 10
+# From this count of matching parties, one scan of the contracts replaces the lookup for each party.
+# It must exceed the largest `row_count`.
+MAX_PARTY_COUNT = 60
+
+
+def build_array(statement: Statement) -> Any:
+    return func.array(statement.correlate(None).scalar_subquery(), type_=ARRAY(Uuid))
 
 
 class SearchStatements:
@@ -39,14 +44,14 @@ class SearchStatements:
     def __init__(self, word_count: int, row_count: int) -> None:
         self.row_count = row_count
         self.words = [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
-        # Parties and contracts share this scan, which runs only as far as their rows need.
+        # Parties and contracts share this scan, which stops at MAX_PARTY_COUNT.
         party_ids = (
             select(Party.id)
             .where(Party.company_id == COMPANY_ID, self.match_words(Party.search_text))
             .order_by(Party.sort_key, Party.id)
         )
         self.matching_parties = (
-            limit_rows(party_ids, row_count * PARTY_COUNT_PER_CONTRACT_ROW)
+            limit_rows(party_ids, MAX_PARTY_COUNT)
             .cte("matching_parties")
             .prefix_with("MATERIALIZED")
         )
@@ -56,11 +61,11 @@ class SearchStatements:
 
     def collect_ids(self, statement: Statement) -> Any:
         """Build an array of the first ids of `statement`, which are then read by primary key."""
-        return func.any(func.array(limit_rows(statement, self.row_count).scalar_subquery()))
+        return build_array(limit_rows(statement, self.row_count))
 
     def select_parties(self) -> Statement:
         ids = self.collect_ids(select(self.matching_parties.c.id))
-        statement = SELECT_PARTIES.where(Party.company_id == COMPANY_ID, Party.id == ids)
+        statement = SELECT_PARTIES.where(Party.company_id == COMPANY_ID, Party.id == func.any(ids))
         return statement.order_by(Party.sort_key, Party.id)
 
     def select_units(self) -> Statement:
@@ -68,36 +73,37 @@ class SearchStatements:
             select(Unit.id)
             .where(Unit.company_id == COMPANY_ID, self.match_words(Unit.search_text))
             .order_by(Unit.sort_key, Unit.id)
-            .correlate(None)
         )
-        statement = SELECT_UNITS.where(Unit.company_id == COMPANY_ID, Unit.id == ids)
+        statement = SELECT_UNITS.where(Unit.company_id == COMPANY_ID, Unit.id == func.any(ids))
         return statement.order_by(Unit.sort_key, Unit.id)
 
-    def select_contracts(self) -> Statement:
-        """Select the contract with the searched number, then those of the matching parties."""
-        contracts_of_party = limit_rows(
+    def collect_contract_ids_by_name(self) -> Any:
+        # A party can match by its phone, which a caller who views only contracts must not learn.
+        by_name = (
             select(Contract.id)
-            .join(ContractParty)
-            .where(ContractParty.company_id == COMPANY_ID)
-            .where(ContractParty.party_id == self.matching_parties.c.id)
-            # Only the name counts: a caller may see contracts without seeing phone numbers.
-            .where(self.match_words(Contract.search_text))
+            .where(Contract.company_id == COMPANY_ID, self.match_words(Contract.search_text))
             .order_by(Contract.number.desc())
-            .correlate(self.matching_parties),
-            self.row_count,
-        ).lateral()
-        by_party = select(contracts_of_party.c.id).join_from(
-            self.matching_parties, contracts_of_party, true()
         )
-        by_number = (
-            select(Contract.id)
-            .where(Contract.company_id == COMPANY_ID, Contract.number == CONTRACT_NUMBER)
-            .correlate(None)
+        linked_ids = select(ContractParty.contract_id).where(
+            ContractParty.company_id == COMPANY_ID,
+            ContractParty.party_id == func.any(build_array(select(self.matching_parties.c.id))),
         )
-        matches = union(by_number, limit_rows(by_party, self.row_count)).scalar_subquery()
-        return SELECT_CONTRACTS.where(
-            Contract.company_id == COMPANY_ID, Contract.id == func.any(func.array(matches))
-        ).order_by((Contract.number == CONTRACT_NUMBER).desc(), Contract.number.desc())
+        by_party = by_name.where(Contract.id == func.any(build_array(linked_ids)))
+        has_all_parties = select(func.count() < MAX_PARTY_COUNT).select_from(self.matching_parties)
+        return case(
+            (has_all_parties.scalar_subquery(), self.collect_ids(by_party)),
+            else_=self.collect_ids(by_name),
+        )
+
+    def select_contracts(self) -> Statement:
+        """Select the contract with the searched number, then the latest with a matching name."""
+        has_number = Contract.number == CONTRACT_NUMBER
+        by_number = select(Contract.id).where(Contract.company_id == COMPANY_ID, has_number)
+        ids = func.array_cat(self.collect_ids(by_number), self.collect_contract_ids_by_name())
+        statement = SELECT_CONTRACTS.where(
+            Contract.company_id == COMPANY_ID, Contract.id == func.any(ids)
+        )
+        return statement.order_by(has_number.desc(), Contract.number.desc())
 
     def select_cheques(self) -> Statement:
         """Select the cheques whose number starts with a prefix, whole numbers first."""
@@ -123,7 +129,7 @@ class SearchStatements:
             select(Cheque.id, Cheque.number, Cheque.direction, Cheque.status, Cheque.bank)
             .add_columns(Cheque.amount, Cheque.due_date)
             .add_columns(select_label(Party.name, Cheque.party_id).label("party_name"))
-            .where(Cheque.company_id == COMPANY_ID, Cheque.id == ids)
+            .where(Cheque.company_id == COMPANY_ID, Cheque.id == func.any(ids))
             .order_by((Cheque.number == func.any(CHEQUE_PREFIXES)).desc(), Cheque.number)
         )
 
