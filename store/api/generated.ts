@@ -3394,6 +3394,8 @@ export type Dashboard = {
   rentedUnitCount: number | null;
   renewingUnitCount: number | null;
   dueChequeCount: number | null;
+  /** Included in `dueChequeCount`. */
+  dueOutwardChequeCount: number | null;
   openCaseCount: number | null;
   nextHearingAt: string | null;
   overdueAmount: string | null;

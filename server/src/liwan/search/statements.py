@@ -7,7 +7,7 @@ Contracts and cheques grow each year, and so are reached by index lookups where 
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ARRAY, Integer, Select, Text, Uuid, bindparam, case, func, select, true
+from sqlalchemy import ARRAY, Integer, Select, Text, bindparam, case, func, select, true
 
 from liwan.cases.models import Case
 from liwan.cheques.models import Cheque
@@ -35,7 +35,7 @@ MAX_PARTY_COUNT = 60
 
 
 def build_array(statement: Statement) -> Any:
-    return func.array(statement.correlate(None).scalar_subquery(), type_=ARRAY(Uuid))
+    return func.array(statement.correlate(None).scalar_subquery())
 
 
 class SearchStatements:
@@ -59,17 +59,17 @@ class SearchStatements:
     def match_words(self, search_column: Any) -> Any:
         return build_words_condition(search_column, self.words)
 
-    def collect_ids(self, statement: Statement) -> Any:
-        """Build an array of the first ids of `statement`, which are then read by primary key."""
+    def collect_keys(self, statement: Statement) -> Any:
+        """Build an array of the first keys of `statement`, whose rows are then read by index."""
         return build_array(limit_rows(statement, self.row_count))
 
     def select_parties(self) -> Statement:
-        ids = self.collect_ids(select(self.matching_parties.c.id))
+        ids = self.collect_keys(select(self.matching_parties.c.id))
         statement = SELECT_PARTIES.where(Party.company_id == COMPANY_ID, Party.id == func.any(ids))
         return statement.order_by(Party.sort_key, Party.id)
 
     def select_units(self) -> Statement:
-        ids = self.collect_ids(
+        ids = self.collect_keys(
             select(Unit.id)
             .where(Unit.company_id == COMPANY_ID, self.match_words(Unit.search_text))
             .order_by(Unit.sort_key, Unit.id)
@@ -77,10 +77,10 @@ class SearchStatements:
         statement = SELECT_UNITS.where(Unit.company_id == COMPANY_ID, Unit.id == func.any(ids))
         return statement.order_by(Unit.sort_key, Unit.id)
 
-    def collect_contract_ids_by_name(self) -> Any:
+    def collect_contract_numbers_by_name(self) -> Any:
         # A party can match by its phone, which a caller who views only contracts must not learn.
         by_name = (
-            select(Contract.id)
+            select(Contract.number)
             .where(Contract.company_id == COMPANY_ID, self.match_words(Contract.search_text))
             .order_by(Contract.number.desc())
         )
@@ -91,19 +91,18 @@ class SearchStatements:
         by_party = by_name.where(Contract.id == func.any(build_array(linked_ids)))
         has_all_parties = select(func.count() < MAX_PARTY_COUNT).select_from(self.matching_parties)
         return case(
-            (has_all_parties.scalar_subquery(), self.collect_ids(by_party)),
-            else_=self.collect_ids(by_name),
+            (has_all_parties.scalar_subquery(), self.collect_keys(by_party)),
+            else_=self.collect_keys(by_name),
         )
 
     def select_contracts(self) -> Statement:
         """Select the contract with the searched number, then the latest with a matching name."""
-        has_number = Contract.number == CONTRACT_NUMBER
-        by_number = select(Contract.id).where(Contract.company_id == COMPANY_ID, has_number)
-        ids = func.array_cat(self.collect_ids(by_number), self.collect_contract_ids_by_name())
-        statement = SELECT_CONTRACTS.where(
-            Contract.company_id == COMPANY_ID, Contract.id == func.any(ids)
-        )
-        return statement.order_by(has_number.desc(), Contract.number.desc())
+        matches = func.array_append(self.collect_contract_numbers_by_name(), CONTRACT_NUMBER)
+        # array_append is not leakproof, so it is an index condition only as a subquery's result.
+        numbers = build_array(select(func.unnest(matches)))
+        return SELECT_CONTRACTS.where(
+            Contract.company_id == COMPANY_ID, Contract.number == func.any(numbers)
+        ).order_by((Contract.number == CONTRACT_NUMBER).desc(), Contract.number.desc())
 
     def select_cheques(self) -> Statement:
         """Select the cheques whose number starts with a prefix, whole numbers first."""
@@ -120,7 +119,7 @@ class SearchStatements:
             .correlate(prefixes),
             self.row_count,
         ).lateral()
-        ids = self.collect_ids(
+        ids = self.collect_keys(
             select(cheques.c.id)
             .join_from(prefixes, cheques, true())
             .order_by(cheques.c.number != prefixes.c.prefix, cheques.c.number)
