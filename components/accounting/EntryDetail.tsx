@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import {
   type Action,
   AmountText,
@@ -117,6 +118,7 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
       </Card>
       <EntryLines lines={entry.lines} />
       <EntryLinks entry={entry} />
+      <AttachmentSection parentType="journal_entry" parentId={id} />
       {isReversing && <ReverseEntrySheet entry={entry} onClose={() => setIsReversing(false)} />}
     </DetailScreen>
   );
