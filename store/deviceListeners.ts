@@ -24,6 +24,8 @@ export function subscribeToDevice(store: AppStore, apiUrl: string): () => void {
   });
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     store.dispatch(status === 'active' ? onFocus() : onFocusLost());
+    // iOS does not report a network change that happened in the background.
+    if (status === 'active') void NetInfo.refresh();
   });
 
   return () => {

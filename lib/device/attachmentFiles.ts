@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
+import { sanitizeFileName } from './fileNames';
+
 export interface RemoteSource {
   uri: string;
   headers: Record<string, string>;
@@ -24,7 +26,7 @@ function getCacheDirectory(): Directory {
 export const nativeAttachmentFiles: AttachmentFiles = {
   async shareFile({ uri, headers }, { id, fileName, mime }) {
     const directory = new Directory(getCacheDirectory(), id);
-    const file = new File(directory, fileName.replace(/[%#?:*"<>|]/g, '_'));
+    const file = new File(directory, sanitizeFileName(fileName));
     if (!file.exists) {
       directory.create({ intermediates: true, idempotent: true });
       // On Android a failed download leaves a partial file, so it gets another name until complete.

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { sanitizeFileName } from './fileNames';
+
 const TYPE_IDENTIFIERS: Record<string, string> = {
   'application/pdf': 'com.adobe.pdf',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet':
@@ -21,7 +23,7 @@ export const shareFile: ShareFile = async ({ name, mediaType, content }) => {
   if (directory.exists) directory.delete();
   directory.create();
 
-  const file = new File(directory, name.replace(/[\\/:*?"<>|%#]/g, '-'));
+  const file = new File(directory, sanitizeFileName(name));
   file.write(content);
   await shareAsync(file.uri, { mimeType: mediaType, UTI: TYPE_IDENTIFIERS[mediaType] });
 };

@@ -57,6 +57,8 @@ export const nativeMediaPicker: MediaPicker = {
       selectionLimit: maxCount,
       // The resize is the only lossy step.
       quality: 1,
+      // Without it, one video that iOS has moved to iCloud fails the whole selection.
+      shouldDownloadFromNetwork: true,
     });
     return (assets ?? []).map(({ uri, fileName, fileSize, type }) => ({
       uri,
