@@ -152,6 +152,14 @@ def test_technician_cannot_upload(assignment):
     assert post_file(assignment.technician, "request", assignment.request_id).status_code == 403
 
 
+def test_upload_shown_to_the_customer_needs_the_edit_permission(server, owner, assignment):
+    creator = server.add_member(owner, permissions={"requests": ["view", "create"]})
+
+    response = post_file(creator, "request", assignment.request_id, isShared=True)
+
+    assert response.status_code == 403
+
+
 def test_contract_activity_lists_its_files(server, owner):
     viewer = server.add_member(owner, permissions={"contracts": ["view"]})
     contract_id = create_contract(owner)["id"]

@@ -102,6 +102,8 @@ async def check_parent(context: CompanyContext, form: AttachmentForm) -> None:
         )
     if form.is_shared:
         check_is_shareable(form.parent_type)
+        if not context.is_customer:
+            context.check_permission("requests", "edit")
 
 
 def check_is_shareable(parent_type: str) -> None:
