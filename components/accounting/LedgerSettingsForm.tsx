@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -5,6 +6,7 @@ import { useImportAction } from '@/components/imports/useImportAction';
 import {
   Button,
   DateField,
+  FilterChips,
   FormScreen,
   goBack,
   Notice,
@@ -14,7 +16,7 @@ import {
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useInitialValue } from '@/hooks/useInitialValue';
-import { addCalendarMonths } from '@/lib/dates';
+import { addCalendarDays, addCalendarMonths } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import { createOptionalSchema } from '@/lib/validation';
 import { type LedgerSettingsResponse, useUpdateLedgerSettingsMutation } from '@/store/api';
@@ -37,6 +39,8 @@ export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsRespo
     fiscalYearStartMonth: settings.fiscalYearStartMonth,
   });
 
+  const lockDate = useWatch({ control: form.control, name: 'lockDate' });
+  const lastMonthEnd = addCalendarDays(`${today.slice(0, 7)}-01`, -1);
   const monthOptions = Array.from({ length: 12 }, (_, index) => ({
     value: index + 1,
     label: formatMonth(addCalendarMonths(`${today.slice(0, 4)}-01-01`, index)),
@@ -60,6 +64,11 @@ export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsRespo
         hint={t('accounting.settings.lockHint')}
         maximumDate={today}
         isOptional
+      />
+      <FilterChips
+        options={[{ value: lastMonthEnd, label: t('reports.periods.endOfLastMonth') }]}
+        value={lockDate}
+        onChange={(date) => form.setValue('lockDate', date, { shouldDirty: true })}
       />
       <SelectField
         control={form.control}

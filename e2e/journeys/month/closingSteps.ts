@@ -37,7 +37,7 @@ export async function checkTrialBalance(app: AppDriver) {
 export async function lockMonth(app: AppDriver, { names, monthEnd }: Scenario) {
   await app.openModule('accounting.title');
   await app.pressButton('accounting.settings.title');
-  await app.pickDate('accounting.settings.lockDate', monthEnd);
+  await app.pressChip('reports.periods.endOfLastMonth');
   await app.pressButton('common.actions.save');
 
   await app.openTab('contracts.title');
