@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AmountText,
@@ -74,7 +75,7 @@ export function ChequeSelectionScreen({
       ]}
     >
       <Row>
-        <Text variant="label" color={isOverLimit ? 'danger' : 'muted'}>
+        <Text variant="label" color={isOverLimit ? 'danger' : 'muted'} style={styles.label}>
           {isOverLimit
             ? t('cheques.selection.limit', { maxCount: MAX_BATCH_CHEQUE_COUNT })
             : t('cheques.selection.count', { count })}
@@ -91,7 +92,7 @@ export function ChequeSelectionScreen({
         filters={
           cheques.length > 0 && (
             <Row>
-              <Text variant="captionStrong" color="muted">
+              <Text variant="captionStrong" color="muted" style={styles.label}>
                 {t('cheques.selection.prompt')}
               </Text>
               <Button
@@ -123,3 +124,7 @@ export function ChequeSelectionScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AmountText, Row, Text } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
@@ -20,7 +21,7 @@ export function DueGroupHeader({ dueGroup, totals }: DueGroupHeaderProps) {
 
   return (
     <Row>
-      <Text variant="captionStrong" color="muted" role="heading">
+      <Text variant="captionStrong" color="muted" role="heading" style={styles.label}>
         {relativeGroup
           ? t(`cheques.dueGroups.${relativeGroup}`)
           : formatMonthYear(`${dueGroup}-01`)}
@@ -29,3 +30,7 @@ export function DueGroupHeader({ dueGroup, totals }: DueGroupHeaderProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

@@ -53,7 +53,7 @@ export function ContractSummaryCard({ contract, account }: ContractSummaryCardPr
           <Divider />
           <Row style={styles.note}>
             <Icon name="time-outline" color={isRenewing ? 'warning' : 'danger'} size={18} />
-            <Text variant="label" color={isRenewing ? 'warning' : 'danger'}>
+            <Text variant="label" color={isRenewing ? 'warning' : 'danger'} style={styles.noteText}>
               {describeTerm(t, contract, today)}
             </Text>
           </Row>
@@ -66,4 +66,5 @@ export function ContractSummaryCard({ contract, account }: ContractSummaryCardPr
 const styles = StyleSheet.create({
   amount: { flexShrink: 1 },
   note: { justifyContent: 'flex-start', gap: spacing.sm },
+  noteText: { flexShrink: 1 },
 });

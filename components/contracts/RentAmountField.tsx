@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,11 +19,23 @@ export function RentAmountField({ form, preview }: RentAmountFieldProps) {
   const { t } = useTranslation();
   const { field: basis } = useController({ control: form.control, name: 'amountBasis' });
   const isMonthly = basis.value === 'monthly';
+  const lastConversion = useRef<{ inputsKey: string; total: string }>(null);
+  const getInputsKey = () => form.getValues(['amount', 'startDate', 'endDate']).join();
+
+  /** A rounded monthly rent may not multiply back to the total that it was derived from. */
+  function getTotal() {
+    const conversion = lastConversion.current;
+    return conversion?.inputsKey === getInputsKey() ? conversion.total : preview?.amount;
+  }
 
   function changeBasis(value: RentTerms['amountBasis']) {
     if (value === basis.value) return;
-    if (preview)
-      form.setValue('amount', value === 'monthly' ? preview.monthlyRent : preview.amount);
+    if (value === 'total') {
+      form.setValue('amount', getTotal() ?? form.getValues('amount'));
+    } else if (preview) {
+      form.setValue('amount', preview.monthlyRent);
+      lastConversion.current = { inputsKey: getInputsKey(), total: preview.amount };
+    }
     basis.onChange(value);
   }
 

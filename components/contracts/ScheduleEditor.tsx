@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow } from '@/components/rent/AmountRow';
 import { CollapsedRowGroup } from '@/components/rent/CollapsedRowGroup';
-import { AmountText, ListRow, Notice, RowGroup, Text } from '@/components/ui';
+import { AmountText, Button, ListRow, Notice, RowGroup, Text } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFormatter } from '@/lib/format';
 import type { SchedulePreview } from '@/store/api';
@@ -36,15 +36,28 @@ export function ScheduleEditor({ form, preview, termsKey, hasCheques }: Schedule
     ...row,
     totalAmount: addVat(row.amount, vatRate, currencyDecimals),
   }));
-  const editedRow = displayedRows[editedIndex];
   const shortfall = Big(preview.amount).minus(sumAmounts(rows.map(({ amount }) => amount)));
   const balancedLastAmount = shortfall.plus(rows.at(-1)?.amount ?? 0);
 
-  function changeRow(rowIndex: number, changes: Partial<ScheduleRow>) {
-    const changedRows = rows.map((row, index) =>
-      index === rowIndex ? { ...row, ...changes } : row,
-    );
+  const isAdding = editedIndex === rows.length;
+  const newRow: ScheduleRow = {
+    dueDate: rows.at(-1)?.dueDate ?? endDate,
+    amount: shortfall.gt(0) ? shortfall.toFixed(currencyDecimals) : '',
+    chequeNumber: preview.installments[rows.length]?.chequeNumber,
+  };
+  const editedRow = isAdding ? newRow : displayedRows[editedIndex];
+
+  function setRows(changedRows: ScheduleRow[]) {
     form.setValue('editedSchedule', { termsKey, rows: changedRows }, { shouldDirty: true });
+  }
+
+  function changeRow(rowIndex: number, changes: Partial<ScheduleRow>) {
+    setRows(rows.map((row, index) => (index === rowIndex ? { ...row, ...changes } : row)));
+  }
+
+  function removeEditedRow() {
+    setRows(rows.filter((_row, index) => index !== editedIndex));
+    setEditedIndex(-1);
   }
 
   return (
@@ -63,6 +76,13 @@ export function ScheduleEditor({ form, preview, termsKey, hasCheques }: Schedule
           />
         ))}
       </CollapsedRowGroup>
+      <Button
+        variant="text"
+        icon="add"
+        label={t('rent.plan.addRow')}
+        isAvailableOffline
+        onPress={() => setEditedIndex(rows.length)}
+      />
       {!shortfall.eq(0) && (
         <Notice
           tone="warning"
@@ -89,11 +109,16 @@ export function ScheduleEditor({ form, preview, termsKey, hasCheques }: Schedule
       </RowGroup>
       {editedRow && (
         <ScheduleRowSheet
-          title={t('rent.plan.rowTitle', { position: editedIndex + 1, total: rows.length })}
+          title={
+            isAdding
+              ? t('rent.plan.addRow')
+              : t('rent.plan.rowTitle', { position: editedIndex + 1, total: rows.length })
+          }
           row={editedRow}
           maximumDate={endDate}
           hasCheque={hasCheques}
-          onSave={(changes) => changeRow(editedIndex, changes)}
+          onSave={(row) => (isAdding ? setRows([...rows, row]) : changeRow(editedIndex, row))}
+          onRemove={!isAdding && rows.length > 1 ? removeEditedRow : undefined}
           onClose={() => setEditedIndex(-1)}
         />
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AmountField, DateField, FormSheet, TextField, useZodForm } from '@/components/ui';
+import { AmountField, Button, DateField, FormSheet, TextField, useZodForm } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import {
   createAmountSchema,
@@ -18,6 +18,8 @@ interface ScheduleRowSheetProps {
   maximumDate: string;
   hasCheque: boolean;
   onSave: (row: ScheduleRow) => void;
+  /** Absent for a row that cannot be removed. */
+  onRemove?: () => void;
   onClose: () => void;
 }
 
@@ -27,6 +29,7 @@ export function ScheduleRowSheet({
   maximumDate,
   hasCheque,
   onSave,
+  onRemove,
   onClose,
 }: ScheduleRowSheetProps) {
   const { t } = useTranslation();
@@ -72,6 +75,15 @@ export function ScheduleRowSheet({
           inputMode="numeric"
           returnKeyType="done"
           isOptional
+        />
+      )}
+      {onRemove && (
+        <Button
+          variant="text"
+          label={t('rent.plan.removeRow')}
+          isDestructive
+          isAvailableOffline
+          onPress={onRemove}
         />
       )}
     </FormSheet>

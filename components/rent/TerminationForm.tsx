@@ -20,6 +20,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import {
   type ContractResponse,
+  type LeaseCheque,
   type TerminationPreview,
   usePreviewTerminationQuery,
   useTerminateContractMutation,
@@ -35,6 +36,13 @@ interface TerminationFormProps {
   initialPreview: TerminationPreview;
 }
 
+/** Lists the rent cheques for the time after `terminationDate`. Earlier ones pay rent still owed. */
+function listLaterChequeIds(cheques: LeaseCheque[], terminationDate: string): string[] {
+  return cheques
+    .filter(({ purpose, dueDate }) => purpose === 'rent' && dueDate > terminationDate)
+    .map(({ id }) => id);
+}
+
 export function TerminationForm({ contract, initialPreview }: TerminationFormProps) {
   const { id } = contract;
   const { t } = useTranslation();
@@ -45,7 +53,7 @@ export function TerminationForm({ contract, initialPreview }: TerminationFormPro
   const form = useZodForm(terminationSchema, {
     terminationDate: initialPreview.terminationDate,
     reason: '',
-    cancelChequeIds: cheques.filter(({ purpose }) => purpose === 'rent').map((cheque) => cheque.id),
+    cancelChequeIds: listLaterChequeIds(cheques, initialPreview.terminationDate),
   });
   const { control } = form;
   const terminationDate = useWatch({ control, name: 'terminationDate' });
@@ -89,6 +97,7 @@ export function TerminationForm({ contract, initialPreview }: TerminationFormPro
         name="terminationDate"
         label={t('contracts.fields.terminationDate')}
         maximumDate={initialPreview.terminationDate}
+        onSelect={(date) => selection.onChange(listLaterChequeIds(cheques, date))}
       />
       <TextField
         control={control}

@@ -26,7 +26,7 @@ export function StatementLineRow({ line, showsContract }: StatementLineRowProps)
       subtitle={joinDetails(
         formatDate(line.date),
         showsContract && formatIdentifier(formatContractNumber(line.contractNumber)),
-        paymentMethod && t(`rentReports.statement.paymentMethods.${paymentMethod}`),
+        paymentMethod && t(`rent.paymentMethods.${paymentMethod}`),
         line.description,
       )}
       trailing={

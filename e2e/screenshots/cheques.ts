@@ -20,6 +20,9 @@ defineScreenshots('cheques', {
     path: '/cheques/deposit',
     interact: (page, t) => press(page, t('cheques.selection.all')),
   },
+  'clearing-selection': { path: '/cheques/clear' },
+  edit: { path: pathToFirst('/cheques?state=to_deposit', '/cheques/:id/edit') },
+  'deposit-batches': { path: '/deposit-batches' },
   'deposit-batch': { path: pathToFirst('/deposit-batches', '/deposit-batches/:id') },
   'bank-accounts': { path: '/bank-accounts' },
   'bank-account-form': {

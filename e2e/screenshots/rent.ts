@@ -36,6 +36,7 @@ defineScreenshots('rent', {
     path: pathToFirst('/contracts?status=expired', '/contracts/:id'),
     interact: (page, t) => scrollToText(page, t('rent.figures.depositHeld')),
   },
+  'lease-edit': { path: pathToChequeLease('/contracts/:id/edit') },
   renewal: { path: pathToChequeLease('/contracts/:id/renew') },
   schedule: { path: pathToChequeLease('/contracts/:id/renew'), interact: enterCheques },
   'schedule-row': {

@@ -78,6 +78,30 @@ it('sends edited rows, with the difference on the last one', async () => {
   ]);
 });
 
+it('sends a schedule without a removed row', async () => {
+  await openLeaseForm();
+  await press(/1 Jul 2027/);
+  await press('Remove this payment');
+  await press('Adjust last');
+
+  const body = await saveAndReadBody('post', '/contracts');
+
+  expect(body.schedule).toEqual([{ dueDate: '2028-01-01', amount: '5400.000' }]);
+});
+
+it('adds a row for the amount that is short', async () => {
+  await openLeaseForm();
+  await press(/1 Jul 2027/);
+  await fillField('Amount before VAT', '2000');
+  await press('Done');
+  await press('Add a payment');
+  await press('Done');
+
+  const body = await saveAndReadBody('post', '/contracts');
+
+  expect(body.schedule.map(({ amount }) => amount)).toEqual(['2000.000', '2700.000', '700.000']);
+});
+
 it('drops edited rows when the terms change', async () => {
   await openLeaseForm();
   await press(/1 Jul 2027/);

@@ -149,9 +149,14 @@ describe('termination', () => {
   it('cancels the rent cheques that stay selected', async () => {
     terminationPreview.set({
       pendingCheques: [
-        createLeaseCheque({ id: 'first', number: '1' }),
-        createLeaseCheque({ id: 'second', number: '2' }),
-        createLeaseCheque({ id: 'guarantee', number: '3', purpose: 'guarantee' }),
+        createLeaseCheque({ id: 'first', number: '1', dueDate: '2099-01-01' }),
+        createLeaseCheque({ id: 'second', number: '2', dueDate: '2099-02-01' }),
+        createLeaseCheque({
+          id: 'guarantee',
+          number: '3',
+          dueDate: '2099-03-01',
+          purpose: 'guarantee',
+        }),
       ],
     });
     const requests = recordRequests('post', '/contracts/:id/terminate');
@@ -162,6 +167,14 @@ describe('termination', () => {
 
     await screen.findByText('Contract terminated');
     expect(await requests[0].json()).toMatchObject({ cancelChequeIds: ['second'] });
+  });
+
+  it('does not select a cheque for rent that is already due', async () => {
+    terminationPreview.set({ pendingCheques: [createLeaseCheque({ dueDate: '2020-01-01' })] });
+
+    await renderScreen(`/contracts/${addLease().id}/terminate`);
+
+    expect(await screen.findByRole('checkbox', { name: 'Cheque 004127' })).not.toBeChecked();
   });
 });
 

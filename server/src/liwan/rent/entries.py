@@ -43,7 +43,7 @@ RULES: dict[EventKind, PostingRule] = {
         chart.TENANT_DEPOSITS,
         chart.TENANT_DEPOSITS,
         "Deposit moved to the renewal",
-        "نقل التأمين إلى العقد المجدَّد",
+        "نقل التأمين إلى عقد التجديد",
     ),
     "refund": PostingRule(chart.TENANT_RECEIVABLES, "money", "Credit refunded", "ردّ رصيد دائن"),
     "write_off": PostingRule(

@@ -45,7 +45,7 @@ EVENT_KINDS: dict[EventKind, Text] = {
     "rent_receipt": Text("Payment", "دفعة"),
     "deposit_receipt": Text("Deposit received", "استلام التأمين"),
     "deposit_applied": Text("Deposit applied", "خصم من التأمين"),
-    "deposit_moved_out": Text("Deposit moved to the renewal", "نقل التأمين إلى العقد المجدد"),
+    "deposit_moved_out": Text("Deposit moved to the renewal", "نقل التأمين إلى عقد التجديد"),
     "deposit_moved_in": Text("Deposit from the previous lease", "تأمين منقول من العقد السابق"),
     "refund": Text("Refund", "مبلغ مسترد"),
     "write_off": Text("Debt written off", "شطب دين"),
