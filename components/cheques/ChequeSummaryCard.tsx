@@ -47,5 +47,5 @@ export function ChequeSummaryCard({ cheque }: { cheque: ChequeResponse }) {
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  facts: { alignItems: 'flex-start' },
+  facts: { alignItems: 'flex-start', flexWrap: 'wrap' },
 });

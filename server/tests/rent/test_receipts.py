@@ -150,6 +150,18 @@ def test_applied_deposit_cannot_be_voided(owner, lease):
     assert error["params"]["reason"] == "deposit_released"
 
 
+def test_later_deposit_does_not_make_an_applied_one_voidable(owner):
+    lease = create_year_lease(owner)
+    receipt = create_receipt(owner, lease, "1000", "2027-01-01", purpose="deposit")
+    run_action(owner, lease, "terminate", terminationDate="2027-04-30")
+    run_action(owner, lease, "settle", date="2027-05-01")
+    create_receipt(owner, lease, "1000", "2027-05-05", purpose="deposit")
+
+    response = owner.post(f"/receipts/{receipt['id']}/void")
+
+    assert response.json()["params"]["reason"] == "deposit_released"
+
+
 def test_member_cannot_void_the_receipt_of_a_cheque(server, owner):
     lease = create_year_lease(owner, chequeBank="NBK", firstChequeNumber="1")
     clear_cheque(owner, list_cheques(owner, lease)[0])

@@ -88,6 +88,11 @@ class LeaseHistory:
     def calculate_deposit_held(self, through_date: date = date.max) -> Decimal:
         return self.sum_events(DEPOSIT_SIGNS, through_date)
 
+    def calculate_lowest_deposit(self, first_date: date, last_date: date) -> Decimal:
+        """Return the least deposit held at the end of a day from `first_date` to `last_date`."""
+        dates = {event.date for event in self.events if first_date < event.date <= last_date}
+        return min(map(self.calculate_deposit_held, {first_date, *dates}))
+
     def is_settled(self, today: date) -> bool:
         is_open = self.calculate_balance() or self.calculate_deposit_held(today)
         return self.contract.has_ended(today) and not is_open

@@ -87,7 +87,7 @@ async def void_receipt(
         raise ApiError("permission_denied", "only an owner or admin voids a cheque's receipt")
     if receipt.purpose == "deposit":
         history = await load_history(context, contracts[0])
-        if history.calculate_deposit_held(context.today) < receipt.amount:
+        if history.calculate_lowest_deposit(receipt.date, context.today) < receipt.amount:
             raise ApiError(
                 "invalid_transition",
                 f"the deposit of receipt {receipt.id} was applied or moved",
