@@ -11,7 +11,7 @@ export function LeaseFigures({ account }: { account: LeaseAccount }) {
   const { t } = useTranslation();
 
   return (
-    <Row>
+    <Row style={styles.figures}>
       {FIGURE_NAMES.map((name) => (
         <View key={name} accessible style={styles.figure}>
           <Text variant="caption" color="muted">
@@ -29,5 +29,6 @@ export function LeaseFigures({ account }: { account: LeaseAccount }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flex: 1, alignItems: 'flex-start' },
+  figures: { flexWrap: 'wrap' },
+  figure: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 });
