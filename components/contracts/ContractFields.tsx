@@ -16,7 +16,6 @@ import { type ContractFormState, PAYMENT_INTERVALS } from './contractSchema';
 import { PaymentPlanFields } from './PaymentPlanFields';
 import { RentAmountField } from './RentAmountField';
 import { TermFields } from './TermFields';
-import { useSchedulePreview } from './useSchedulePreview';
 import { useSuggestedVatRate } from './useSuggestedVatRate';
 
 interface ContractFieldsProps {
@@ -38,7 +37,6 @@ export function ContractFields({
   const { getVatRate } = useSuggestedVatRate();
   const partySource = usePartySource();
   const unitSource = useUnitSource();
-  const preview = useSchedulePreview(form);
   const unit = useWatch({ control, name: 'unitId' });
 
   function suggestVatRate(unitType?: string) {
@@ -64,7 +62,7 @@ export function ContractFields({
         onSelect={(_option, item) => planMode === 'withCheques' && suggestVatRate(item?.type)}
       />
       <TermFields form={form} minimumStartDate={minimumStartDate} />
-      <RentAmountField form={form} preview={preview.query.currentData} />
+      <RentAmountField form={form} />
       <SelectField
         control={control}
         name="paymentIntervalMonths"
@@ -90,7 +88,7 @@ export function ContractFields({
         />
       </FieldRow>
       {unit && planMode !== 'hidden' && (
-        <PaymentPlanFields form={form} preview={preview} hasCheques={planMode === 'withCheques'} />
+        <PaymentPlanFields form={form} hasCheques={planMode === 'withCheques'} />
       )}
       <TextField
         control={control}

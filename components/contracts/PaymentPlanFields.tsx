@@ -7,17 +7,15 @@ import { usePermission } from '@/hooks/usePermission';
 import type { ContractFormState } from './contractSchema';
 import { getTermsKey } from './rentTerms';
 import { ScheduleEditor } from './ScheduleEditor';
-import type { SchedulePreviewState } from './useSchedulePreview';
+import { useSchedulePreview } from './useSchedulePreview';
 
 interface PaymentPlanFieldsProps {
   form: ContractFormState;
-  preview: SchedulePreviewState;
   /** Whether the form creates cheques with the lease. */
   hasCheques: boolean;
 }
 
-export function PaymentPlanFields({ form, preview, hasCheques }: PaymentPlanFieldsProps) {
-  const { terms, query } = preview;
+export function PaymentPlanFields({ form, hasCheques }: PaymentPlanFieldsProps) {
   const { t } = useTranslation();
   const canAddCheques = usePermission('cheques').canCreate && hasCheques;
 
@@ -39,20 +37,26 @@ export function PaymentPlanFields({ form, preview, hasCheques }: PaymentPlanFiel
         </>
       )}
       <SectionHeader title={t('rent.plan.schedule')} />
-      {terms ? (
-        <QueryContent query={query} isCompact>
-          {(schedule) => (
-            <ScheduleEditor
-              form={form}
-              preview={schedule}
-              termsKey={getTermsKey({ ...terms, amount: schedule.amount })}
-              hasCheques={canAddCheques}
-            />
-          )}
-        </QueryContent>
-      ) : (
-        <Notice message={t('rent.plan.incomplete')} />
-      )}
+      <Schedule form={form} hasCheques={canAddCheques} />
     </>
+  );
+}
+
+function Schedule({ form, hasCheques }: PaymentPlanFieldsProps) {
+  const { t } = useTranslation();
+  const { terms, query } = useSchedulePreview(form);
+  if (!terms) return <Notice message={t('rent.plan.incomplete')} />;
+
+  return (
+    <QueryContent query={query} isCompact>
+      {(schedule) => (
+        <ScheduleEditor
+          form={form}
+          preview={schedule}
+          termsKey={getTermsKey({ ...terms, amount: schedule.amount })}
+          hasCheques={hasCheques}
+        />
+      )}
+    </QueryContent>
   );
 }

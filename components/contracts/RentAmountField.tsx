@@ -3,20 +3,20 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField, SegmentedTabs } from '@/components/ui';
-import type { SchedulePreview } from '@/store/api';
 
 import type { ContractFormState, RentTerms } from './contractSchema';
+import { useSchedulePreview } from './useSchedulePreview';
 
 const AMOUNT_BASES = ['total', 'monthly'] as const;
 
 interface RentAmountFieldProps {
   form: ContractFormState;
-  preview?: SchedulePreview;
 }
 
 /** The rent, typed either for the whole term or for one month. */
-export function RentAmountField({ form, preview }: RentAmountFieldProps) {
+export function RentAmountField({ form }: RentAmountFieldProps) {
   const { t } = useTranslation();
+  const preview = useSchedulePreview(form).query.currentData;
   const { field: basis } = useController({ control: form.control, name: 'amountBasis' });
   const isMonthly = basis.value === 'monthly';
   const lastConversion = useRef<{ inputsKey: string; total: string }>(null);

@@ -7,6 +7,7 @@ import { type PreviewScheduleApiArg, usePreviewScheduleQuery } from '@/store/api
 
 import {
   chequeSeriesSchema,
+  type ContractFormInput,
   type ContractFormState,
   createRentTermsSchema,
 } from './contractSchema';
@@ -14,18 +15,28 @@ import { toPreviewArgs } from './rentTerms';
 
 const DEBOUNCE_DELAY_MS = 250;
 
+function parsePreviewInput(values: ContractFormInput, currencyDecimals: number) {
+  const { data: terms } = createRentTermsSchema(currencyDecimals).safeParse(values);
+  const { data: series } = chequeSeriesSchema.safeParse(values);
+  const isNeeded = Boolean(values.unitId) || values.amountBasis === 'monthly';
+  const isValid = terms && terms.endDate > terms.startDate;
+  return {
+    terms: isNeeded && isValid ? terms : undefined,
+    firstChequeNumber: series?.firstChequeNumber ?? null,
+  };
+}
+
 /** Asks the server for the schedule of the typed terms. `terms` is absent until they are valid. */
 export function useSchedulePreview(form: ContractFormState) {
   const { company } = useActiveCompany();
-  const values = useWatch({ control: form.control });
-  const { data: parsedTerms } = createRentTermsSchema(company.currencyDecimals).safeParse(values);
-  const { data: series } = chequeSeriesSchema.safeParse(values);
-  const isNeeded = Boolean(values.unitId) || values.amountBasis === 'monthly';
-  const isValid = parsedTerms && parsedTerms.endDate > parsedTerms.startDate;
-  const terms = isNeeded && isValid ? parsedTerms : undefined;
+  // With `compute`, a change to any other field renders nothing.
+  const { terms, firstChequeNumber } = useWatch({
+    control: form.control,
+    compute: (values) => parsePreviewInput(values, company.currencyDecimals),
+  });
 
   // As text, equal arguments stay one value between renders.
-  const argsText = terms && JSON.stringify(toPreviewArgs(terms, series?.firstChequeNumber ?? null));
+  const argsText = terms && JSON.stringify(toPreviewArgs(terms, firstChequeNumber));
   const debouncedText = useDebouncedValue(argsText, DEBOUNCE_DELAY_MS);
   const query = usePreviewScheduleQuery(
     debouncedText ? (JSON.parse(debouncedText) as PreviewScheduleApiArg) : skipToken,
@@ -37,5 +48,3 @@ export function useSchedulePreview(form: ContractFormState) {
     query: isCurrent ? query : { ...query, currentData: undefined, isFetching: true },
   };
 }
-
-export type SchedulePreviewState = ReturnType<typeof useSchedulePreview>;
