@@ -37,6 +37,7 @@ export function RecordHeader({ icon, tone, title, subtitle, trailing }: RecordHe
 }
 
 const styles = StyleSheet.create({
-  header: { padding: spacing.lg },
-  texts: { flex: 1 },
+  header: { flexWrap: 'wrap', padding: spacing.lg },
+  // Below this width, `trailing` moves to a line of its own.
+  texts: { flexGrow: 1, flexBasis: 120 },
 });
