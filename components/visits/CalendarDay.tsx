@@ -1,56 +1,65 @@
 import { StyleSheet, View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
-import type { MarkingProps } from 'react-native-calendars/src/calendar/day/marking';
 
 import { Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { type ForegroundColor, radii, sizes, useAppTheme } from '@/lib/theme';
 
 interface CalendarDayProps {
-  date?: DateData;
-  /** `inactive` marks a weekend or a holiday, and `disabled` a day that cannot be chosen. */
-  marking?: MarkingProps;
-  onPress?: (date?: DateData) => void;
+  date: string;
+  label: string;
+  isSelected: boolean;
+  isToday: boolean;
+  /** True on a weekend or a holiday. */
+  isClosed: boolean;
+  isDisabled: boolean;
+  dotColor?: string;
+  onPress: () => void;
 }
 
-function getTextColor({ selected, disabled, inactive, today }: MarkingProps): ForegroundColor {
-  if (selected) return 'onPrimary';
-  if (disabled) return 'inputBorder';
-  if (today) return 'primary';
-  return inactive ? 'muted' : 'text';
+function getTextColor({
+  isSelected,
+  isDisabled,
+  isClosed,
+  isToday,
+}: CalendarDayProps): ForegroundColor {
+  if (isSelected) return 'onPrimary';
+  if (isDisabled) return 'inputBorder';
+  if (isToday) return 'primary';
+  return isClosed ? 'muted' : 'text';
 }
 
-export function CalendarDay({ date, marking = {}, onPress }: CalendarDayProps) {
-  const { selected, disabled, inactive, today, dotColor, accessibilityLabel } = marking;
+export function CalendarDay(props: CalendarDayProps) {
+  const { date, label, isSelected, isToday, isClosed, isDisabled, dotColor, onPress } = props;
   const { colors } = useAppTheme();
-  const { formatDigits } = useFormatter();
-  if (!date) return null;
+  const { formatNumber } = useFormatter();
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
-      aria-selected={selected}
-      disabled={disabled}
-      onPress={() => onPress?.(date)}
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
       style={styles.cell}
     >
       <View
         style={[
           styles.disc,
-          today && { borderWidth: 1, borderColor: colors.primary },
-          selected && { backgroundColor: colors.primary },
+          isToday && { borderWidth: 1, borderColor: colors.primary },
+          isSelected && { backgroundColor: colors.primary },
         ]}
       >
         <Text
-          variant={inactive || disabled ? 'body' : 'bodyStrong'}
-          color={getTextColor(marking)}
+          variant={isClosed || isDisabled ? 'body' : 'bodyStrong'}
+          color={getTextColor(props)}
           maxFontSizeMultiplier={1.3}
-          style={disabled && inactive && styles.struck}
+          style={isDisabled && isClosed && styles.struck}
         >
-          {formatDigits(String(date.day))}
+          {formatNumber(date.slice(8))}
         </Text>
         {!!dotColor && (
-          <View style={[styles.dot, { backgroundColor: selected ? colors.onPrimary : dotColor }]} />
+          <View
+            style={[styles.dot, { backgroundColor: isSelected ? colors.onPrimary : dotColor }]}
+          />
         )}
       </View>
     </Touchable>
@@ -59,7 +68,7 @@ export function CalendarDay({ date, marking = {}, onPress }: CalendarDayProps) {
 
 const styles = StyleSheet.create({
   cell: {
-    alignSelf: 'stretch',
+    flex: 1,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

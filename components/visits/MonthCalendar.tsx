@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, RetryBanner, Row, Text } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
+import { getWeekday } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import { chartColors, spacing } from '@/lib/theme';
 import type { VisitCalendarDay } from '@/store/api';
@@ -12,10 +12,12 @@ import { CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 import { type MonthDay, useMonthDays } from './useMonthDays';
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-
-// The library's header has neither the company's digits nor the app's translations.
-const EmptyHeader = () => null;
+/** Returns rows of seven cells. A cell outside the month is undefined. */
+function splitIntoWeeks(days: MonthDay[], blankCount: number): (MonthDay | undefined)[][] {
+  return Array.from({ length: Math.ceil((blankCount + days.length) / 7) }, (_, weekIndex) =>
+    Array.from({ length: 7 }, (_, dayIndex) => days[weekIndex * 7 + dayIndex - blankCount]),
+  );
+}
 
 interface MonthCalendarProps {
   /** YYYY-MM. */
@@ -46,37 +48,39 @@ export function MonthCalendar({
   const notedHolidays = holidays.filter(
     ({ date, endDate }) => endDate >= today || (date <= selectedDate && selectedDate <= endDate),
   );
+  const blankCount = (getWeekday(`${month}-01`) - company.firstWeekday + 7) % 7;
 
-  function buildMarking({ date, closureName }: MonthDay) {
+  function renderDay({ date, closureName }: MonthDay) {
     const visitDay = visitDays.find((day) => day.date === date);
     const isWorkingDay = closureName === undefined && holidayQuery.currentData !== undefined;
     const labels = [formatLongDate(date), closureName, visitDay && t('visits.calendar.hasVisits')];
-    return {
-      selected: date === selectedDate,
-      today: date === today,
-      inactive: closureName !== undefined,
-      disabled: date < minimumDate || (allowsWorkingDaysOnly && !isWorkingDay),
-      dotColor:
-        visitDay && (visitDay.hasRequestedVisit ? chartColors.warning : chartColors.primary),
-      accessibilityLabel: joinList(labels.filter((label) => label !== undefined)),
-    };
+    return (
+      <CalendarDay
+        key={date}
+        date={date}
+        label={joinList(labels.filter((label) => label !== undefined))}
+        isSelected={date === selectedDate}
+        isToday={date === today}
+        isClosed={closureName !== undefined}
+        isDisabled={date < minimumDate || (allowsWorkingDaysOnly && !isWorkingDay)}
+        dotColor={
+          visitDay && (visitDay.hasRequestedVisit ? chartColors.warning : chartColors.primary)
+        }
+        onPress={() => onSelectDate(date)}
+      />
+    );
   }
 
   return (
     <Card style={styles.card}>
       <CalendarHeader month={month} onMonthChange={onMonthChange} />
-      <Calendar
-        key={month}
-        current={`${month}-01`}
-        firstDay={company.firstWeekday % 7}
-        markedDates={Object.fromEntries(days.map((day) => [day.date, buildMarking(day)]))}
-        onDayPress={({ dateString }) => onSelectDate(dateString)}
-        dayComponent={CalendarDay}
-        customHeader={EmptyHeader}
-        hideExtraDays
-        theme={CALENDAR_THEME}
-        style={styles.grid}
-      />
+      {splitIntoWeeks(days, blankCount).map((week, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {week.map((day, dayIndex) =>
+            day ? renderDay(day) : <View key={dayIndex} style={styles.blank} />,
+          )}
+        </View>
+      ))}
       {notedHolidays.map(({ id, name, date, endDate }) => (
         <Row key={id} style={styles.holiday}>
           <Icon name="information-circle-outline" size={16} />
@@ -102,8 +106,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  // Offsets the padding of the library, which would shift the days off their weekday names.
-  grid: { marginHorizontal: -5 },
+  week: { flexDirection: 'row' },
+  blank: { flex: 1 },
   holiday: { gap: 6, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   holidayText: { flex: 1 },
 });
