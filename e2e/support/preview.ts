@@ -5,8 +5,9 @@ import { createApiClient, fetchUser } from '@/dev/apiClient';
 import demoAccounts from '@/dev/demo-accounts.json';
 import { createStoredState, type StoredStateOptions } from '@/dev/storedState';
 
-/** A demo login, a user without a company, or the owner of a company without records. */
-export type AccountName = keyof typeof demoAccounts.accounts | 'newUser' | 'newOwner';
+/** A demo login, a user without a company, the owner of an empty one, or an unverified member. */
+export type AccountName =
+  keyof typeof demoAccounts.accounts | 'newUser' | 'newOwner' | 'newInvitee';
 
 const tokens = new Map<AccountName, string>();
 
@@ -32,6 +33,10 @@ async function createToken(accountName: AccountName): Promise<string> {
       currency: 'KWD',
       weekendDays: [5, 6],
     });
+  }
+  if (accountName === 'newInvitee') {
+    const owner = await getSession('owner');
+    await owner.client.post(`/companies/${owner.companyId}/invites`, { email, role: 'member' });
   }
   return token;
 }

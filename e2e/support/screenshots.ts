@@ -84,7 +84,7 @@ async function captureScenario(page: Page, scenario: Scenario, variant, filePath
   await page.setViewportSize({ width, height });
   if (isLong) await lengthenResponses(page);
   await forceState(page, state);
-  await openPreview(page, typeof path === 'string' ? path : await path(session.client), {
+  await openPreview(page, typeof path === 'string' ? path : await path(session?.client), {
     ...session,
     ...(!hasOpenCompany && { companyId: null }),
     language,

@@ -1,0 +1,42 @@
+/** Every route in every shared state. `STATES` selects some of them. */
+import { getSession } from '../support/preview';
+import { getListUrl, listRoutes, ROUTE_OPTIONS } from '../support/routes';
+import { defineScreenshots, type Scenario } from '../support/screenshots';
+
+const STATES: Record<string, Omit<Scenario, 'path'>> = {
+  content: {},
+  loading: { state: 'loading' },
+  // A record's route shows "Not found" here, since the record is another company's.
+  empty: { account: 'newOwner' },
+  error: { state: 'error' },
+  offline: { state: 'offline' },
+  // The technician's permissions close the forms, which send no request that could be refused.
+  'no-access': { account: 'technician', state: 'noAccess' },
+};
+
+async function resolvePath(route: string): Promise<string> {
+  const { query, idField = 'id' } = ROUTE_OPTIONS[route] ?? {};
+  const path = query ? `${route}?${query}` : route;
+  const listUrl = getListUrl(route);
+  if (!listUrl) return path;
+
+  const { client } = await getSession('owner');
+  const [record] = (await client.get(listUrl)).data.items;
+  return path.replace(/\[(\w+)\]/g, (_match, field) => record[field === 'id' ? idField : field]);
+}
+
+function createScenarios(route: string): [string, Scenario][] {
+  const routeName =
+    route
+      .slice(1)
+      .replaceAll('/', '-')
+      .replace(/[[\]+]/g, '') || 'home';
+  const stateNames = process.env.STATES?.split(',') ?? Object.keys(STATES);
+  // A route's own account wins, because no other account can open that route.
+  return stateNames.map((stateName) => [
+    `${routeName}.${stateName}`,
+    { ...STATES[stateName], ...ROUTE_OPTIONS[route], path: () => resolvePath(route) },
+  ]);
+}
+
+defineScreenshots('routes', Object.fromEntries(listRoutes().flatMap(createScenarios)));
