@@ -17,11 +17,12 @@ export function ActionItemRow({ item }: { item: ActionItem }) {
   const { title, details, amount, path } = useActionItemContent(item);
   const [isReminding, setIsReminding] = useState(false);
 
+  // The amount comes first, so that a long name cannot push it past the last line.
   const subtitle = (
     <>
-      {details}
-      {!!details && !!amount && detailSeparator}
       {!!amount && <AmountText amount={amount} variant="caption" color="muted" />}
+      {!!details && !!amount && detailSeparator}
+      {details}
     </>
   );
   const reminderButton = hasReminder(item) && (

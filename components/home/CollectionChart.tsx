@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { AmountText, Row, Text, Touchable } from '@/components/ui';
@@ -37,7 +37,7 @@ export function CollectionChart({ months }: { months: MonthlyAmount[] }) {
   return (
     <View style={styles.container}>
       <Row style={styles.header}>
-        <View>
+        <View style={styles.titles}>
           <Text variant="heading" role="heading">
             {t('home.rent.collected')}
           </Text>
@@ -51,26 +51,29 @@ export function CollectionChart({ months }: { months: MonthlyAmount[] }) {
       </Row>
       <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
-          <BarChart
-            data={bars}
-            width={width}
-            height={BAR_HEIGHT}
-            maxValue={BAR_HEIGHT}
-            barWidth={columnWidth - barSpacing}
-            spacing={barSpacing}
-            initialSpacing={0}
-            endSpacing={0}
-            barBorderTopLeftRadius={4}
-            barBorderTopRightRadius={4}
-            yAxisLabelWidth={0}
-            yAxisExtraHeight={0}
-            hideAxesAndRules
-            hideYAxisText
-            xAxisThickness={0}
-            yAxisThickness={0}
-            disableScroll
-            disablePress
-          />
+          // BarChart has physical margins, so it is laid out left to right and mirrored by its data.
+          <View style={{ direction: 'ltr', paddingHorizontal: barSpacing / 2 }}>
+            <BarChart
+              data={I18nManager.isRTL ? bars.reverse() : bars}
+              width={width}
+              height={BAR_HEIGHT}
+              maxValue={BAR_HEIGHT}
+              barWidth={columnWidth - barSpacing}
+              spacing={barSpacing}
+              initialSpacing={0}
+              endSpacing={0}
+              barBorderTopLeftRadius={4}
+              barBorderTopRightRadius={4}
+              yAxisLabelWidth={0}
+              yAxisExtraHeight={0}
+              hideAxesAndRules
+              hideYAxisText
+              xAxisThickness={0}
+              yAxisThickness={0}
+              disableScroll
+              disablePress
+            />
+          </View>
         )}
         <View style={[StyleSheet.absoluteFill, styles.columns]}>
           {months.map(({ month, amount }, index) => (
@@ -101,6 +104,7 @@ export function CollectionChart({ months }: { months: MonthlyAmount[] }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
   header: { alignItems: 'flex-start' },
+  titles: { flexShrink: 1 },
   amount: { flexShrink: 1 },
   chart: { height: BAR_HEIGHT + LABEL_HEIGHT, marginHorizontal: -spacing.sm, overflow: 'hidden' },
   columns: { flexDirection: 'row' },

@@ -10,7 +10,7 @@ import { spacing, type Tone } from '@/lib/theme';
 import type { Dashboard } from '@/store/api';
 
 export function CountTiles({ dashboard }: { dashboard: Dashboard }) {
-  const { dueChequeCount, openCaseCount, nextHearingAt } = dashboard;
+  const { dueChequeCount, dueOutwardChequeCount, openCaseCount, nextHearingAt } = dashboard;
   const { t } = useTranslation();
   const { formatDayMonth } = useFormatter();
   const { utcOffsetMinutes } = useActiveCompany().company;
@@ -22,14 +22,7 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }) {
   return (
     <View style={styles.tiles}>
       {dueChequeCount !== null && (
-        <CountTile
-          icon="wallet-outline"
-          tone="info"
-          count={dueChequeCount}
-          label={t('home.tiles.dueCheques')}
-          caption={t('home.tiles.nextWeek')}
-          onPress={() => router.navigate('/cheques?state=due_soon')}
-        />
+        <DueChequesTile count={dueChequeCount} outwardCount={dueOutwardChequeCount ?? 0} />
       )}
       {openCaseCount !== null && (
         <CountTile
@@ -46,6 +39,30 @@ export function CountTiles({ dashboard }: { dashboard: Dashboard }) {
         />
       )}
     </View>
+  );
+}
+
+/** The list shows one direction at a time, so the caption says how the count divides. */
+function DueChequesTile({ count, outwardCount }: { count: number; outwardCount: number }) {
+  const { t } = useTranslation();
+  const inwardCount = count - outwardCount;
+  const direction = inwardCount === 0 && outwardCount > 0 ? 'out' : 'in';
+  const captionLines = [
+    t('home.tiles.nextWeek'),
+    inwardCount > 0 &&
+      outwardCount > 0 &&
+      t('home.tiles.directions', { inwardCount, outwardCount }),
+  ];
+
+  return (
+    <CountTile
+      icon="wallet-outline"
+      tone="info"
+      count={count}
+      label={t('home.tiles.dueCheques')}
+      caption={captionLines.filter(Boolean).join('\n')}
+      onPress={() => router.navigate(`/cheques?state=due_soon&direction=${direction}`)}
+    />
   );
 }
 

@@ -10,15 +10,16 @@ import {
   useReplaceNotificationSettingsMutation,
 } from '@/store/api';
 
-/** Customers and technicians have no Needs action list, and so no switch. */
+/** Only users who can get the email have the switch. A technician gets it as a supervisor. */
 export function DailyEmailSwitch() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isStaff = getAudience(useActiveCompany().membership) === 'staff';
+  const { membership } = useActiveCompany();
+  const isRecipient = getAudience(membership) === 'staff' || membership.isSupervisor;
   const { runAction, isRunning } = useAction();
-  const query = useGetNotificationSettingsQuery(undefined, { skip: !isStaff });
+  const query = useGetNotificationSettingsQuery(undefined, { skip: !isRecipient });
   const [replaceSettings] = useReplaceNotificationSettingsMutation();
-  if (!isStaff) return null;
+  if (!isRecipient) return null;
 
   function saveChoice(isDailyEmailEnabled: boolean) {
     void runAction({

@@ -61,7 +61,7 @@ export function FirstStepsCard({ firstSteps }: { firstSteps: FirstSteps }) {
       <RowGroup>
         <View style={styles.header}>
           <Row>
-            <Text variant="heading" role="heading">
+            <Text variant="heading" role="heading" style={styles.title}>
               {t('home.steps.title')}
             </Text>
             <Text variant="label" color="primary">
@@ -107,4 +107,5 @@ export function FirstStepsCard({ firstSteps }: { firstSteps: FirstSteps }) {
 
 const styles = StyleSheet.create({
   header: { gap: 10, padding: spacing.lg },
+  title: { flexShrink: 1 },
 });

@@ -21,8 +21,3 @@ export const ACTION_APPEARANCES: Record<ActionKind, { icon: IconName; tone: Tone
 export function formatActionCount({ formatNumber }: Formatter, count: number): string {
   return count < MAX_COUNT ? formatNumber(count) : `${formatNumber(MAX_COUNT - 1)}+`;
 }
-
-export function formatUnitLabel(formatter: Formatter, item: ActionItem): string {
-  const { buildingName, unitCode } = item;
-  return formatter.joinDetails(buildingName, unitCode && formatter.formatIdentifier(unitCode));
-}

@@ -8,12 +8,10 @@ import { countDaysBetween } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import type { ActionItem } from '@/store/api';
 
-import { formatUnitLabel } from './actionKinds';
-
 interface ActionItemContent {
   title: string;
   details: string;
-  /** Drawn after `details`. */
+  /** Drawn before `details`. */
   amount?: string | null;
   /** The screen where the item is dealt with. */
   path: string;
@@ -22,15 +20,14 @@ interface ActionItemContent {
 export function useActionItemContent(item: ActionItem): ActionItemContent {
   const { id, partyName, buildingName, unitCode, amount, chequeNumber: number } = item;
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatIdentifier, joinDetails } = useFormatter();
   const formatRelativeTimestamp = useRelativeTimestamp();
   const { today } = useActiveCompany();
   const canViewContracts = usePermission('contracts').canView;
-  const { formatIdentifier, joinDetails } = formatter;
 
   const dayCount = countDaysBetween(today, item.date ?? today);
   const time = item.dateTime && formatRelativeTimestamp(item.dateTime);
-  const unitLabel = formatUnitLabel(formatter, item);
+  const unitLabel = unitCode && formatIdentifier(unitCode);
   const leasePath = canViewContracts
     ? `/contracts/${id}`
     : `/reports/tenant-statement?contractId=${id}`;
@@ -50,13 +47,13 @@ export function useActionItemContent(item: ActionItem): ActionItemContent {
     case 'visit_to_confirm':
       return {
         title: t('home.items.visitToConfirm', { time }),
-        details: unitLabel,
+        details: joinDetails(buildingName, unitLabel),
         path: `/visits/${id}`,
       };
     case 'arrears':
       return {
         title: t('home.items.arrears', { count: -dayCount }),
-        details: joinDetails(partyName),
+        details: joinDetails(partyName, unitLabel),
         amount,
         path: leasePath,
       };
@@ -66,14 +63,14 @@ export function useActionItemContent(item: ActionItem): ActionItemContent {
           dayCount === 0
             ? t('home.items.leaseEndsToday')
             : t('home.items.endingLease', { count: dayCount }),
-        details: joinDetails(buildingName, unitCode && formatIdentifier(unitCode), partyName),
+        details: joinDetails(buildingName, unitLabel, partyName),
         path: leasePath,
       };
     case 'unsettled_lease': {
       const amountOwed = Big(amount ?? 0).minus(item.depositHeld ?? 0);
       return {
         title: t(amountOwed.lt(0) ? 'home.items.leaseToRefund' : 'home.items.leaseToSettle'),
-        details: joinDetails(partyName),
+        details: joinDetails(partyName, unitLabel),
         amount: amountOwed.eq(0) ? null : amountOwed.abs().toFixed(),
         path: leasePath,
       };

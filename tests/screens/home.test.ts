@@ -53,6 +53,33 @@ describe('Home', () => {
     expect(await screen.findByRole('radio', { name: 'Not closed' })).toBeChecked();
   });
 
+  it('says how many of the due cheques go each way', async () => {
+    dashboardFigures.add({ dueChequeCount: 9, dueOutwardChequeCount: 2 });
+    await renderScreen('/');
+
+    expect(await screen.findByText(/7 inward · 2 outward/)).toBeVisible();
+  });
+
+  it('opens the outward cheques when only those are due', async () => {
+    dashboardFigures.add({ dueChequeCount: 2, dueOutwardChequeCount: 2 });
+    await renderScreen('/');
+
+    await press(/Cheques due/);
+
+    expect(await screen.findByRole('tab', { name: 'Outward' })).toBeSelected();
+  });
+
+  it('drops the earlier filters of the list that a tile opens', async () => {
+    await renderScreen('/cheques?bank=Burgan');
+    await screen.findByText('Burgan');
+    await pressTab('Home');
+
+    await press(/Cheques due/);
+
+    await screen.findByRole('tab', { name: 'Inward' });
+    expect(screen.queryByText('Burgan')).toBeNull();
+  });
+
   it('shows the rent collected in a pressed month', async () => {
     const monthlyCollections = [
       { month: '2026-12-01', amount: '9200.250' },
@@ -101,6 +128,16 @@ describe('Needs action', () => {
     await press(/Hearing tomorrow, 10:00 am/);
 
     expect(await screen.findByRole('button', { name: 'Add hearing' })).toBeVisible();
+  });
+
+  it("opens the tenant's statement for a member who cannot view contracts", async () => {
+    setMemberAccess({ payments: 'view' });
+    actionItems.add(ARREARS);
+    await renderScreen('/');
+
+    await press(/Rent is 9 days overdue/);
+
+    expect(await screen.findByRole('heading', { name: 'Tenant statement' })).toBeVisible();
   });
 
   it('shows several cheques to deposit as one row', async () => {
@@ -181,6 +218,13 @@ describe('daily email switch', () => {
     await act(async () => fireEvent(emailSwitch, 'valueChange', false));
 
     await waitFor(() => expect(notificationSettings.list().at(-1).isDailyEmailEnabled).toBe(false));
+  });
+
+  it('is shown to a technician who supervises visits', async () => {
+    setMemberAccess({ visits: 'view' }, { isTechnician: true, isSupervisor: true });
+    await renderScreen('/settings');
+
+    expect(await screen.findByLabelText('Daily email')).toBeOnTheScreen();
   });
 
   it('is hidden from a customer', async () => {

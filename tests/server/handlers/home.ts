@@ -28,6 +28,7 @@ export const handlers = [
     HttpResponse.json<Dashboard>({
       ...countUnits(request),
       dueChequeCount: 0,
+      dueOutwardChequeCount: 0,
       openCaseCount: 0,
       nextHearingAt: null,
       overdueAmount: '0.000',
