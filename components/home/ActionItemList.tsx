@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, type EmptyStateProps, FilterChips, PagedList } from '@/components/ui';
+import { useInitialValue } from '@/hooks/useInitialValue';
 import { useFormatter } from '@/lib/format';
 import type { ActionGroup } from '@/store/api';
 import { usePagedQuery } from '@/store/api/paging';
@@ -16,6 +17,7 @@ export function ActionItemList({ groups }: { groups: ActionGroup[] }) {
   const formatter = useFormatter();
   const params = useLocalSearchParams<{ kind?: string }>();
   const kind = (groups.find((group) => group.kind === params.kind) ?? groups[0])?.kind;
+  const initialKind = useInitialValue(kind);
   const query = usePagedQuery('listActionItems', kind ? { kind } : skipToken);
   const emptyState: EmptyStateProps = {
     icon: 'checkmark-done-outline',
@@ -25,7 +27,12 @@ export function ActionItemList({ groups }: { groups: ActionGroup[] }) {
   };
   if (!kind) return <EmptyState {...emptyState} />;
 
-  const options = groups.map((group) => ({
+  // The kind that the screen opens on comes first, so that its chip is in view.
+  const orderedGroups = [
+    ...groups.filter((group) => group.kind === initialKind),
+    ...groups.filter((group) => group.kind !== initialKind),
+  ];
+  const options = orderedGroups.map((group) => ({
     value: group.kind,
     label: `${t(`home.kinds.${group.kind}`)} ${formatActionCount(formatter, group.count)}`,
   }));

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,6 @@ import {
 } from '@/components/ui';
 import { chartColors, spacing } from '@/lib/theme';
 import type { FirstSteps } from '@/store/api';
-import { useState } from 'react';
 
 interface Step {
   name: keyof FirstSteps;

@@ -48,12 +48,10 @@ export function SearchScreen() {
       };
       return (
         <Fragment key={group}>
-          {!selectedGroup && (
-            <SectionHeader
-              title={t(`search.groups.${group}`)}
-              action={isTruncated && seeAllAction}
-            />
-          )}
+          <SectionHeader
+            title={t(`search.groups.${group}`)}
+            action={!selectedGroup && isTruncated && seeAllAction}
+          />
           <SearchGroupRows group={group} results={results} />
           {selectedGroup && isTruncated && <Notice message={t('search.truncated')} />}
         </Fragment>

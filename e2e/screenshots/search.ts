@@ -8,6 +8,7 @@ defineScreenshots('search', {
   start: { path: '/search' },
   name: searchFor('Dana'),
   number: searchFor('41'),
+  cheque: searchFor('5466'),
   unit: searchFor('Salmiya'),
   'no-matches': searchFor('Zayed'),
   error: { ...searchFor('Dana'), state: 'error' },
