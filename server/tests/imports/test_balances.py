@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.imports import LEASE, LEASE_HEADER, import_file, list_errors
+from tests.support.ledger import lock_period
 
 HEADER = ["Account code", "Debit", "Credit"]
 ROWS = [HEADER, ["1120", "1,000", ""], ["2200", "", "450"], ["3100", "-", "550"]]
@@ -53,6 +54,26 @@ def test_other_balances_need_the_first_entry_reversed(accountant):
     result = import_file(accountant, "balances", [HEADER, ["1110", "5"], ["3100", "", "5"]])
 
     assert list_errors(result) == [(None, None, "opening_entry_exists")]
+
+
+def test_preview_names_a_locked_opening_date(accountant):
+    lock_period(accountant, "2026-12-31")
+
+    result = import_file(accountant, "balances", ROWS, dry_run=True)
+
+    assert list_errors(result) == [(None, None, "opening_date_locked")]
+
+
+def test_account_named_like_a_total_is_a_record(accountant):
+    rows = [["Name", *HEADER], ["Bank", "1120", "50"], ["Total Energies", "2100", "", "50"]]
+
+    assert import_file(accountant, "balances", rows)["rowCount"] == 2
+
+
+def test_subtotal_in_the_code_column_is_skipped(accountant):
+    rows = [*ROWS[:2], ["Total assets", "1,000"], *ROWS[2:]]
+
+    assert import_file(accountant, "balances", rows)["rowCount"] == 3
 
 
 def test_balances_need_the_books_set_up(owner):

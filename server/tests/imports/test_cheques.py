@@ -59,6 +59,14 @@ def test_unknown_unit_is_an_error(owner):
     assert list_errors(result) == [(2, "Unit", "unit_not_found")]
 
 
+def test_cheque_of_another_party_after_the_term_is_not_linked_to_the_lease(owner):
+    row = [*CHEQUE[:4], "01/06/2027", *LEASE_CHEQUE[5:], "Next Tenant"]
+
+    result = import_file(owner, "cheques", [HEADER, row])
+
+    assert list_errors(result) == [(2, "Unit", "lease_not_found")]
+
+
 def test_repeated_import_creates_nothing(owner):
     import_file(owner, "cheques", [HEADER, LEASE_CHEQUE])
 

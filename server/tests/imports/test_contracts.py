@@ -76,6 +76,14 @@ def test_row_without_a_tenant_and_term_is_a_vacant_unit(owner):
     assert [unit["status"] for unit in owner.list_items("/units")] == ["vacant"]
 
 
+def test_vacant_unit_may_show_an_asking_rent(owner):
+    row = build_lease(tenant="Vacant", phone="", start_date="", end_date="")
+
+    import_file(owner, "contracts", [LEASE_HEADER, row])
+
+    assert [unit["status"] for unit in owner.list_items("/units")] == ["vacant"]
+
+
 def test_overlap_within_the_file_names_the_row(owner):
     result = import_file(owner, "contracts", [LEASE_HEADER, LEASE, build_lease(tenant="Other")])
 

@@ -5,6 +5,7 @@ from datetime import date, datetime
 import pytest
 
 from liwan.imports.text import fold_text
+from liwan.imports.values import CellError, remove_currency
 from tests.support.actor import get_error
 from tests.support.imports import (
     LEASE,
@@ -60,6 +61,7 @@ VARIANTS = {
     "space as thousands separator": build_variant(amount="5\u00a0400"),
     "currency before": build_variant(amount="KD 5,400"),
     "currency after": build_variant(amount="5400 د.ك."),
+    "whole numbers with a point": build_variant(floor="3.0", unit="302.0", phone="55501234.0"),
     "iso dates": build_variant(start_date="2026-04-03", end_date="2027/04/02 00:00:00"),
     "dotted dates": build_variant(start_date="3.4.2026"),
     "month names": build_variant(start_date="3-Apr-26", end_date="2 أبريل 2027"),
@@ -97,7 +99,14 @@ def test_variant_gives_the_result_of_the_clean_file(owner, variant):
         ({"amount": "AED 5400"}, ("Amount", "currency_mismatch")),
         ({"amount": "(5400)"}, ("Amount", "not_positive")),
         ({"amount": "5400.0005"}, ("Amount", "too_many_decimals")),
-        ({"phone": "9.66E+10"}, ("Phone", "invalid_phone")),
+        ({"amount": "5.4E+03"}, ("Amount", "scientific_notation")),
+        ({"start_date": "46115"}, ("Start date", "date_serial")),
+        ({"phone": "9.66E+10"}, ("Phone", "scientific_notation")),
+        ({"phone": "ask Ali"}, ("Phone", "invalid_phone")),
+        ({"unit": "02-Mar"}, ("Unit", "converted_to_date")),
+        ({"unit": "2027-03-02"}, ("Unit", "converted_to_date")),
+        ({"tenant": "#REF!"}, ("Tenant", "formula_error")),
+        ({"tenant": "Vacant"}, ("Tenant", "vacant_with_term")),
         ({"building": ""}, ("Building", "required")),
     ],
 )
@@ -105,6 +114,35 @@ def test_unclear_cell_is_an_error_with_its_row_and_column(owner, cells, expected
     result = import_file(owner, "contracts", build_variant(**cells))
 
     assert list_errors(result) == [(2, *expected_error)]
+
+
+@pytest.mark.parametrize(
+    ("column_index", "heading", "expected_code"),
+    [
+        (7, "Amount (monthly)", "not_full_amount"),
+        (7, "المبلغ (شهريًا)", "not_full_amount"),
+        (7, "Amount (KD '000)", "not_full_amount"),
+        (7, "Amount (AED)", "currency_mismatch"),
+        (7, "Amount ($)", "currency_mismatch"),
+        (5, "Start date (MM/DD/YYYY)", "date_not_day_first"),
+    ],
+)
+def test_note_that_changes_a_column_is_an_error(owner, column_index, heading, expected_code):
+    header = [*LEASE_HEADER]
+    header[column_index] = heading
+
+    result = import_file(owner, "contracts", [header, LEASE])
+
+    assert list_errors(result) == [(None, heading, expected_code)]
+
+
+def test_point_before_three_digits_is_ambiguous_in_a_two_decimal_currency():
+    with pytest.raises(CellError, match="ambiguous_point"):
+        remove_currency("60.000", "AED")
+
+
+def test_point_before_three_digits_is_a_fraction_in_a_three_decimal_currency():
+    assert remove_currency("60.500", "KWD") == "60.500"
 
 
 def test_tenant_named_like_a_total_is_a_record(owner):

@@ -36,11 +36,13 @@ def get_account_name(context: CompanyContext, account: Account) -> str:
 
 
 async def plan_balances(context: CompanyContext, table: Table) -> Plan:
-    start_date = (await load_ledger_periods(context)).ledger_start_date
-    if start_date is None:
+    # The entry is posted, which needs the edit action.
+    context.check_permission("accounting", "edit")
+    periods = await load_ledger_periods(context)
+    if periods.ledger_start_date is None:
         table.errors.append(build_file_error("ledger_not_initialized"))
         return Plan()
-    opening_date = start_date - timedelta(days=1)
+    opening_date = periods.ledger_start_date - timedelta(days=1)
     stored_accounts = await context.session.scalars(
         select(Account).filter_by(company_id=context.company.id, is_archived=False)
     )
@@ -55,6 +57,8 @@ async def plan_balances(context: CompanyContext, table: Table) -> Plan:
     balances = {account_id: balance for account_id, balance in balances.items() if balance}
     stored_balances = await load_opening_entry(context, opening_date)
     check_balances(table, balances, stored_balances)
+    if stored_balances is None and periods.get_open_date(opening_date) != opening_date:
+        table.errors.append(build_file_error("opening_date_locked", date=opening_date.isoformat()))
 
     async def write(report_progress: ProgressReporter) -> None:
         entry_lines = [

@@ -156,7 +156,8 @@ def find_lease(leases: list[Any], due_date: date, party_name: str | None) -> Any
     covering = [lease for lease in candidates if lease.start_date <= due_date <= lease.end_date]
     if len(covering) > 1:
         covering = [lease for lease in covering if lease.status in ("active", "expired")]
-    matches = covering or candidates
+    # Outside the term, a cheque of someone else may be that of the next tenant.
+    matches = covering or (tenant_leases if party_name else candidates)
     return matches[0] if len(matches) == 1 else None
 
 

@@ -1,5 +1,6 @@
 """Reads the terms of one contract from a row."""
 
+import re
 import uuid
 from dataclasses import dataclass
 from datetime import date
@@ -11,11 +12,12 @@ from liwan.core.errors import ApiError
 from liwan.core.money import ZERO
 from liwan.imports import fields
 from liwan.imports.rows import Row
-from liwan.imports.text import fold_label
+from liwan.imports.text import fold_label, fold_text
 from liwan.imports.unit_index import UnitIndex
 
 VACANT_LABELS = {fold_label(word) for word in ("vacant", "empty", "شاغرة", "شاغر", "خالية")}
 NO_UNIT_LABELS = {fold_label(fields.NO_UNIT.en), fold_label(fields.NO_UNIT.ar)}
+NONZERO_DIGIT_PATTERN = re.compile(r"[1-9]")
 TERM_FIELDS = (fields.START_DATE, fields.END_DATE, fields.AMOUNT)
 # The VAT of each charge is rounded, so their sum can exceed the VAT of the total.
 VAT_ROUNDING_TOLERANCE = Decimal(1)
@@ -38,18 +40,24 @@ class LeaseRow:
     termination_date: date | None
 
 
+def has_vacant_label(row: Row) -> bool:
+    return fold_label(row.cells.get(fields.TENANT.key, "")) in VACANT_LABELS
+
+
 def is_vacant_unit(row: Row) -> bool:
-    """A rent roll lists its vacant units too, without a tenant and a term."""
-    tenant = row.cells.get(fields.TENANT.key)
-    has_tenant = tenant is not None and fold_label(tenant) not in VACANT_LABELS
-    has_amount = row.cells.get(fields.AMOUNT.key, "").strip("0.") != ""
-    return not (has_tenant or has_amount or row.has(fields.START_DATE) or row.has(fields.END_DATE))
+    """A rent roll lists its vacant units too. One marked as vacant may show an asking rent."""
+    if row.has(fields.START_DATE) or row.has(fields.END_DATE):
+        return False
+    has_amount = NONZERO_DIGIT_PATTERN.search(fold_text(row.cells.get(fields.AMOUNT.key, "")))
+    return has_vacant_label(row) or not (row.has(fields.TENANT) or has_amount)
 
 
 def read_lease_row(row: Row, units: UnitIndex) -> LeaseRow | None:
     has_unit = fold_label(row.cells.get(fields.UNIT.key, "")) not in NO_UNIT_LABELS
     unit = units.resolve_unit(row) if has_unit else None
     row.require(fields.TENANT, *TERM_FIELDS)
+    if has_vacant_label(row):
+        row.add_error(fields.TENANT, "vacant_with_term")
     tenant_name = row.read_name(fields.TENANT)
     phone = row.read_phone(fields.PHONE)
     start_date = row.read_date(fields.START_DATE)

@@ -6,6 +6,7 @@ from decimal import Decimal
 from functools import partial
 from typing import TypeVar, get_args
 
+from openpyxl.cell.cell import ERROR_CODES
 from pydantic import TypeAdapter, ValidationError
 
 from liwan.core.context import CompanyContext
@@ -16,7 +17,7 @@ from liwan.imports.fields import Choices, Field
 from liwan.imports.schemas import RowError, RowErrorCode
 from liwan.imports.tables import Table
 from liwan.imports.text import fold_label
-from liwan.imports.values import CellError, parse_date, remove_currency
+from liwan.imports.values import CellError, parse_code, parse_date, remove_currency
 
 Value = TypeVar("Value")
 
@@ -78,8 +79,12 @@ class Row:
     def read(self, field: Field, parse: Callable[[str], Value]) -> Value | None:
         if not self.has(field):
             return None
+        text = " ".join(self.cells[field.key].split())
+        if text in ERROR_CODES:
+            self.add_error(field, "formula_error")
+            return None
         try:
-            return parse(" ".join(self.cells[field.key].split()))
+            return parse(text)
         except CellError as error:
             self.add_error(field, error.code, **error.params)
             return None
@@ -88,11 +93,10 @@ class Row:
         return self.read(field, partial(validate_cell, NAME))
 
     def read_identifier(self, field: Field) -> str | None:
-        # A leading apostrophe keeps a spreadsheet from dropping leading zeros.
-        return self.read(field, lambda text: validate_cell(IDENTIFIER, text.removeprefix("'")))
+        return self.read(field, lambda text: validate_cell(IDENTIFIER, parse_code(text)))
 
     def read_phone(self, field: Field) -> str | None:
-        return self.read(field, lambda text: validate_cell(PHONE, text.removeprefix("'")))
+        return self.read(field, lambda text: validate_cell(PHONE, parse_code(text)))
 
     def read_date(self, field: Field) -> date | None:
         return self.read(field, parse_date)

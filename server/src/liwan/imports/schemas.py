@@ -27,7 +27,12 @@ RowErrorCode = Literal[
     "required",
     "invalid",
     "too_long",
+    "formula_error",
+    "scientific_notation",
+    "converted_to_date",
     "invalid_number",
+    "ambiguous_point",
+    "not_full_amount",
     "too_many_decimals",
     "not_positive",
     "too_small",
@@ -36,6 +41,7 @@ RowErrorCode = Literal[
     "invalid_date",
     "date_not_day_first",
     "two_digit_year",
+    "date_serial",
     "hijri_date",
     "invalid_phone",
     "unknown_value",
@@ -48,6 +54,7 @@ RowErrorCode = Literal[
     "overlap_in_file",
     "exceeds_amount",
     "paid_without_lease",
+    "vacant_with_term",
     "ambiguous_party",
     "unit_not_found",
     "lease_not_found",
@@ -57,6 +64,7 @@ RowErrorCode = Literal[
     "too_many_accounts",
     "ledger_not_initialized",
     "opening_entry_exists",
+    "opening_date_locked",
 ]
 
 

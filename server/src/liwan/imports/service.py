@@ -10,6 +10,7 @@ from liwan.core.permissions import Screen
 from liwan.imports.balances import plan_balances
 from liwan.imports.cheques import plan_cheques
 from liwan.imports.contracts import plan_contracts
+from liwan.imports.heading_notes import list_note_errors
 from liwan.imports.plans import SCREEN_BY_ENTITY, Plan
 from liwan.imports.schemas import (
     MAX_PREVIEW_ROW_COUNT,
@@ -66,6 +67,7 @@ async def import_table(
         # A second import waits, and then finds the records of the first.
         lock_key = func.hashtextextended(f"import:{context.company.id}", 0)
         await context.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    table.errors += list_note_errors(table, form.kind, context.company.currency)
     if has_unlabelled_total(table, form.kind, context.company.currency):
         table.rows.pop()
     plan = await PLANNERS[form.kind](context, table) if table.rows else Plan()

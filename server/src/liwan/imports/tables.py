@@ -22,7 +22,7 @@ HEADING_NOTE_PATTERN = re.compile(r"\s*[(\[].*[)\]]")
 TOTAL_PATTERN = re.compile(r"((grand |sub ?-?)?totals?|sum|(ال)?اجمالي|(ال)?مجموع)(?P<rest>\b.*)")
 # Spreadsheets show these in place of an empty or zero cell.
 EMPTY_CELL_TEXTS = {"-", "–", "—", "n/a"}
-IDENTITY_KEYS = {"unit", "number", "start_date", "due_date"}
+IDENTITY_KEYS = {"unit", "number", "account_code", "start_date", "due_date"}
 
 
 class Table(BaseModel):
@@ -153,7 +153,7 @@ def is_labelled_total(cells: list[str], values: dict[str, str]) -> bool:
     if match is None:
         return False
     if match["rest"].strip(" :"):
-        return IDENTITY_KEYS.isdisjoint(values)
+        return IDENTITY_KEYS.isdisjoint(key for key in values if values[key] != first_text)
     return "start_date" not in values and "due_date" not in values
 
 
