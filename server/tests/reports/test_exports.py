@@ -9,6 +9,7 @@ from pypdf import PdfReader
 from liwan.documents import reports, table_pdf
 from tests.support.actor import get_field_errors
 from tests.support.ledger import create_entry
+from tests.support.rent import create_receipt, create_year_lease
 
 REPORT_NAMES = ["trial-balance", "account-statement", "income-statement", "balance-sheet"]
 
@@ -139,6 +140,27 @@ def test_long_statement_numbers_its_pages_and_repeats_the_header(long_statement_
     for number, page in enumerate(long_statement_pages, start=1):
         assert f"Page{number}" in page
         assert "DateEntryMemoDebitCreditBalance" in page
+
+
+def test_each_page_of_a_long_statement_names_the_account(long_statement_pages):
+    assert all("Bank" in page for page in long_statement_pages)
+
+
+def test_statement_names_the_party_of_a_line(owner, export):
+    lease = create_year_lease(owner, startDate="2026-01-01", endDate="2026-12-31")
+    create_receipt(owner, lease, "100", "2026-01-05", paymentMethod="transfer")
+
+    *_, line, _total = read_sheet(export("account-statement", "xlsx")).values
+
+    assert line[2].endswith(lease["tenantName"])
+
+
+def test_trial_balance_shows_a_zero_balance_on_the_normal_side(export, post_income):
+    post_income(date="2025-12-10")
+
+    *_, rent, _total = read_sheet(export("trial-balance", "xlsx")).values
+
+    assert rent == ("4100", "Rent income", None, 0, None, None, None, 0)
 
 
 def test_statement_past_the_row_limit_is_refused(export, post_income, monkeypatch):

@@ -26,7 +26,7 @@ LINES_TEMPLATE = """
         SELECT * FROM journal_lines
         WHERE company_id = :company_id AND account_id = :account_id {building_filter}
     )
-    SELECT id, entry_id, entry_number, line_index, entry_date AS date, debit, credit, (
+    SELECT id, entry_id, entry_number, line_index, entry_date AS date, debit, credit, party_id, (
         SELECT CASE WHEN :is_arabic THEN coalesce(memo_ar, memo) ELSE memo END
         FROM journal_entries WHERE id = line.entry_id
     ) AS memo, (

@@ -1,5 +1,8 @@
+import uuid
 from dataclasses import asdict
 from typing import Any
+
+from sqlalchemy import select
 
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
@@ -13,6 +16,7 @@ from liwan.ledger.account_ledger import (
     list_ledger_rows,
 )
 from liwan.ledger.writer import format_entry_number
+from liwan.parties.models import Party
 from liwan.reports import labels
 from liwan.reports.ranges import describe_building, describe_range, resolve_range
 from liwan.reports.schemas import AccountStatementQuery
@@ -45,6 +49,7 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
     closing_balance = lines[-1]["balance"] if lines else account.opening_balance
     opening_balance = closing_balance - debit + credit
 
+    party_names = await load_party_names(context)
     locale = context.locale
     opening_label = labels.OPENING_BALANCE.translate(locale)
     closing_label = labels.TOTAL_AND_CLOSING_BALANCE.translate(locale)
@@ -56,6 +61,7 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
             (labels.ACCOUNT.translate(locale), account.name),
             *await describe_building(context, scope.building_id),
             *describe_range(locale, scope.date_from, scope.date_to),
+            (labels.NEGATIVE_BALANCE.translate(locale), labels.CREDIT.translate(locale)),
         ],
         columns=[
             Column(DATE.translate(locale), "date"),
@@ -67,18 +73,23 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
         ],
         rows=[
             Row([scope.date_from, None, opening_label, None, None, opening_balance], "subtotal"),
-            *map(build_line_row, lines),
+            *(build_line_row(line, party_names.get(line["party_id"])) for line in lines),
             Row([scope.date_to, None, closing_label, debit, credit, closing_balance], "total"),
         ],
     )
 
 
-def build_line_row(line: dict[str, Any]) -> Row:
+async def load_party_names(context: CompanyContext) -> dict[uuid.UUID, str]:
+    statement = select(Party.id, Party.name).filter_by(company_id=context.company.id)
+    return {party.id: party.name for party in await context.session.execute(statement)}
+
+
+def build_line_row(line: dict[str, Any], party_name: str | None) -> Row:
     return Row(
         [
             line["date"],
             format_entry_number(line["entry_number"]),
-            line["memo"],
+            " · ".join(filter(None, [line["memo"], party_name])),
             line["debit"] or None,
             line["credit"] or None,
             line["balance"],

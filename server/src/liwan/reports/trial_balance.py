@@ -6,11 +6,12 @@ from liwan.core.money import ZERO
 from liwan.documents.reports import Report
 from liwan.documents.tables import Column, Row, TableDocument
 from liwan.documents.translations import TOTAL
-from liwan.ledger.models import RESULT_ACCOUNT_TYPES
+from liwan.ledger.models import RESULT_ACCOUNT_TYPES, AccountType
 from liwan.ledger.totals import list_account_activity
 from liwan.reports import labels
 from liwan.reports.ranges import describe_range, resolve_range
 from liwan.reports.schemas import PeriodQuery, TrialBalance, TrialBalanceRow, TrialBalanceTotals
+from liwan.reports.sections import DEBIT_ACCOUNT_TYPES
 
 AMOUNT_LABELS = [
     labels.OPENING_DEBIT,
@@ -64,9 +65,12 @@ def sum_positive(amounts: Iterable[Decimal]) -> Decimal:
     return sum((amount for amount in amounts if amount > 0), ZERO)
 
 
-def split_balance(balance: Decimal) -> tuple[Decimal | None, Decimal | None]:
-    """Return the debit cell and the credit cell."""
-    return (balance if balance > 0 else None, -balance if balance < 0 else None)
+def split_balance(
+    balance: Decimal, account_type: AccountType
+) -> tuple[Decimal | None, Decimal | None]:
+    """Return the debit cell and the credit cell. Zero stands on the account's normal side."""
+    is_debit = balance > 0 if balance else account_type in DEBIT_ACCOUNT_TYPES
+    return (balance, None) if is_debit else (None, abs(balance))
 
 
 async def build_document(context: CompanyContext, query: PeriodQuery) -> TableDocument:
@@ -77,10 +81,10 @@ async def build_document(context: CompanyContext, query: PeriodQuery) -> TableDo
             [
                 row.code,
                 row.name,
-                *split_balance(row.opening_balance),
+                *split_balance(row.opening_balance, row.type),
                 row.debit or None,
                 row.credit or None,
-                *split_balance(row.closing_balance),
+                *split_balance(row.closing_balance, row.type),
             ]
         )
         for row in report.rows

@@ -19,7 +19,10 @@
     </style>
   </head>
   <body>
-    <div class="running-header">{{ format_text(company_name) }} – {{ title }}</div>
+    <div class="running-header">
+      {{ format_text(company_name) }} – {{ title }}
+      {% block running_details scoped %}{% endblock %}
+    </div>
     {% block header scoped %}
     <header>
       <p class="company">{{ format_text(company_name) }}</p>

@@ -37,6 +37,7 @@ body {
 
 .running-header {
   position: running(running-header);
+  text-align: center;
   font-size: 8pt;
   color: #5f6775;
 }

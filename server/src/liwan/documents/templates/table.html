@@ -15,6 +15,14 @@
 {% endif %}
 {% endblock %}
 
+{# A page that is read alone still names its account and period. #}
+{% block running_details %}
+<br />
+{% for label, value in document.details %}
+{{ label }}: {{ format_cell(value) }}{{ "" if loop.last else " · " }}
+{% endfor %}
+{% endblock %}
+
 {% block header %}
 {% if first_page_number == 1 %}
 {{ super() }}
