@@ -15,11 +15,13 @@ import {
 } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import {
   type JournalEntryResponse,
   useDeleteJournalEntryMutation,
+  useGetLedgerSettingsQuery,
   usePostJournalEntryMutation,
 } from '@/store/api';
 
@@ -39,10 +41,11 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
   const { t } = useTranslation();
   const { formatDate, formatIdentifier, formatName, joinDetails } = useFormatter();
   const { canCreate, canEdit, canDelete } = usePermission('accounting');
-  const canViewHistory = usePermission('audit').canView;
+  const historyAction = useHistoryAction('journal_entry', id);
   const { runAction, isRunning } = useAction();
   const [postEntry] = usePostJournalEntryMutation();
   const [deleteEntry] = useDeleteJournalEntryMutation();
+  const { currentData: settings } = useGetLedgerSettingsQuery();
   const [isReversing, setIsReversing] = useState(false);
   const isManual = entry.sourceType === null;
 
@@ -68,12 +71,6 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
     label: t('accounting.entry.duplicate'),
     icon: 'copy-outline',
     onPress: () => router.push(`/journal-entries/new?templateId=${id}`),
-  };
-  const historyAction: Action = {
-    label: t('accounting.entry.history'),
-    icon: 'time-outline',
-    isAvailableOffline: true,
-    onPress: () => router.push(`/history?entity=journal_entry&entityId=${id}`),
   };
   const reverseAction: Action = {
     label: t('accounting.entry.reverse'),
@@ -101,7 +98,7 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
       footerActions={canEdit && !posted ? [postAction, editAction] : []}
       menuActions={[
         canCreate && isManual && copyAction,
-        canViewHistory && historyAction,
+        historyAction,
         canEdit && posted && isManual && !entry.reversalEntryId && reverseAction,
         canDelete && !posted && deleteAction,
       ]}
@@ -119,7 +116,13 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
       <EntryLines lines={entry.lines} />
       <EntryLinks entry={entry} />
       <AttachmentSection parentType="journal_entry" parentId={id} />
-      {isReversing && <ReverseEntrySheet entry={entry} onClose={() => setIsReversing(false)} />}
+      {isReversing && (
+        <ReverseEntrySheet
+          entry={entry}
+          ledgerStartDate={settings?.ledgerStartDate}
+          onClose={() => setIsReversing(false)}
+        />
+      )}
     </DetailScreen>
   );
 }

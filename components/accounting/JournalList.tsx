@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useImportAction } from '@/components/imports/useImportAction';
 import { PeriodChips } from '@/components/reports/PeriodChips';
 import { usePeriod } from '@/components/reports/usePeriod';
 import { AmountText, Chip, ListRow, PagedList, Row, SearchField, Text } from '@/components/ui';
@@ -18,6 +19,7 @@ export function JournalList() {
   const { t } = useTranslation();
   const { formatDate, formatIdentifier, formatName, joinDetails } = useFormatter();
   const { canCreate } = usePermission('accounting');
+  const importAction = useImportAction('balances');
   const [search, setSearch] = useState('');
   const [isDraftsOnly, setIsDraftsOnly] = useState(false);
   const period = usePeriod('all');
@@ -76,6 +78,7 @@ export function JournalList() {
         icon: 'book-outline',
         title: t('accounting.entry.emptyTitle'),
         message: t('accounting.entry.emptyMessage'),
+        secondaryAction: importAction && { ...importAction, label: t('accounting.importBalances') },
       }}
       createAction={
         canCreate && {

@@ -12,15 +12,20 @@ const reversalSchema = z.object({ date: selectionSchema });
 
 interface ReverseEntrySheetProps {
   entry: JournalEntryResponse;
+  ledgerStartDate?: string | null;
   onClose: () => void;
 }
 
-export function ReverseEntrySheet({ entry, onClose }: ReverseEntrySheetProps) {
+export function ReverseEntrySheet({ entry, ledgerStartDate, onClose }: ReverseEntrySheetProps) {
   const { t } = useTranslation();
   const { today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
   const [reverseEntry] = useReverseJournalEntryMutation();
-  const form = useZodForm(reversalSchema, { date: entry.date > today ? entry.date : today });
+  // An opening entry that is reversed later would count twice beside its replacement until then.
+  const isOpeningEntry = !!ledgerStartDate && entry.date < ledgerStartDate;
+  const form = useZodForm(reversalSchema, {
+    date: isOpeningEntry || entry.date > today ? entry.date : today,
+  });
 
   async function postReversal(body: z.output<typeof reversalSchema>) {
     await reverseEntry({ id: entry.id, body }).unwrap();

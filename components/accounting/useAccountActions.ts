@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type Action, goBack, type OptionalAction } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import {
@@ -19,6 +20,7 @@ export function useAccountActions(account: AccountResponse, onEdit: () => void):
   const { t } = useTranslation();
   const name = getAccountName(useFormatter(), account);
   const { canEdit, canDelete } = usePermission('accounting');
+  const historyAction = useHistoryAction('account', id);
   const { runAction } = useAction();
   const [updateAccount] = useUpdateAccountMutation();
   const [deleteAccount] = useDeleteAccountMutation();
@@ -61,6 +63,7 @@ export function useAccountActions(account: AccountResponse, onEdit: () => void):
   return [
     canEdit && { label: t('accounting.account.edit'), icon: 'create-outline', onPress: onEdit },
     canEdit && !isSystem && (account.isArchived ? restoreAction : archiveAction),
+    historyAction,
     canDelete && !isSystem && deleteAction,
   ];
 }

@@ -10,6 +10,10 @@ defineScreenshots('accounting', {
     path: '/accounting',
     interact: (page, t) => press(page, t('accounting.tabs.accounts'), 'tab'),
   },
+  menu: {
+    path: '/accounting',
+    interact: (page, t) => press(page, t('common.actions.moreActions')),
+  },
   empty: { path: '/accounting', account: 'newOwner' },
   error: { path: '/accounting', state: 'error' },
   'set-up': {

@@ -201,6 +201,18 @@ describe('journal', () => {
     expect(await screen.findByText('Reversed')).toBeVisible();
   });
 
+  it('reverses an opening entry on its own date', async () => {
+    getLedgerSettings().ledgerStartDate = '2026-01-01';
+    const entry = addEntry({ date: '2025-12-31' });
+    await renderScreen(`/journal-entries/${entry.id}`);
+
+    await pressMenuAction('Reverse entry');
+    await press('Reverse entry');
+
+    await screen.findByText('Reversed');
+    expect(journalEntries.get(entry.reversalEntryId).date).toBe('2025-12-31');
+  });
+
   it('does not offer to reverse an automatic entry', async () => {
     await renderScreen(
       `/journal-entries/${addEntry({ sourceType: 'contract', sourceId: 'c' }).id}`,
@@ -233,6 +245,14 @@ describe('account', () => {
 
     await waitFor(() => expect(account.isArchived).toBe(true));
   });
+});
+
+it('offers the import of opening balances', async () => {
+  await renderScreen('/accounting');
+
+  await pressMenuAction('Import opening balances');
+
+  expect(await screen.findByText('Account code, Debit and Credit.')).toBeVisible();
 });
 
 it('saves the lock date and the start of the fiscal year', async () => {
