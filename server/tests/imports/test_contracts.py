@@ -174,6 +174,8 @@ def import_company(server, content):
     job_id = import_file(owner, "contracts", content)["jobId"]
     server.run_task("run_pending_jobs")
     assert owner.read(f"/jobs/{job_id}")["result"]["isImported"]
+    # The import of a long sheet leaves its journal entries to a second job.
+    server.run_task("run_pending_jobs")
     dashboard = owner.read("/dashboard")
     return dashboard["rentedUnitCount"], dashboard["overdueAmount"], read_balances(owner)
 
