@@ -191,6 +191,7 @@ def test_member_who_cannot_edit_cannot_post(server, owner, body):
         ({"posted": False}, [None]),
         ({"search": "صيانه"}, [2]),
         ({"search": "je-٠٠٠١"}, [1]),
+        ({"search": "٢"}, [2]),
     ],
 )
 def test_journal_filters_and_lists_the_newest_day_first(

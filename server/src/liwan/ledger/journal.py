@@ -5,7 +5,7 @@ import uuid
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from liwan.core.context import CompanyContext
@@ -19,7 +19,9 @@ from liwan.ledger.schemas import JournalEntryQuery
 from liwan.parties.models import Party
 from liwan.properties.models import Building
 
-ENTRY_NUMBER_PATTERN = re.compile(r"(?:je|#)[ -]?(\d{1,9})", re.ASCII | re.IGNORECASE)
+ENTRY_NUMBER_PATTERN = re.compile(
+    r"(?P<prefix>(?:je|#)[ -]?)?(?P<number>\d{1,9})", re.ASCII | re.IGNORECASE
+)
 
 
 @cache
@@ -69,6 +71,16 @@ def select_entry_lines(locale: Locale) -> Select[*tuple[Any, ...]]:
     )
 
 
+def build_entry_search_condition(search: str) -> ColumnElement[bool]:
+    """Match "JE-42" as a number, "42" as a number or in the memo, and other text in the memo."""
+    memo_condition = build_search_condition(JournalEntry.search_text, search)
+    match = ENTRY_NUMBER_PATTERN.fullmatch(convert_to_western_digits(search))
+    if match is None:
+        return memo_condition
+    number_condition = JournalEntry.number == int(match["number"])
+    return number_condition if match["prefix"] else number_condition | memo_condition
+
+
 async def list_entries(context: CompanyContext, query: JournalEntryQuery) -> RowPage:
     statement = select_entries(context.locale).where(JournalEntry.company_id == context.company.id)
     if query.date_from:
@@ -80,12 +92,7 @@ async def list_entries(context: CompanyContext, query: JournalEntryQuery) -> Row
     if query.source_id:
         statement = statement.where(JournalEntry.source_id == query.source_id)
     if query.search:
-        if match := ENTRY_NUMBER_PATTERN.fullmatch(convert_to_western_digits(query.search)):
-            statement = statement.where(JournalEntry.number == int(match[1]))
-        else:
-            statement = statement.where(
-                build_search_condition(JournalEntry.search_text, query.search)
-            )
+        statement = statement.where(build_entry_search_condition(query.search))
     order_by = [JournalEntry.date, JournalEntry.sort_number, JournalEntry.id]
     return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
 
