@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AmountText, ListRow, Row, RowGroup } from '@/components/ui';
+import { AmountText, ListRow, RowGroup } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
 import type { JournalLineResponse } from '@/store/api';
@@ -11,6 +11,7 @@ import type { JournalLineResponse } from '@/store/api';
 import { BalanceText } from './BalanceText';
 import { sumLines } from './entrySchema';
 import { Figure } from './Figure';
+import { FigureGroup } from './FigureGroup';
 
 export function EntryLines({ lines }: { lines: JournalLineResponse[] }) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export function EntryLines({ lines }: { lines: JournalLineResponse[] }) {
           onPress={() => router.push(`/accounts/${line.accountId}`)}
         />
       ))}
-      <Row style={styles.totals}>
+      <FigureGroup style={styles.totals}>
         <Figure label={t('accounting.debits')}>
           <AmountText amount={debit.toFixed()} hideCurrency />
         </Figure>
@@ -44,7 +45,7 @@ export function EntryLines({ lines }: { lines: JournalLineResponse[] }) {
             <AmountText amount={difference.abs().toFixed()} hideCurrency color="danger" />
           </Figure>
         )}
-      </Row>
+      </FigureGroup>
     </RowGroup>
   );
 }

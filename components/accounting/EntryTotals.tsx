@@ -2,10 +2,11 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText, Row, StatusChip, type ZodForm } from '@/components/ui';
+import { AmountText, StatusChip, type ZodForm } from '@/components/ui';
 
 import { type EntryFormInput, type EntryValues, sumLines } from './entrySchema';
 import { Figure } from './Figure';
+import { FigureGroup } from './FigureGroup';
 
 /** The live totals of the form's lines. */
 export function EntryTotals({ form }: { form: ZodForm<EntryFormInput, EntryValues> }) {
@@ -18,7 +19,7 @@ export function EntryTotals({ form }: { form: ZodForm<EntryFormInput, EntryValue
   useEffect(() => clearErrors('root.server'), [clearErrors, differenceText]);
 
   return (
-    <Row>
+    <FigureGroup>
       <Figure label={t('accounting.debits')}>
         <AmountText amount={debit.toFixed()} hideCurrency />
       </Figure>
@@ -36,6 +37,6 @@ export function EntryTotals({ form }: { form: ZodForm<EntryFormInput, EntryValue
           />
         )}
       </Figure>
-    </Row>
+    </FigureGroup>
   );
 }

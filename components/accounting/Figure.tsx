@@ -8,7 +8,7 @@ interface FigureProps {
   children: ReactNode;
 }
 
-/** A caption above an amount. Figures in a `Row` share its width. */
+/** A caption above an amount. Its minimum width lines up the columns of short amounts. */
 export function Figure({ label, children }: FigureProps) {
   return (
     <View style={styles.figure}>
@@ -21,5 +21,5 @@ export function Figure({ label, children }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: 0, alignItems: 'flex-start' },
+  figure: { minWidth: '28%', maxWidth: '100%', alignItems: 'flex-start' },
 });

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountText, Card, Divider, Row, Text } from '@/components/ui';
+import { AmountText, Card, Divider, Text } from '@/components/ui';
 import type { AccountLedger } from '@/store/api';
 
 import { BalanceText } from './BalanceText';
 import { Figure } from './Figure';
+import { FigureGroup } from './FigureGroup';
 
 interface LedgerSummaryCardProps {
   ledger: AccountLedger;
@@ -17,16 +18,15 @@ export function LedgerSummaryCard({ ledger, caption }: LedgerSummaryCardProps) {
 
   return (
     <Card>
-      <Row>
-        <Figure label={t('accounting.ledger.closingBalance')}>
-          <BalanceText balance={ledger.closingBalance} variant="title" hasCurrency />
-        </Figure>
-      </Row>
+      <Figure label={t('accounting.ledger.closingBalance')}>
+        <BalanceText balance={ledger.closingBalance} variant="title" hasCurrency />
+      </Figure>
+
       <Text variant="caption" color="muted">
         {caption}
       </Text>
       <Divider />
-      <Row>
+      <FigureGroup>
         <Figure label={t('reports.trialBalance.opening')}>
           <BalanceText balance={ledger.openingBalance} variant="label" />
         </Figure>
@@ -36,7 +36,7 @@ export function LedgerSummaryCard({ ledger, caption }: LedgerSummaryCardProps) {
         <Figure label={t('accounting.credits')}>
           <AmountText amount={ledger.credit} variant="label" hideCurrency />
         </Figure>
-      </Row>
+      </FigureGroup>
     </Card>
   );
 }

@@ -57,6 +57,11 @@ export function useImport(kind: ImportKind) {
     }
   }
 
+  function reset() {
+    setCheckedFile(undefined);
+    setErrorMessage(undefined);
+  }
+
   return {
     checkedFile,
     activeStep,
@@ -64,6 +69,6 @@ export function useImport(kind: ImportKind) {
     errorMessage,
     chooseFile,
     importFile: (file: PickedFile) => sendFile(file, false),
-    reset: () => setCheckedFile(undefined),
+    reset,
   };
 }

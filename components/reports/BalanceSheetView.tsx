@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Figure } from '@/components/accounting/Figure';
-import { AmountText, Card, KeyValueRow, Row, RowGroup, Text } from '@/components/ui';
+import { AmountText, Card, KeyValueRow, RowGroup, Text } from '@/components/ui';
 import { chartColors } from '@/lib/theme';
 import type { BalanceSheet } from '@/store/api';
 
@@ -22,11 +22,10 @@ export function BalanceSheetView({ report }: { report: BalanceSheet }) {
   return (
     <>
       <Card>
-        <Row>
-          <Figure label={t('reports.balanceSheet.totalAssets')}>
-            <AmountText amount={assets.total} variant="title" />
-          </Figure>
-        </Row>
+        <Figure label={t('reports.balanceSheet.totalAssets')}>
+          <AmountText amount={assets.total} variant="title" />
+        </Figure>
+
         <Text variant="caption" color="muted">
           {t('reports.asOf', { date: dateTo })}
         </Text>

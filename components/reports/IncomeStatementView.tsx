@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Figure } from '@/components/accounting/Figure';
-import { AmountText, Card, Row, Text } from '@/components/ui';
+import { AmountText, Card, Text } from '@/components/ui';
 import { chartColors } from '@/lib/theme';
 import type { RecordOption } from '@/lib/validation';
 import type { IncomeStatement } from '@/store/api';
@@ -31,11 +31,10 @@ export function IncomeStatementView({ report, building }: IncomeStatementViewPro
   return (
     <>
       <Card>
-        <Row>
-          <Figure label={t(`reports.incomeStatement.${isLoss ? 'netLoss' : 'netProfit'}`)}>
-            <AmountText amount={netIncome} variant="title" color={isLoss ? 'danger' : 'success'} />
-          </Figure>
-        </Row>
+        <Figure label={t(`reports.incomeStatement.${isLoss ? 'netLoss' : 'netProfit'}`)}>
+          <AmountText amount={netIncome} variant="title" color={isLoss ? 'danger' : 'success'} />
+        </Figure>
+
         <Text variant="caption" color="muted">
           {t('common.dateRange', { start: dateFrom, end: dateTo })}
         </Text>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { BalanceText } from '@/components/accounting/BalanceText';
 import { Figure } from '@/components/accounting/Figure';
+import { FigureGroup } from '@/components/accounting/FigureGroup';
 import { formatAccountLabel } from '@/components/accounting/labels';
 import { AmountText, Card, Row, RowGroup, StatusChip, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
@@ -29,14 +30,14 @@ export function TrialBalanceView({ report }: { report: TrialBalance }) {
             <StatusChip label={t('accounting.balanced')} tone="success" />
           )}
         </Row>
-        <Row style={styles.totals}>
+        <FigureGroup>
           <Figure label={t('reports.trialBalance.closingDebits')}>
             <AmountText amount={totals.closingDebit} />
           </Figure>
           <Figure label={t('reports.trialBalance.closingCredits')}>
             <AmountText amount={totals.closingCredit} />
           </Figure>
-        </Row>
+        </FigureGroup>
       </Card>
       <RowGroup>
         {rows.map(({ accountId, ...row }) => (
@@ -52,7 +53,7 @@ export function TrialBalanceView({ report }: { report: TrialBalance }) {
               </Text>
               <BalanceText balance={row.closingBalance} />
             </Row>
-            <Row>
+            <FigureGroup>
               <Figure label={t('reports.trialBalance.opening')}>
                 <BalanceText balance={row.openingBalance} variant="caption" />
               </Figure>
@@ -62,7 +63,7 @@ export function TrialBalanceView({ report }: { report: TrialBalance }) {
               <Figure label={t('accounting.credit')}>
                 <AmountText amount={row.credit} variant="caption" hideCurrency />
               </Figure>
-            </Row>
+            </FigureGroup>
           </Touchable>
         ))}
       </RowGroup>
@@ -72,6 +73,5 @@ export function TrialBalanceView({ report }: { report: TrialBalance }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  totals: { flexWrap: 'wrap' },
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
