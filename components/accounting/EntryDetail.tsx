@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import {
@@ -105,7 +106,7 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
     >
       <Card>
         <Row>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.date}>
             {joinDetails(formatDate(entry.date), !isManual && t('accounting.entry.automatic'))}
           </Text>
           <EntryStatusChip entry={entry} />
@@ -126,3 +127,7 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { flexShrink: 1 },
+});

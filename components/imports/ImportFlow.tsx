@@ -54,8 +54,12 @@ export function ImportFlow({ options, selectedOption: { kind, path } }: ImportFl
       ];
     }
     const anotherFile = { label: t('imports.chooseAnother'), isDisabled: isBusy, onPress: reset };
-    if (result.errors.length > 0)
-      return [{ label: t('imports.chooseCorrected'), onPress: chooseFile }];
+    if (result.errors.length > 0) {
+      return [
+        { label: t('imports.chooseFile'), onPress: chooseFile },
+        { label: t('imports.startOver'), isAvailableOffline: true, onPress: reset },
+      ];
+    }
     if (result.createdCounts.length === 0) return [anotherFile];
     return [
       { label: t('imports.submit'), isLoading: isBusy, onPress: () => importFile(file) },
@@ -87,7 +91,9 @@ export function ImportFlow({ options, selectedOption: { kind, path } }: ImportFl
           onChange={(newKind) => isBusy || router.setParams({ kind: newKind })}
         />
       )}
-      {checkedFile && !checkedFile.result.isImported && <ImportPreview {...checkedFile} />}
+      {checkedFile && !checkedFile.result.isImported && (
+        <ImportPreview kind={kind} {...checkedFile} />
+      )}
       {checkedFile?.result.isImported && (
         <ScrollContent>
           <EmptyState isCompact icon="checkmark" tone="success" title={t('imports.done.title')} />

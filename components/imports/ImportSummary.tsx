@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountText, ListRow, Notice, RowGroup, SectionHeader, StatusChip } from '@/components/ui';
+import { ListRow, Notice, RowGroup, SectionHeader, StatusChip } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
 
+import { ControlDifferenceRow } from './ControlDifferenceRow';
 import { CreatedCounts } from './CreatedCounts';
 import type { CheckedFile } from './useImport';
 
@@ -53,16 +54,8 @@ export function ImportSummary({ file, result }: CheckedFile) {
               <SectionHeader title={t('imports.differences.title')} />
               <Notice tone="warning" message={t('imports.differences.message')} />
               <RowGroup>
-                {controlDifferences.map(({ code, name, fileBalance, leaseBalance, difference }) => (
-                  <ListRow
-                    key={code}
-                    title={name}
-                    subtitle={t('imports.differences.figures', {
-                      file: fileBalance,
-                      leases: leaseBalance,
-                    })}
-                    trailing={<AmountText amount={difference} hideCurrency />}
-                  />
+                {controlDifferences.map((account) => (
+                  <ControlDifferenceRow key={account.code} account={account} />
                 ))}
               </RowGroup>
             </>

@@ -48,6 +48,16 @@ describe('import', () => {
     expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
   });
 
+  it('returns to the choice of kind after errors', async () => {
+    const error = { rowNumber: null, columnName: null, code: 'no_header' } as const;
+    answerNextImport(buildImportResult({ errors: [error] }));
+    await chooseFile();
+
+    await press('Start over');
+
+    expect(await screen.findByText('What is in your sheet?')).toBeVisible();
+  });
+
   it('shows the progress of a long import', async () => {
     await chooseFile();
     await screen.findByText('Will be created');

@@ -84,6 +84,14 @@ def test_vacant_unit_may_show_an_asking_rent(owner):
     assert [unit["status"] for unit in owner.list_items("/units")] == ["vacant"]
 
 
+def test_row_reports_its_term_beside_its_other_errors(owner):
+    row = build_lease(tenant="", end_date="01/01/2026")
+
+    result = import_file(owner, "contracts", [LEASE_HEADER, row])
+
+    assert list_errors(result) == [(2, "Tenant", "required"), (2, "End date", "not_after_start")]
+
+
 def test_overlap_within_the_file_names_the_row(owner):
     result = import_file(owner, "contracts", [LEASE_HEADER, LEASE, build_lease(tenant="Other")])
 

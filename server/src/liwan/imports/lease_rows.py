@@ -71,6 +71,8 @@ def read_lease_row(row: Row, units: UnitIndex) -> LeaseRow | None:
     termination_date = row.read_date(fields.TERMINATION_DATE)
     if status == "terminated":
         row.require(fields.TERMINATION_DATE)
+    if start_date and end_date:
+        check_term(row, start_date, end_date)
     if not (tenant_name and start_date and end_date and amount):
         return None
 
@@ -93,13 +95,16 @@ def read_lease_row(row: Row, units: UnitIndex) -> LeaseRow | None:
     return lease if row.is_valid else None
 
 
+def check_term(row: Row, start_date: date, end_date: date) -> None:
+    try:
+        validate_term(start_date, end_date)
+    except ApiError:
+        is_reversed = end_date <= start_date
+        row.add_error(fields.END_DATE, "not_after_start" if is_reversed else "term_too_long")
+
+
 def check_lease(lease: LeaseRow, *, has_unit: bool) -> None:
     row = lease.row
-    try:
-        validate_term(lease.start_date, lease.end_date)
-    except ApiError:
-        is_reversed = lease.end_date <= lease.start_date
-        row.add_error(fields.END_DATE, "not_after_start" if is_reversed else "term_too_long")
     if lease.termination_date and (
         lease.is_draft or lease.termination_date > min(row.context.today, lease.end_date)
     ):
