@@ -15,7 +15,7 @@ export function ComparisonBars({ bars }: ComparisonBarsProps) {
   return bars.map(({ label, amount, color }) => (
     <View key={label} style={styles.bar}>
       <Row>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.label}>
           {label}
         </Text>
         <AmountText amount={amount} variant="label" hideCurrency />
@@ -30,4 +30,5 @@ export function ComparisonBars({ bars }: ComparisonBarsProps) {
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs },
+  label: { flexShrink: 1 },
 });
