@@ -16,6 +16,7 @@
   color: #5f6775;
 
   @top-center {
+    width: 100%;
     content: element(running-header);
   }
 }
@@ -76,7 +77,7 @@ table {
 
 .details td {
   padding: 0;
-  padding-inline-end: 9mm;
+  padding-inline-end: 5mm;
   vertical-align: top;
 }
 

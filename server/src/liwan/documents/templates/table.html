@@ -17,10 +17,11 @@
 
 {# A page that is read alone still names its account and period. #}
 {% block running_details %}
-<br />
+<div>
 {% for label, value in document.details %}
-{{ label }}: {{ format_cell(value) }}{{ "" if loop.last else " · " }}
+{{ label }}: {{ format_cell(value) }}{{ "" if loop.last else " | " }}
 {% endfor %}
+</div>
 {% endblock %}
 
 {% block header %}
