@@ -37,6 +37,12 @@ export function BalanceText({ balance, variant, color, hasCurrency }: BalanceTex
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.xs,
+    flexShrink: 1,
+    maxWidth: '100%',
+  },
   amount: { flexShrink: 1 },
 });

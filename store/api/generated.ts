@@ -3444,7 +3444,12 @@ export type RowError = {
     | 'required'
     | 'invalid'
     | 'too_long'
+    | 'formula_error'
+    | 'scientific_notation'
+    | 'converted_to_date'
     | 'invalid_number'
+    | 'ambiguous_point'
+    | 'not_full_amount'
     | 'too_many_decimals'
     | 'not_positive'
     | 'too_small'
@@ -3453,6 +3458,7 @@ export type RowError = {
     | 'invalid_date'
     | 'date_not_day_first'
     | 'two_digit_year'
+    | 'date_serial'
     | 'hijri_date'
     | 'invalid_phone'
     | 'unknown_value'
@@ -3465,6 +3471,7 @@ export type RowError = {
     | 'overlap_in_file'
     | 'exceeds_amount'
     | 'paid_without_lease'
+    | 'vacant_with_term'
     | 'ambiguous_party'
     | 'unit_not_found'
     | 'lease_not_found'
@@ -3473,7 +3480,8 @@ export type RowError = {
     | 'unbalanced'
     | 'too_many_accounts'
     | 'ledger_not_initialized'
-    | 'opening_entry_exists';
+    | 'opening_entry_exists'
+    | 'opening_date_locked';
   value?: string | null;
   params?: {
     [key: string]: string | number | null;
