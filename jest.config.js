@@ -21,14 +21,18 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject(displayName, platform, testDirectory, setupFiles) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  const transformer = ['<rootDir>/tests/support/babelTransformer.js', babelOptions];
   return {
+    // Projects with the same id use the same cache directory.
+    id: `liwan-${platform}`,
     preset: `jest-expo/${platform}`,
     displayName,
     roots: ['<rootDir>/tests'],
     testMatch: [`<rootDir>/tests/${testDirectory}/**/*.test.ts?(x)`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts', ...setupFiles],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
@@ -45,6 +49,15 @@ function createProject(displayName, platform, testDirectory, setupFiles) {
   };
 }
 
+function createAcceptanceProject(platform) {
+  return {
+    ...createProject(`acceptance-${platform}`, platform, 'acceptance', []),
+    // Jest runs a global hook once, however many projects name it.
+    globalSetup: '<rootDir>/tests/acceptance/support/startServer.ts',
+    globalTeardown: '<rootDir>/tests/acceptance/support/stopServer.ts',
+  };
+}
+
 const IN_MEMORY_SERVER_SETUP = ['<rootDir>/tests/server/setup.ts'];
 
 module.exports = {
@@ -55,10 +68,7 @@ module.exports = {
     createProject('unit', 'ios', 'unit', []),
     createProject('ios', 'ios', 'screens', IN_MEMORY_SERVER_SETUP),
     createProject('android', 'android', 'screens', IN_MEMORY_SERVER_SETUP),
-    {
-      ...createProject('acceptance', 'android', 'acceptance', []),
-      globalSetup: '<rootDir>/tests/acceptance/support/startServer.ts',
-      globalTeardown: '<rootDir>/tests/acceptance/support/stopServer.ts',
-    },
+    createAcceptanceProject('ios'),
+    createAcceptanceProject('android'),
   ],
 };

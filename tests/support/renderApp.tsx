@@ -10,6 +10,12 @@ import { type DeviceServices, DeviceServicesContext, phoneServices } from '@/lib
 import { createFakeAttachmentFiles, createFakeUploadStorage } from './fakeFiles';
 import { createFakeSockets } from './fakeSocket';
 
+const routeContext = getMockContext('app');
+
+// The router loads a route on its first visit. On a cold cache that blocks the event loop for
+// longer than the timeouts of a test, a query and a request, none of which runs at import time.
+for (const routeFile of routeContext.keys()) routeContext(routeFile);
+
 export interface LaunchOptions extends StoredStateOptions {
   apiUrl: string;
   path?: string;
@@ -35,7 +41,7 @@ export async function mountApp({ apiUrl, path = '/', token = null, services }: L
   // `renderRouter` would force fake timers, which stall HTTP requests.
   render(
     <DeviceServicesContext value={{ ...phoneServices, apiUrl, ...fakes, ...services }}>
-      <ExpoRoot context={getMockContext('app')} location={path} />
+      <ExpoRoot context={routeContext} location={path} />
     </DeviceServicesContext>,
   );
   await screen.findAllByRole('heading');
