@@ -13,6 +13,8 @@ import { selectCacheOwner } from './cacheOwner';
 import { deleteResponse, readResponse, writeResponse } from './responseCache';
 
 const UNCACHED_PATH = /^\/(me|jobs|health)(\/|$)/;
+/** No response at all, or a reverse proxy's answer for a server that is down. */
+const UNREACHABLE_STATUSES = [0, 502, 503, 504];
 
 interface CacheState {
   session: SessionState;
@@ -42,20 +44,24 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
     return response && { data: response.data };
   };
 
-  const offlineResult = !getState().connectivity.isOnline && (await readCachedResult());
-  if (offlineResult) return offlineResult;
+  const hasData = () => getState().api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
+  const isServerSilent = () => getState().connectivity.savedAt !== null;
+
+  // With a signal too weak to carry data, each screen would otherwise wait for its own timeout.
+  const prefersCache = !getState().connectivity.isOnline || (isServerSilent() && !hasData());
+  const cachedResult = prefersCache && (await readCachedResult());
+  if (cachedResult) return cachedResult;
 
   const result = await sendRequest(request, queryApi, extraOptions);
   if (!result.error) {
+    // This comes first, because it assigns the cache to `owner` after a company switch.
+    queryApi.dispatch(serverResponded());
     void writeResponse(owner, requestKey, result.data);
-    if (getState().connectivity.savedAt !== null) queryApi.dispatch(serverResponded());
   } else if (result.error.status === 403 || result.error.status === 404) {
     void deleteResponse(requestKey);
-  } else if (result.error.status === 0 && !queryApi.signal.aborted) {
+  } else if (UNREACHABLE_STATUSES.includes(result.error.status) && !queryApi.signal.aborted) {
     // A query that has the server's data keeps it, and its screen shows the retry banner.
-    const { api, connectivity } = getState();
-    const hasData = api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
-    if (!hasData || connectivity.savedAt !== null) return (await readCachedResult()) ?? result;
+    if (!hasData() || isServerSilent()) return (await readCachedResult()) ?? result;
   }
   return result;
 };

@@ -37,18 +37,32 @@ async function readJson<Value>(key: string): Promise<Value | undefined> {
   return text === null ? undefined : JSON.parse(text);
 }
 
-async function readIndex(owner: string | null): Promise<CacheIndex | undefined> {
+/** Resolves to the index if one of `owners` has the cache. */
+async function readIndex(...owners: string[]): Promise<CacheIndex | undefined> {
   const index = await readJson<CacheIndex>(INDEX_KEY).catch(() => undefined);
-  return index?.owner === owner ? index : undefined;
+  return index && owners.includes(index.owner) ? index : undefined;
 }
 
-/** Erases the cache unless `owner` has it already. Resolves to whether it was erased. */
-export function assignCacheOwner(owner: string | null): Promise<boolean | undefined> {
+async function eraseCache(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+}
+
+/** Resolves to whether the cache was erased. */
+export function eraseCacheUnlessOwnedBy(owners: string[]): Promise<boolean | undefined> {
+  return runInOrder(async () => {
+    if (await readIndex(...owners)) return false;
+    await eraseCache();
+    return true;
+  });
+}
+
+/** Gives `owner` an empty cache unless it has the cache. Resolves to whether it was erased. */
+export function assignCacheOwner(owner: string): Promise<boolean | undefined> {
   return runInOrder(async () => {
     if (await readIndex(owner)) return false;
-    const keys = await AsyncStorage.getAllKeys();
-    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
-    if (owner) await AsyncStorage.setItem(INDEX_KEY, JSON.stringify({ owner, entries: [] }));
+    await eraseCache();
+    await AsyncStorage.setItem(INDEX_KEY, JSON.stringify({ owner, entries: [] }));
     return true;
   });
 }

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { delay, http, HttpResponse } from 'msw';
 
 import { failNextRequest, server } from '@/tests/server';
 import { parties } from '@/tests/server/handlers/parties';
-import { addCompany, setMemberAccess, TOKEN } from '@/tests/server/handlers/session';
+import { addCompany, setMemberAccess, TOKEN, user } from '@/tests/server/handlers/session';
 import { API_URL } from '@/tests/server/http';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { createFakeAttachmentFiles } from '@/tests/support/fakeFiles';
@@ -82,6 +83,45 @@ describe('cold start', () => {
     expect(await screen.findByText('Noor Clinic')).toBeVisible();
     expect(screen.queryByText(/Showing what was saved on/)).toBeNull();
   });
+
+  it('shows the stored list when a proxy answers for a stopped server', async () => {
+    await openPartyList();
+    server.use(http.all('*', () => new HttpResponse('Bad Gateway', { status: 502 })));
+
+    await restartApp('/parties');
+
+    expect(await screen.findByText(NAME)).toBeVisible();
+  });
+
+  it('opens a stored detail without waiting for a server that is known to be silent', async () => {
+    await openPartyList();
+    await press(new RegExp(NAME));
+    await screen.findByText('778899');
+    await restartWithoutServer('/parties');
+    await screen.findByText(NAME);
+    server.use(http.all('*', () => delay('infinite')));
+
+    await press(new RegExp(NAME));
+
+    expect(await screen.findByText('778899')).toBeVisible();
+  });
+});
+
+it('keeps stored data when the user switches company and back while offline', async () => {
+  addCompany({ nameEn: 'Khor Properties' });
+  await openPartyList();
+  server.use(http.all('*', () => HttpResponse.error()));
+  await setOnline(false);
+
+  await press(/Marsa Real Estate/);
+  await press(/Khor Properties/);
+  await act(async () => router.navigate('/parties'));
+  await screen.findByText('You are offline');
+  await press(/Khor Properties/);
+  await press(/Marsa Real Estate/);
+  await act(async () => router.navigate('/parties'));
+
+  expect(await screen.findByText(NAME)).toBeVisible();
 });
 
 describe('stored data is erased', () => {
@@ -114,6 +154,15 @@ describe('stored data is erased', () => {
     setMemberAccess({ properties: 'view' });
 
     await restartApp('/more');
+
+    await waitUntilErased();
+  });
+
+  it('when the membership has ended', async () => {
+    await openPartyList();
+    user.memberships = [];
+
+    await restartApp('/parties');
 
     await waitUntilErased();
   });
