@@ -60,6 +60,8 @@ export const browserUploadStorage: UploadStorage = {
     objectUrls.set(fileId, URL.createObjectURL(blob));
   },
 
+  deletePickedFile: async ({ uri }) => URL.revokeObjectURL(uri),
+
   getFileUri: (fileId) => objectUrls.get(fileId) ?? '',
 
   sendFile: async (fileId, request) => postFile(await readFile(fileId), request),

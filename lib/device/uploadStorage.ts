@@ -21,6 +21,8 @@ export interface UploadResponse {
 export interface UploadStorage {
   /** Copies the file out of the cache directory, which the system may empty. Resizes a photo. */
   storeFile: (fileId: string, source: PickedFile) => Promise<void>;
+  /** Deletes the copy that a picker or the camera left in the cache directory. */
+  deletePickedFile: (source: PickedFile) => Promise<void>;
   getFileUri: (fileId: string) => string;
   /** Posts the file as multipart. It rejects only when no response arrives. */
   sendFile: (fileId: string, request: UploadRequest) => Promise<UploadResponse>;
@@ -57,6 +59,11 @@ export const nativeUploadStorage: UploadStorage = {
     } else {
       await new File(uri).copy(getFile(fileId), { overwrite: true });
     }
+  },
+
+  async deletePickedFile({ uri }) {
+    // A picker can also return the content URI of the user's original.
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   },
 
   getFileUri: (fileId) => getFile(fileId).uri,

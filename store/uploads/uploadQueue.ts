@@ -55,12 +55,23 @@ export function startUploadQueue(
     if (!file || isStoring) return;
 
     isStoring = true;
-    const changes = await uploadStorage.storeFile(file.id, file.source).then(
-      () => ({ isStored: true }),
-      () => ({ status: 'failed' as const, error: createError('file_unreadable') }),
+    const { id, source } = file;
+    const isStored = await uploadStorage.storeFile(id, source).then(
+      () => true,
+      () => false,
     );
     isStoring = false;
-    if (!isStopped) store.dispatch(fileChanged({ id: file.id, ...changes }));
+    if (isStopped) return;
+    if (!isStored) {
+      store.dispatch(fileChanged({ id, status: 'failed', error: createError('file_unreadable') }));
+      return;
+    }
+
+    store.dispatch(fileChanged({ id, isStored }));
+    // After a restart the queue reads `source` again, unless `isStored` has been persisted.
+    await persistor.flush();
+    // The system empties the cache directory in the end, so a failure loses nothing.
+    await uploadStorage.deletePickedFile(source).catch(() => {});
   }
 
   async function startTransfer(batch: UploadBatch, file: UploadFile) {

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 
 import { failNextRequest } from '@/tests/server';
 import { attachments } from '@/tests/server/handlers/attachments';
+import { journalEntries } from '@/tests/server/handlers/ledger';
 import { setMemberAccess } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { createFakeAttachmentFiles } from '@/tests/support/fakeFiles';
@@ -36,6 +37,15 @@ describe('attachment list', () => {
     expect(await screen.findAllByText('Inspection')).toHaveLength(1);
     const tiles = screen.getAllByRole('button', { name: /\.jpg$/ });
     expect(tiles.map((tile) => tile.props.accessibilityLabel)).toEqual(['first.jpg', 'second.jpg']);
+  });
+
+  it('is part of a journal entry', async () => {
+    const { id } = journalEntries.add({ lines: [] });
+    attachments.add({ ...DOCUMENT, parentType: 'journal_entry', parentId: id });
+
+    await renderScreen(`/journal-entries/${id}`);
+
+    expect(await screen.findByText('lease.pdf')).toBeVisible();
   });
 
   it('does not look empty when it fails to load', async () => {

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { http } from 'msw';
 
 import { createStoredState } from '@/dev/storedState';
 import { dropNextRequest, failNextRequest, server } from '@/tests/server';
 import { attachments, storeAttachment } from '@/tests/server/handlers/attachments';
-import { addCompany, TOKEN, user } from '@/tests/server/handlers/session';
+import { addCompany, PASSWORD, TOKEN, user } from '@/tests/server/handlers/session';
 import { API_URL } from '@/tests/server/http';
 import { renderScreen } from '@/tests/server/renderScreen';
 import {
@@ -14,7 +15,7 @@ import {
   createPhotos,
 } from '@/tests/support/fakeFiles';
 import { createFakeSockets } from '@/tests/support/fakeSocket';
-import { confirmDialog, press, pressTab, setOnline } from '@/tests/support/interactions';
+import { confirmDialog, fillField, press, pressTab, setOnline } from '@/tests/support/interactions';
 import { mountApp } from '@/tests/support/renderApp';
 
 let uploadStorage: ReturnType<typeof createFakeUploadStorage>;
@@ -141,6 +142,24 @@ it("deletes the phone's copies once they are uploaded", async () => {
   await waitFor(() => expect(uploadStorage.files.size).toBe(0));
 });
 
+it("deletes the picker's copy once the queue holds the file", async () => {
+  const deletePickedFile = jest.spyOn(uploadStorage, 'deletePickedFile');
+
+  await uploadPhotos(1, { isOnline: false });
+
+  await waitFor(() => expect(deletePickedFile).toHaveBeenCalledWith(createPhotos(1)[0]));
+});
+
+it("keeps the picker's copy of a file that could not be stored", async () => {
+  jest.spyOn(uploadStorage, 'storeFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  const deletePickedFile = jest.spyOn(uploadStorage, 'deletePickedFile');
+
+  await uploadPhotos(1);
+
+  await screen.findByText('1 failed');
+  expect(deletePickedFile).not.toHaveBeenCalled();
+});
+
 it('resumes in mid-batch after a restart', async () => {
   const releases = holdUploads();
   await uploadPhotos(3);
@@ -201,6 +220,19 @@ it('asks before a sign-out discards unsent files', async () => {
   await press('Sign out');
   expect(await screen.findByText(/2 files have not been uploaded yet/)).toBeOnTheScreen();
   await confirmDialog('Sign out');
+
+  await waitFor(() => expect(uploadStorage.files.size).toBe(0));
+});
+
+it('discards unsent files when the account is deleted', async () => {
+  failNextRequest('post', '/attachments', 415, 'unsupported_media_type');
+  await uploadPhotos(1);
+  await screen.findByText('1 failed');
+  await act(async () => router.push('/account'));
+
+  await press('Delete account');
+  await fillField('Current password', PASSWORD);
+  await press('Delete my account');
 
   await waitFor(() => expect(uploadStorage.files.size).toBe(0));
 });

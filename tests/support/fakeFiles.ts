@@ -56,6 +56,7 @@ export function createFakeUploadStorage(): UploadStorage & { files: Map<string, 
   return {
     files,
     storeFile: async (fileId) => void files.set(fileId, readFileSync(IMAGE_PATH)),
+    deletePickedFile: async () => {},
     getFileUri: (fileId) => `file:///documents/uploads/${fileId}`,
     sendFile: (fileId, request) => postFile(files.get(fileId), request),
     sendPickedFile: ({ name }, request) => postFile(Buffer.from(name), request),
