@@ -6,7 +6,7 @@ import { useFormatter } from '@/lib/format';
 import type { Tone } from '@/lib/theme';
 import type { AuditEventResponse } from '@/store/api';
 
-import { describeAuditEvent } from './describeAuditEvent';
+import { describeAuditEvent, describeParent } from './describeAuditEvent';
 
 const ACTION_STYLES: Record<AuditEventResponse['action'], { icon: IconName; tone: Tone }> = {
   create: { icon: 'add', tone: 'success' },
@@ -17,15 +17,20 @@ const ACTION_STYLES: Record<AuditEventResponse['action'], { icon: IconName; tone
 interface AuditEventItemProps {
   event: AuditEventResponse;
   isLast: boolean;
+  /** Names the event's parent record, for a list that mixes several. */
+  hasParentName?: boolean;
   children?: ReactNode;
 }
 
-export function AuditEventItem({ event, isLast, children }: AuditEventItemProps) {
+export function AuditEventItem({ event, isLast, hasParentName, children }: AuditEventItemProps) {
   const { t } = useTranslation();
-  const { title, changes, caption } = describeAuditEvent(t, useFormatter(), event);
+  const formatter = useFormatter();
+  const { title, changes, caption } = describeAuditEvent(t, formatter, event);
+  const parentName = hasParentName && describeParent(t, formatter, event);
 
   return (
     <TimelineItem {...ACTION_STYLES[event.action]} title={title} caption={caption} isLast={isLast}>
+      {!!parentName && <Text variant="caption">{parentName}</Text>}
       {changes.map((sentence) => (
         <Text key={sentence} variant="caption">
           {sentence}

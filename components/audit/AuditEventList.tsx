@@ -13,6 +13,7 @@ import { usePagedQuery } from '@/store/api/paging';
 import { AuditEventItem } from './AuditEventItem';
 import { AuditEventSheet } from './AuditEventSheet';
 import { type AuditFilter, AuditFilterBar } from './AuditFilterBar';
+import { getLinkedRecord } from './linkedRecord';
 
 interface AuditEventListProps {
   /** Limits the list to one record and the records under it. */
@@ -55,7 +56,7 @@ export function AuditEventList({ recordId }: AuditEventListProps) {
         )}
         renderItem={(event) => (
           <Touchable onPress={() => setOpenEvent(event)} style={styles.event}>
-            <AuditEventItem event={event} isLast />
+            <AuditEventItem event={event} isLast hasParentName={!recordId} />
           </Touchable>
         )}
         emptyState={{
@@ -67,7 +68,7 @@ export function AuditEventList({ recordId }: AuditEventListProps) {
       {openEvent && (
         <AuditEventSheet
           event={openEvent}
-          hasRecordLinks={openEvent.entityId !== recordId}
+          hasRecordLinks={getLinkedRecord(openEvent).id !== recordId}
           onClose={() => setOpenEvent(undefined)}
         />
       )}

@@ -17,22 +17,7 @@ import { spacing } from '@/lib/theme';
 import type { AuditEventResponse } from '@/store/api';
 
 import { describeAuditEvent, describeChanges } from './describeAuditEvent';
-
-const ROUTE_BY_ENTITY: Record<string, string> = {
-  account: '/accounts',
-  building: '/buildings',
-  case: '/cases',
-  cheque: '/cheques',
-  contract: '/contracts',
-  deposit_batch: '/deposit-batches',
-  journal_entry: '/journal-entries',
-  membership: '/team',
-  party: '/parties',
-  receipt: '/receipts',
-  request: '/requests',
-  unit: '/units',
-  visit: '/visits',
-};
+import { getLinkedRecord } from './linkedRecord';
 
 interface AuditEventSheetProps {
   event: AuditEventResponse;
@@ -44,15 +29,15 @@ interface AuditEventSheetProps {
 export function AuditEventSheet({ event, hasRecordLinks, onClose }: AuditEventSheetProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const historyAction = useHistoryAction(event.entity, event.entityId);
-  const route = event.action !== 'delete' && ROUTE_BY_ENTITY[event.entity];
+  const { entity, id, path } = getLinkedRecord(event);
+  const historyAction = useHistoryAction(entity, id);
   const changes = describeChanges(t, formatter, event);
   const links = filterActions([
-    !!route && {
+    !!path && {
       label: t('audit.event.open'),
       icon: 'open-outline',
       isAvailableOffline: true,
-      onPress: () => router.push(`${route}/${event.entityId}`),
+      onPress: () => router.push(path),
     },
     historyAction,
   ]);

@@ -85,14 +85,36 @@ export function describeChanges(
   return changes.flatMap((change) => describeChange(t, formatter, entity, change) ?? []);
 }
 
+function describeRecord(
+  t: TFunction,
+  formatter: Formatter,
+  entity: string,
+  label: string | null,
+): string {
+  const entityName = translateCode(t, `auditEntities.${entity}`) ?? t('activity.unknownEntity');
+  return label ? `${entityName} ${formatter.formatName(label)}` : entityName;
+}
+
+/** Names the record that the event's record belongs to, such as the contract of a charge. */
+export function describeParent(
+  t: TFunction,
+  formatter: Formatter,
+  { parentEntity, parentLabel }: AuditEventResponse,
+): string | undefined {
+  // The sentence of a permission event already names its member.
+  if (!parentEntity || parentEntity === 'membership') return undefined;
+  return t('audit.event.parent', {
+    record: describeRecord(t, formatter, parentEntity, parentLabel),
+  });
+}
+
 export function describeAuditEvent(
   t: TFunction,
   formatter: Formatter,
   event: AuditEventResponse,
 ): AuditEventDescription {
   const { entity, action, label, parentLabel } = event;
-  const entityName = translateCode(t, `auditEntities.${entity}`) ?? t('activity.unknownEntity');
-  const record = label ? `${entityName} ${formatter.formatName(label)}` : entityName;
+  const record = describeRecord(t, formatter, entity, label);
 
   return {
     title:

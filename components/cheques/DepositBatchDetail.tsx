@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountText, Card, PagedList, StackScreen, Text } from '@/components/ui';
 import { useFileDownload } from '@/hooks/useFileDownload';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import type { DepositBatchResponse } from '@/store/api';
@@ -17,12 +18,14 @@ export function DepositBatchDetail({ batch }: { batch: DepositBatchResponse }) {
   const { formatDate, joinDetails } = useFormatter();
   const { canEdit } = usePermission('cheques');
   const { downloadFile, isDownloading } = useFileDownload();
+  const historyAction = useHistoryAction('deposit_batch', depositBatchId);
   const query = usePagedQuery('listCheques', { depositBatchId, limit: MAX_BATCH_CHEQUE_COUNT });
   const canClear = canEdit && query.currentData?.some(({ status }) => status === 'deposited');
 
   return (
     <StackScreen
       title={t('cheques.batches.name', { number: formatBatchNumber(batch.number) })}
+      menuActions={[historyAction]}
       footerActions={[
         {
           label: t('cheques.batches.share'),

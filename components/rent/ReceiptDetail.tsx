@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFileDownload } from '@/hooks/useFileDownload';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type ReceiptResponse, useVoidReceiptMutation } from '@/store/api';
@@ -41,6 +42,7 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
   const canVoid =
     usePermission('payments').canEdit && !voidedAt && !(chequeId && role === 'member');
   const { downloadFile, isDownloading } = useFileDownload();
+  const historyAction = useHistoryAction('receipt', id);
   const [voidReceipt] = useVoidReceiptMutation();
   const [isVoiding, setIsVoiding] = useState(false);
 
@@ -57,6 +59,7 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
         },
       ]}
       menuActions={[
+        historyAction,
         canVoid && {
           label: t('rent.receipts.void'),
           icon: 'close-circle-outline',

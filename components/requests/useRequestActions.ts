@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Action, goBack, type StackScreenProps } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import {
   type RequestDetail,
@@ -27,6 +28,7 @@ export function useRequestActions(
   const { canEdit, canDelete } = usePermission('requests');
   const { canBookVisit } = useMaintenanceAccess();
   const { runAction, isRunning } = useAction();
+  const historyAction = useHistoryAction('request', id);
   const [startRequest] = useStartRequestMutation();
   const [completeRequest] = useCompleteRequestMutation();
   const [reopenRequest] = useReopenRequestMutation();
@@ -71,6 +73,7 @@ export function useRequestActions(
           ...createTransitionAction('reopen'),
           icon: 'arrow-undo-outline',
         },
+      historyAction,
       canDelete && deleteAction,
     ],
   };

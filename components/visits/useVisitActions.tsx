@@ -7,6 +7,7 @@ import { formatPlace } from '@/components/requests/requestLabels';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
 import type { Action, OptionalAction } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
+import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { useFormatter } from '@/lib/format';
 import { useCompleteVisitMutation, useConfirmVisitMutation, type VisitDetail } from '@/store/api';
 
@@ -22,6 +23,7 @@ export function useVisitActions(visit: VisitDetail) {
   const formatter = useFormatter();
   const { canSupervise, canEditVisit } = useMaintenanceAccess();
   const { runAction, isRunning } = useAction();
+  const historyAction = useHistoryAction('visit', id);
   const [confirmVisit] = useConfirmVisitMutation();
   const [completeVisit] = useCompleteVisitMutation();
   const [sheetName, setSheetName] = useState<'technician' | 'cancellation' | 'notes'>();
@@ -85,6 +87,7 @@ export function useVisitActions(visit: VisitDetail) {
       icon: 'create-outline',
       onPress: () => setSheetName('notes'),
     },
+    historyAction,
     canChange && {
       label: t('visits.cancel.action'),
       icon: 'close-circle-outline',

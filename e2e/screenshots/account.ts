@@ -1,4 +1,4 @@
-import { fillField, press } from '../support/preview';
+import { fillField, getApiUrl, press } from '../support/preview';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('account', {
@@ -10,6 +10,21 @@ defineScreenshots('account', {
     account: 'newOwner',
     interact: (page, t) => fillField(page, t('account.code.label'), '0429'),
   },
+  'verify-invitation': {
+    path: '/account',
+    account: 'newOwner',
+    interact: async (page, t) => {
+      await page.route(`${getApiUrl()}/me`, async (route) => {
+        const response = await route.fetch();
+        const user = await response.json();
+        user.memberships[0].requiresEmailVerification = true;
+        await route.fulfill({ response, json: user });
+      });
+      await page.reload();
+      await page.getByText(t('account.verify.heading')).waitFor();
+    },
+  },
+  'without-company': { path: '/manage-account', account: 'newUser' },
   reset: {
     path: '/reset-password',
     account: null,

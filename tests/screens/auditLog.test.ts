@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { recordRequests } from '@/tests/server';
 import { auditEvents } from '@/tests/server/handlers/audit';
+import { contracts } from '@/tests/server/handlers/contracts';
 import { parties } from '@/tests/server/handlers/parties';
 import { renderScreen } from '@/tests/server/renderScreen';
 import {
@@ -20,6 +21,13 @@ const PERMISSION_EVENT = {
   userId: 'user-2',
   userName: 'Noura',
   changes: [{ field: 'canEdit', valueType: 'boolean', oldValue: 'false', newValue: 'true' }],
+};
+
+const CHARGE_EVENT = {
+  entity: 'charge',
+  label: '2027-02-01',
+  parentEntity: 'contract',
+  parentLabel: 'C-0042',
 };
 
 describe('audit log', () => {
@@ -48,6 +56,23 @@ describe('audit log', () => {
     await press(/Deleted party Dana Trading/);
 
     expect(await screen.findByText('Removed the type (was Company)')).toBeOnTheScreen();
+  });
+
+  it('names the contract of a charge', async () => {
+    auditEvents.add(CHARGE_EVENT);
+    await renderScreen('/audit-log');
+
+    expect(await screen.findByText('On contract C-0042')).toBeVisible();
+  });
+
+  it('opens the contract of a charge', async () => {
+    auditEvents.add({ ...CHARGE_EVENT, parentId: contracts.add().id });
+    await renderScreen('/audit-log');
+
+    await press(/Added a charge/);
+    await press('Open record');
+
+    expect(await screen.findByRole('tab', { name: 'Activity' })).toBeOnTheScreen();
   });
 
   it('filters by record type', async () => {

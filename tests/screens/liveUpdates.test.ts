@@ -48,6 +48,27 @@ it('applies a permission change', async () => {
   await waitFor(() => expect(screen.queryByRole('button', { name: 'New party' })).toBeNull());
 });
 
+it('changes the tabs with the permissions', async () => {
+  setMemberAccess({ parties: 'view', contracts: 'view' });
+  const [socket] = await openPartyList();
+  setMemberAccess({ parties: 'view', cases: 'view' });
+
+  socket.receiveEvent('permission');
+
+  await screen.findByRole('tab', { name: 'Cases' });
+  const tabLabels = screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+  expect(tabLabels).toEqual(['Home', 'Cases', 'Parties', 'More']);
+});
+
+it('shows No access when the open screen is revoked', async () => {
+  const [socket] = await openPartyList();
+  setMemberAccess({ cases: 'view' });
+
+  socket.receiveEvent('permission');
+
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
+});
+
 it('adds a new membership to the company switcher', async () => {
   const [socket] = await openPartyList();
   await press(/Marsa Real Estate/);

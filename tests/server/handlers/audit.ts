@@ -9,6 +9,7 @@ export const auditEvents = createCollection<AuditEventResponse & { recordId?: st
   entity: 'party',
   entityId: 'party-1',
   parentId: null,
+  parentEntity: null,
   parentLabel: null,
   label: 'Dana Trading',
   action: 'create',
