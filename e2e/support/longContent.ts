@@ -20,7 +20,8 @@ function lengthenValue(key: string, value: unknown): unknown {
 /** Gives every name in the API's GET responses a long suffix, and every non-zero amount 12 digits. */
 export async function lengthenResponses(page: Page) {
   await page.route(
-    (url) => url.origin === getApiUrl(),
+    // A preset's name is a code that the app translates.
+    (url) => url.origin === getApiUrl() && url.pathname !== '/permission-presets',
     async (route) => {
       if (route.request().method() !== 'GET') return route.fallback();
       const response = await route.fetch();
