@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { failNextRequest } from '@/tests/server';
 import { parties } from '@/tests/server/handlers/parties';
 import { addCompany, setMemberAccess, TOKEN, user } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
@@ -62,7 +63,7 @@ it('changes the tabs with the permissions', async () => {
 
 it('shows No access when the open screen is revoked', async () => {
   const [socket] = await openPartyList();
-  setMemberAccess({ cases: 'view' });
+  failNextRequest('get', '/parties', 403, 'permission_denied');
 
   socket.receiveEvent('permission');
 
