@@ -13,7 +13,7 @@ export function AgeingCard({ lease }: { lease: AgeingRow }) {
 
   return (
     <Card onPress={() => router.push(`/reports/tenant-statement?contractId=${lease.id}`)}>
-      <Row>
+      <Row style={styles.header}>
         <View style={styles.texts}>
           <Text variant="bodyStrong">{lease.tenantName}</Text>
           <Text variant="caption" color="muted">
@@ -28,5 +28,6 @@ export function AgeingCard({ lease }: { lease: AgeingRow }) {
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
+  header: { flexWrap: 'wrap' },
+  texts: { flexGrow: 1, flexBasis: 120 },
 });
