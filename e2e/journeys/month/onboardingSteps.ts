@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 
 import { createApiClient } from '@/dev/apiClient';
 
-import { getApiUrl, openPreview } from '../../support/preview';
-import { pickFiles } from '../../support/uploads';
 import type { AppDriver } from './AppDriver';
 import type { Scenario } from './scenario';
+import { getApiUrl, openPreview } from '../../support/preview';
+import { pickFiles } from '../../support/uploads';
 
 const COMPANY_NAMES = { ar: 'الواحة العقارية', en: 'Al Waha Real Estate' };
 

@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import { addCalendarDays, getWeekday } from '@/lib/dates';
 
-import { press } from '../../support/preview';
 import type { AppDriver } from './AppDriver';
 import type { Scenario } from './scenario';
+import { press } from '../../support/preview';
 
 const FRIDAY = 5;
 const SUNDAY = 7;

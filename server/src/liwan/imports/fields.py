@@ -81,7 +81,7 @@ AMOUNT = Field(
     "amount",
     Text("Amount", "المبلغ"),
     "amount",
-    "Contract amount,Total amount,القيمة,قيمة العقد,قيمة الإيجار",
+    "Contract amount,Total amount,القيمة,قيمة العقد",
 )
 INTERVAL = Field(
     "interval",
