@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 
-import { formatPlace, type Place } from './requestLabels';
+import type { Place } from './requestLabels';
 
 interface PlaceRowProps {
   place: Place & { buildingId: string; unitId: string | null };
@@ -15,7 +15,7 @@ interface PlaceRowProps {
 
 /** Opens the unit or the building for a member who may view properties. */
 export function PlaceRow({ place, details }: PlaceRowProps) {
-  const { buildingId, unitId } = place;
+  const { buildingId, buildingName, unitId, unitCode } = place;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { canView } = usePermission('properties');
@@ -24,12 +24,13 @@ export function PlaceRow({ place, details }: PlaceRowProps) {
   return (
     <ListRow
       icon={unitId ? 'key-outline' : 'business-outline'}
-      title={formatPlace(formatter, place)}
-      subtitle={
-        unitId
-          ? details || t('requests.target.unit')
-          : formatter.joinDetails(t('requests.target.wholeBuilding'), details)
-      }
+      title={buildingName}
+      subtitle={formatter.joinDetails(
+        unitCode
+          ? `${t('requests.target.unit')} ${formatter.formatIdentifier(unitCode)}`
+          : t('requests.target.wholeBuilding'),
+        details,
+      )}
       onPress={canView ? () => router.push(path) : undefined}
     />
   );

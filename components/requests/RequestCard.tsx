@@ -31,7 +31,7 @@ export function RequestCard({ request }: { request: RequestSummary }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {formatter.formatName(request.description)}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted">
             {request.unitId
               ? formatPlace(formatter, request)
               : formatter.joinDetails(request.buildingName, t('requests.target.wholeBuilding'))}

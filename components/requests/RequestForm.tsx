@@ -29,8 +29,8 @@ export function RequestForm({ initialTarget }: { initialTarget: Target | null })
 
   async function submitRequest({ targetId: target, ...values }: RequestValues) {
     const requestInput = { ...values, targetType: target.targetType, targetId: target.id };
-    const { id } = await createRequest({ requestInput }).unwrap();
-    await media.enqueue({ parentType: 'request', parentId: id });
+    const { id, partyId } = await createRequest({ requestInput }).unwrap();
+    await media.enqueue({ parentType: 'request', parentId: id, isShared: partyId !== null });
     router.replace(`/requests/${id}`);
     showSuccess(t('requests.created'));
   }

@@ -24,6 +24,7 @@ export function RequestSection({ unitId }: { unitId: string }) {
         action={
           canCreate && {
             label: t('requests.new'),
+            icon: 'add',
             onPress: () => router.push(`/requests/new?targetId=${unitId}`),
           }
         }

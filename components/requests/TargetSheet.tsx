@@ -8,7 +8,6 @@ import { spacing } from '@/lib/theme';
 import type { TargetResponse } from '@/store/api';
 import { usePagedQuery } from '@/store/api/paging';
 
-import { formatPlace } from './requestLabels';
 import { useMaintenanceAccess } from './useMaintenanceAccess';
 
 interface TargetSheetProps {
@@ -26,15 +25,16 @@ export function TargetSheet({ selectedId, onSelect, onClose }: TargetSheetProps)
   const query = usePagedQuery('listTargets', { search: search || undefined });
 
   function renderTarget(target: TargetResponse) {
-    const { unitType } = target;
+    const { buildingName, unitCode, unitType } = target;
+    const unitName =
+      unitCode &&
+      `${t(`properties.unitTypes.${unitType}`)} ${formatter.formatIdentifier(unitCode)}`;
     return (
       <ListRow
         icon={unitType ? 'key-outline' : 'business-outline'}
         tone={unitType ? 'neutral' : 'info'}
-        title={formatPlace(formatter, target)}
-        subtitle={
-          unitType ? t(`properties.unitTypes.${unitType}`) : t('requests.target.wholeBuilding')
-        }
+        title={unitName ?? buildingName}
+        subtitle={unitName ? buildingName : t('requests.target.wholeBuilding')}
         trailing={!unitType && <StatusChip label={t('requests.target.building')} tone="info" />}
         isSelected={target.id === selectedId}
         onPress={() => onSelect(target)}

@@ -28,7 +28,7 @@ export function CalendarHeader({ month, onMonthChange }: CalendarHeaderProps) {
           label={t('visits.calendar.previousMonth')}
           onPress={() => shiftMonth(-1)}
         />
-        <Text variant="heading" aria-live="polite">
+        <Text variant="heading" aria-live="polite" isCentered style={styles.month}>
           {formatMonthYear(firstDate)}
         </Text>
         <IconButton
@@ -58,6 +58,7 @@ export function CalendarHeader({ month, onMonthChange }: CalendarHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  month: { flex: 1 },
   weekdays: { flexDirection: 'row' },
   weekday: { flex: 1, fontSize: 12 },
 });

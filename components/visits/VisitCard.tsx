@@ -26,7 +26,7 @@ export function VisitCard({ visit }: { visit: VisitSummary }) {
   return (
     <Card onPress={() => router.push(`/visits/${id}`)} style={styles.card}>
       <Row>
-        <Text variant="heading" color={isBooked(status) ? 'primary' : 'muted'}>
+        <Text variant="heading" color={isBooked(status) ? 'primary' : 'muted'} style={styles.text}>
           {formatStartTime(visit.start)}
         </Text>
         <VisitStatusChip status={status} />
@@ -43,8 +43,8 @@ export function VisitCard({ visit }: { visit: VisitSummary }) {
       {hasTechnicianLine && (
         <Row style={styles.technician}>
           <Icon name="construct-outline" size={15} />
-          <Text variant="caption" color="muted">
-            {technicianName ?? t('visits.noTechnician')}
+          <Text variant="caption" color="muted" style={styles.text}>
+            {technicianName ? formatter.formatName(technicianName) : t('visits.noTechnician')}
           </Text>
         </Row>
       )}
@@ -54,5 +54,6 @@ export function VisitCard({ visit }: { visit: VisitSummary }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md },
+  text: { flexShrink: 1 },
   technician: { justifyContent: 'flex-start', gap: 6 },
 });

@@ -15,11 +15,12 @@ export type VisitListView = 'today' | 'upcoming' | 'requested';
 export function VisitList({ view }: { view: VisitListView }) {
   const { t } = useTranslation();
   const { today } = useActiveCompany();
-  const { canBookVisit } = useMaintenanceAccess();
+  const { isCustomer, canBookVisit } = useMaintenanceAccess();
   const { toLocalStart, formatStartDay } = useVisitTimes();
   const filters = {
     today: { dateFrom: today, dateTo: today },
-    upcoming: { dateFrom: today, isBooked: true },
+    // A customer's cancelled visit stays listed, since the calendar does not mark it.
+    upcoming: isCustomer ? { dateFrom: today } : { dateFrom: today, isBooked: true },
     requested: { status: 'requested' as const },
   };
   const query = usePagedQuery('listVisits', filters[view]);

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failNextRequest } from '@/tests/server';
+import { attachments } from '@/tests/server/handlers/attachments';
 import { requestComments, requests, targets, visits } from '@/tests/server/handlers/maintenance';
 import { setMemberAccess } from '@/tests/server/handlers/session';
 import { staff } from '@/tests/server/handlers/staff';
 import { renderScreen } from '@/tests/server/renderScreen';
+import { createFakeMediaPicker, createPhotos } from '@/tests/support/fakeFiles';
 import {
   fillField,
   press,
@@ -55,6 +57,23 @@ describe('request form', () => {
     await screen.findByText('Request R-0001');
     expect(requests.list()).toMatchObject([{ targetType: 'unit', targetId: unit.id }]);
   });
+
+  it.each([true, false])(
+    'uploads its photos with isShared=%s, like the request',
+    async (isShared) => {
+      const services = { mediaPicker: createFakeMediaPicker(createPhotos(1)) };
+      await renderScreen(`/requests/new?targetId=${targets.add().id}`, { services });
+
+      await fillField('Description', 'No hot water');
+      await press('Photos');
+      await act(async () =>
+        fireEvent(screen.getByLabelText('Show to the tenant'), 'valueChange', isShared),
+      );
+      await press('Send request');
+
+      await waitFor(() => expect(attachments.list()).toMatchObject([{ isShared }]));
+    },
+  );
 
   it('keeps its text when saving fails', async () => {
     await renderScreen(`/requests/new?targetId=${targets.add().id}`);

@@ -155,6 +155,19 @@ describe('booking', () => {
     expect(await screen.findByText('11 Jan 2027 is a holiday: Founders Day.')).toBeVisible();
     expect(screen.getByDisplayValue('Ring twice')).toBeVisible();
   });
+
+  it('tells a former tenant that their lease has ended', async () => {
+    setMemberAccess({}, { role: 'customer' });
+    failNextRequest('post', '/visits', 422, 'validation_error', {
+      fields: [{ field: 'requestId', code: 'not_allowed' }],
+      params: { reason: 'lease_ended' },
+    });
+    await openBookingForm();
+
+    await bookMondayMorning();
+
+    expect(await screen.findByText(/Your lease here has ended/)).toBeVisible();
+  });
 });
 
 describe('supervisor', () => {
@@ -234,6 +247,16 @@ describe('new holiday', () => {
 
     expect(await screen.findByText('Visits on a holiday')).toBeOnTheScreen();
     expect(screen.getByText('12 Jan, 10:00 am')).toBeOnTheScreen();
+  });
+});
+
+describe('customer', () => {
+  it('still lists a visit that was cancelled', async () => {
+    setMemberAccess({}, { role: 'customer' });
+    visits.add({ status: 'cancelled' });
+    await renderScreen('/visits');
+
+    expect(await screen.findByText('Cancelled')).toBeVisible();
   });
 });
 

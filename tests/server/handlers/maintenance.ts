@@ -93,6 +93,12 @@ function getLocalDate({ start }: VisitDetail): string {
   return splitTimestamp(start, KUWAIT_OFFSET_MINUTES).date;
 }
 
+function matchesVisitQuery(visit: VisitDetail, params: Record<string, string>): boolean {
+  if (params.isBooked && ['cancelled', 'done'].includes(visit.status)) return false;
+  const date = getLocalDate(visit);
+  return !params.dateTo || (params.dateFrom <= date && date <= params.dateTo);
+}
+
 export const handlers = [
   http.get(`${API_URL}/targets`, ({ request }) => {
     const targetId = new URL(request.url).searchParams.get('targetId');
@@ -102,6 +108,7 @@ export const handlers = [
 
   ...createResourceHandlers('/requests', requests, (body) => ({
     ...body,
+    ...(body.shareWithTenant && { partyId: 'party-1', partyName: 'Dana Trading' }),
     assigneeName: staff.get(body.assigneeId)?.displayName ?? null,
   })),
   createTransitionHandler('/requests', 'start', requests, () => ({ status: 'in_progress' })),
@@ -118,12 +125,11 @@ export const handlers = [
     }),
   ),
   http.get(`${API_URL}/visits/conflicts`, () => HttpResponse.json({ items: visitConflicts.list() })),
-  // Lists without a date range fall through to the standard handler.
+  // Lists with neither `dateTo` nor `isBooked` fall through to the standard handler.
   http.get(`${API_URL}/visits`, ({ request }) => {
-    const { dateFrom, dateTo } = Object.fromEntries(new URL(request.url).searchParams);
-    if (!dateTo) return undefined;
-    const isInRange = (date: string) => dateFrom <= date && date <= dateTo;
-    return createPageResponse(request, visits.list().filter((visit) => isInRange(getLocalDate(visit))));
+    const params = Object.fromEntries(new URL(request.url).searchParams);
+    if (!params.dateTo && !params.isBooked) return undefined;
+    return createPageResponse(request, visits.list().filter((visit) => matchesVisitQuery(visit, params)));
   }),
   ...createResourceHandlers('/visits', visits),
   createTransitionHandler('/visits', 'confirm', visits, ({ technicianId }) => ({
