@@ -6,7 +6,7 @@ import {
   formatContractNumber,
   getElapsedFraction,
 } from '@/components/contracts/contractTerm';
-import { formatPlace } from '@/components/requests/requestLabels';
+import { formatLocation } from '@/components/requests/requestLabels';
 import { ProgressBar, RecordHeader, Row, RowGroup, Text } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFormatter } from '@/lib/format';
@@ -23,7 +23,7 @@ export function LeaseCard({ lease }: { lease: CustomerLease }) {
     <RowGroup>
       <RecordHeader
         icon="key-outline"
-        title={formatPlace(formatter, lease)}
+        title={formatLocation(formatter, lease)}
         subtitle={formatter.joinDetails(
           t(`properties.unitTypes.${lease.unitType}`),
           t('contracts.numberedTitle', { number: formatContractNumber(lease.number) }),

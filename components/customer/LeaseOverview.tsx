@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { LeaseChargeRow } from '@/components/rent/LeaseChargeRow';
 import { LeaseReceiptRow } from '@/components/rent/LeaseReceiptRow';
-import { formatPlace } from '@/components/requests/requestLabels';
+import { formatLocation } from '@/components/requests/requestLabels';
 import {
   Button,
   InlineList,
@@ -66,7 +66,10 @@ export function LeaseOverview({ lease, leaseQuery, onSelectLease }: LeaseOvervie
       {!leaseQuery.isFetching && <RetryBanner error={leaseQuery.error} onRetry={refetchAll} />}
       {leases.length > 1 && (
         <FilterChips
-          options={leases.map((item) => ({ value: item.id, label: formatPlace(formatter, item) }))}
+          options={leases.map((item) => ({
+            value: item.id,
+            label: formatLocation(formatter, item),
+          }))}
           value={lease.id}
           onChange={onSelectLease}
         />

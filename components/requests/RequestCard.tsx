@@ -9,7 +9,7 @@ import { useFormatter } from '@/lib/format';
 import type { RequestSummary } from '@/store/api';
 
 import {
-  formatPlace,
+  formatLocation,
   formatRequestNumber,
   REQUEST_STATUS_TONES,
   REQUEST_TYPE_ICONS,
@@ -33,7 +33,7 @@ export function RequestCard({ request }: { request: RequestSummary }) {
           </Text>
           <Text variant="caption" color="muted">
             {request.unitId
-              ? formatPlace(formatter, request)
+              ? formatLocation(formatter, request)
               : formatter.joinDetails(request.buildingName, t('requests.target.wholeBuilding'))}
           </Text>
         </View>

@@ -19,7 +19,7 @@ import type { RequestDetail } from '@/store/api';
 
 import { AssigneeRow } from './AssigneeRow';
 import { EditRequestSheet } from './EditRequestSheet';
-import { PlaceRow } from './PlaceRow';
+import { LocationRow } from './LocationRow';
 import { RequestComments } from './RequestComments';
 import { formatRequestNumber, REQUEST_STATUS_TONES, REQUEST_TYPE_ICONS } from './requestLabels';
 import { RequestProgress } from './RequestProgress';
@@ -60,7 +60,7 @@ export function RequestDetailView({ request, query }: RequestDetailViewProps) {
         <Text selectable>{formatName(request.description)}</Text>
       </Card>
       <RowGroup>
-        <PlaceRow place={request} />
+        <LocationRow location={request} />
         {!isCustomer && !!partyId && !!partyName && (
           <PartyRow
             party={{ id: partyId, name: partyName }}

@@ -46,7 +46,7 @@ export function RequestProgress({ request }: { request: RequestDetail }) {
             query={query}
             emptyState={{ icon: 'calendar-outline', title: t('visits.empty.any') }}
           >
-            {(visits) => <VisitRows visits={visits} isPlaceKnown={request.unitId !== null} />}
+            {(visits) => <VisitRows visits={visits} isLocationKnown={request.unitId !== null} />}
           </InlineList>
         </>
       )}

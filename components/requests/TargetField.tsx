@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps, PickerBox, useField } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 
-import { formatPlace } from './requestLabels';
+import { formatLocation } from './requestLabels';
 import type { Target } from './requestSchemas';
 import { TargetSheet } from './TargetSheet';
 
@@ -21,7 +21,7 @@ export function TargetField<Input extends FieldValues, Output>(props: FieldProps
     <FieldFrame {...frameProps} hint={hint}>
       <PickerBox
         label={props.label}
-        text={value ? formatPlace(formatter, value) : undefined}
+        text={value ? formatLocation(formatter, value) : undefined}
         hasError={hasError}
         onPress={() => setIsOpen(true)}
       />

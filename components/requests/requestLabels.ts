@@ -6,7 +6,7 @@ import type { RequestSummary } from '@/store/api';
 export type RequestStatus = RequestSummary['status'];
 export type RequestType = RequestSummary['type'];
 
-export interface Place {
+export interface LocationLabels {
   buildingName: string;
   unitCode: string | null;
 }
@@ -29,6 +29,9 @@ export function formatRequestNumber(requestNumber: number): string {
   return `R-${String(requestNumber).padStart(4, '0')}`;
 }
 
-export function formatPlace(formatter: Formatter, { buildingName, unitCode }: Place): string {
+export function formatLocation(
+  formatter: Formatter,
+  { buildingName, unitCode }: LocationLabels,
+): string {
   return formatter.joinDetails(buildingName, unitCode && formatter.formatIdentifier(unitCode));
 }

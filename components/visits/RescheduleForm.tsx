@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatPlace } from '@/components/requests/requestLabels';
+import { formatLocation } from '@/components/requests/requestLabels';
 import {
   FormScreen,
   goBack,
@@ -65,7 +65,7 @@ export function RescheduleForm({ visit }: { visit: VisitDetail }) {
       <RowGroup>
         <ListRow
           icon="calendar-outline"
-          title={formatPlace(formatter, visit)}
+          title={formatLocation(formatter, visit)}
           subtitle={formatter.joinDetails(formatter.formatTimestamp(visit.start), technicianName)}
         />
       </RowGroup>

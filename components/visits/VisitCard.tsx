@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatPlace } from '@/components/requests/requestLabels';
+import { formatLocation } from '@/components/requests/requestLabels';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
 import { Card, Icon, Row, Text } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
@@ -32,7 +32,7 @@ export function VisitCard({ visit }: { visit: VisitSummary }) {
         <VisitStatusChip status={status} />
       </Row>
       <View>
-        <Text variant="bodyStrong">{formatPlace(formatter, visit)}</Text>
+        <Text variant="bodyStrong">{formatLocation(formatter, visit)}</Text>
         {!!requestDescription && (
           <Text color="muted" numberOfLines={isRestrictedTechnician ? 6 : 2}>
             {formatter.formatName(requestDescription)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PartyRow } from '@/components/parties/PartyRow';
 import { formatFloorLabel } from '@/components/properties/floorLabel';
-import { PlaceRow } from '@/components/requests/PlaceRow';
+import { LocationRow } from '@/components/requests/LocationRow';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
 import {
   Card,
@@ -58,8 +58,8 @@ export function VisitDetailView({ visit, query }: VisitDetailViewProps) {
           subtitle={formatStartDay(start)}
           trailing={<VisitStatusChip status={status} />}
         />
-        <PlaceRow
-          place={visit}
+        <LocationRow
+          location={visit}
           details={formatter.joinDetails(
             floorLabel && formatFloorLabel(t, formatter, floorLabel),
             visit.buildingAddress,

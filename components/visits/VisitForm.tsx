@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { formatPlace, REQUEST_TYPE_ICONS } from '@/components/requests/requestLabels';
+import { formatLocation, REQUEST_TYPE_ICONS } from '@/components/requests/requestLabels';
 import type { Target } from '@/components/requests/requestSchemas';
 import { TargetField } from '@/components/requests/TargetField';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
@@ -89,7 +89,7 @@ export function VisitForm({ initialTarget, request }: VisitFormProps) {
             icon={REQUEST_TYPE_ICONS[request.type]}
             tone="warning"
             title={formatter.formatName(request.description)}
-            subtitle={formatPlace(formatter, request)}
+            subtitle={formatLocation(formatter, request)}
           />
         </RowGroup>
       ) : (

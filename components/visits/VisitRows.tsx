@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { formatPlace } from '@/components/requests/requestLabels';
+import { formatLocation } from '@/components/requests/requestLabels';
 import { ListRow, RowGroup } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import type { VisitSummary } from '@/store/api';
@@ -12,14 +12,14 @@ import { VisitStatusChip } from './VisitStatusChip';
 
 interface VisitRowsProps {
   visits: VisitSummary[];
-  /** Names the technician, where the screen already names the place. */
-  isPlaceKnown?: boolean;
+  /** Names the technician, where the screen already names the location. */
+  isLocationKnown?: boolean;
   /** Runs before a visit's screen opens. */
   onOpen?: () => void;
 }
 
 /** A compact card of visits on different days. */
-export function VisitRows({ visits, isPlaceKnown, onOpen }: VisitRowsProps) {
+export function VisitRows({ visits, isLocationKnown, onOpen }: VisitRowsProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { toLocalStart, formatLocalStart } = useVisitTimes();
@@ -33,9 +33,9 @@ export function VisitRows({ visits, isPlaceKnown, onOpen }: VisitRowsProps) {
           tone={VISIT_STATUS_TONES[visit.status]}
           title={formatLocalStart(toLocalStart(visit.start))}
           subtitle={
-            isPlaceKnown
+            isLocationKnown
               ? (visit.technicianName ?? t('visits.noTechnician'))
-              : formatPlace(formatter, visit)
+              : formatLocation(formatter, visit)
           }
           trailing={<VisitStatusChip status={visit.status} />}
           onPress={() => {

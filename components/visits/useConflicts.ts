@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
-import { formatPlace } from '@/components/requests/requestLabels';
+import { formatLocation } from '@/components/requests/requestLabels';
 import { useFormatter } from '@/lib/format';
 import { useListVisitConflictsQuery } from '@/store/api';
 
@@ -25,7 +25,7 @@ export function useConflicts(visitId: string, start: string | undefined) {
       message: t('visits.conflict.message', {
         name,
         time,
-        place: formatPlace(formatter, conflict),
+        place: formatLocation(formatter, conflict),
       }),
     };
   };

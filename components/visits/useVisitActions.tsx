@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Assignee, AssigneeSheet } from '@/components/assignees/AssigneeSheet';
-import { formatPlace } from '@/components/requests/requestLabels';
+import { formatLocation } from '@/components/requests/requestLabels';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
 import type { Action, OptionalAction } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
@@ -61,7 +61,7 @@ export function useVisitActions(visit: VisitDetail) {
       runAction({
         confirmation: {
           title: t('visits.complete.title'),
-          message: t('visits.complete.message', { place: formatPlace(formatter, visit) }),
+          message: t('visits.complete.message', { place: formatLocation(formatter, visit) }),
           confirmLabel: t('visits.complete.action'),
         },
         request: () => completeVisit({ id }).unwrap(),

@@ -9,20 +9,20 @@ import { staff } from './staff';
 
 const KUWAIT_OFFSET_MINUTES = 180;
 const CREATED_AT = '2027-01-04T06:00:00Z';
-const PLACE = { buildingId: 'building-1', buildingName: 'Salmiya Tower', unitId: 'unit-1', unitCode: '302' };
+const LOCATION = { buildingId: 'building-1', buildingName: 'Salmiya Tower', unitId: 'unit-1', unitCode: '302' };
 
 export const targets = createCollection<TargetResponse>(() => ({
   targetType: 'unit',
-  buildingName: PLACE.buildingName,
-  unitCode: PLACE.unitCode,
+  buildingName: LOCATION.buildingName,
+  unitCode: LOCATION.unitCode,
   unitType: 'flat',
 }));
 
 export const requests = createCollection<RequestDetail>((index) => ({
-  ...PLACE,
+  ...LOCATION,
   number: index + 1,
   targetType: 'unit',
-  targetId: PLACE.unitId,
+  targetId: LOCATION.unitId,
   type: 'maintenance',
   description: 'The air conditioner leaks',
   status: 'open',
@@ -47,7 +47,7 @@ export const requestComments = createCollection<RequestCommentResponse>(() => ({
 }));
 
 export const visits = createCollection<VisitDetail>(() => ({
-  ...PLACE,
+  ...LOCATION,
   start: new Date().toISOString(),
   status: 'requested',
   technicianId: null,
@@ -72,13 +72,13 @@ export const visits = createCollection<VisitDetail>(() => ({
 }));
 
 export const visitConflicts = createCollection<VisitConflict>(() => ({
-  ...PLACE,
+  ...LOCATION,
   start: '2027-01-11T07:00:00Z',
   technicianId: 'membership-1',
 }));
 
 export const customerLeases = createCollection<CustomerLease>((index) => ({
-  ...PLACE,
+  ...LOCATION,
   number: index + 1,
   unitType: 'flat',
   startDate: '2026-07-01',

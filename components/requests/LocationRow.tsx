@@ -5,17 +5,17 @@ import { ListRow } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 
-import type { Place } from './requestLabels';
+import type { LocationLabels } from './requestLabels';
 
-interface PlaceRowProps {
-  place: Place & { buildingId: string; unitId: string | null };
+interface LocationRowProps {
+  location: LocationLabels & { buildingId: string; unitId: string | null };
   /** Directions, such as the floor and the address. */
   details?: string;
 }
 
 /** Opens the unit or the building for a member who may view properties. */
-export function PlaceRow({ place, details }: PlaceRowProps) {
-  const { buildingId, buildingName, unitId, unitCode } = place;
+export function LocationRow({ location, details }: LocationRowProps) {
+  const { buildingId, buildingName, unitId, unitCode } = location;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { canView } = usePermission('properties');
