@@ -11,8 +11,6 @@ export const VISIT_STATUS_TONES: Record<VisitStatus, Tone> = {
   done: 'success',
 };
 
-export const VISIT_STATUSES = Object.keys(VISIT_STATUS_TONES) as VisitStatus[];
-
 /** Returns true for a visit that is still to take place. */
 export function isBooked(status: VisitStatus): boolean {
   return status !== 'cancelled' && status !== 'done';

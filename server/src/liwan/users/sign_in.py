@@ -18,7 +18,7 @@ from liwan.users.verification import mail_code
 
 SIGN_UP_BY_CLIENT = RateLimit("sign_up_by_client", 100, timedelta(hours=1))
 SIGN_IN_BY_CLIENT = RateLimit("sign_in_by_client", 300, timedelta(minutes=15))
-# The strict limit includes the client address, so that one stranger cannot lock an account.
+# The strict limit includes the client address, so that another client cannot lock an account.
 SIGN_IN_BY_EMAIL_AND_CLIENT = RateLimit("sign_in_by_email_and_client", 10, timedelta(minutes=15))
 SIGN_IN_BY_EMAIL = RateLimit("sign_in_by_email", 100, timedelta(hours=1))
 
