@@ -35,3 +35,10 @@ def test_limit_resets_in_the_next_minute(exhausted_client, clock):
     clock.shift(60)
 
     assert exhausted_client.get("/").status_code == 200
+
+
+def test_changing_the_token_does_not_escape_the_limit_of_the_address(exhausted_client):
+    for index in range(19):
+        response = exhausted_client.get("/", headers={"Authorization": f"Bearer {index}"})
+
+    assert response.status_code == 429

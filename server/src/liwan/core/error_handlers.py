@@ -22,7 +22,6 @@ HANDLED_EXCEPTIONS = (
     HTTPException,
     sqlalchemy_errors.DBAPIError,
     sqlalchemy_errors.TimeoutError,
-    Exception,
 )
 
 FIELD_CODE_BY_PYDANTIC_TYPE: dict[str, FieldErrorCode] = {

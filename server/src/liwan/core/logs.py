@@ -1,12 +1,30 @@
 """Structured logs, with one line and one id per request."""
 
+import sys
 import time
+import traceback
 import uuid
 
 import structlog
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import EventDict
+
+from liwan.core.error_handlers import handle_exception
 
 logger = structlog.get_logger()
+
+
+def describe_exception(logger: object, method_name: str, event: EventDict) -> EventDict:
+    """Log an exception's type and stack. Its message stays out, as it can quote a stored row."""
+    error = event.pop("exc_info", None)
+    error = sys.exception() if error is True else error
+    if isinstance(error, BaseException):
+        cause = getattr(error, "orig", error)
+        event["error"] = type(cause).__name__
+        event["constraint"] = getattr(getattr(cause, "diag", None), "constraint_name", None)
+        event["stack"] = "".join(traceback.format_tb(error.__traceback__))
+    return event
 
 
 def configure_logging() -> None:
@@ -15,7 +33,7 @@ def configure_logging() -> None:
             structlog.contextvars.merge_contextvars,
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
+            describe_exception,
             structlog.processors.JSONRenderer(),
         ]
     )
@@ -35,7 +53,7 @@ class RequestLogMiddleware:
         request_id = uuid.uuid4().hex
         structlog.contextvars.bind_contextvars(request_id=request_id)
         start_time = time.perf_counter()
-        status_code = 500
+        status_code: int | None = None
 
         async def send_with_request_id(message: Message) -> None:
             nonlocal status_code
@@ -46,6 +64,11 @@ class RequestLogMiddleware:
 
         try:
             await self.app(scope, receive, send_with_request_id)
+        except Exception as error:
+            # Past this point the response would lack its id, and Uvicorn would print the message.
+            response = await handle_exception(Request(scope), error)
+            if status_code is None:
+                await response(scope, receive, send_with_request_id)
         finally:
             logger.info(
                 "request",

@@ -1,4 +1,4 @@
-"""Limits the request rate of each session, or of each address for requests without one."""
+"""Limits the request rate of each session and of each client address."""
 
 import time
 from collections import Counter
@@ -10,6 +10,8 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 from liwan.core.errors import ApiError
 
 WINDOW_SECONDS = 60
+# An office shares one address. Its limit also holds for a client that invents tokens.
+SESSIONS_PER_ADDRESS = 10
 
 
 class RequestRateMiddleware:
@@ -22,7 +24,7 @@ class RequestRateMiddleware:
         self.request_counts: Counter[int] = Counter()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http" or self.count_request(scope) <= self.max_request_count:
+        if scope["type"] != "http" or self.admit_request(scope):
             await self.app(scope, receive, send)
             return
         error = ApiError(
@@ -32,12 +34,17 @@ class RequestRateMiddleware:
         )
         await JSONResponse(error.body.model_dump(), error.status_code)(scope, receive, send)
 
-    def count_request(self, scope: Scope) -> int:
+    def admit_request(self, scope: Scope) -> bool:
         window_index = int(time.time()) // WINDOW_SECONDS
         if window_index != self.window_index:
             self.window_index = window_index
             self.request_counts.clear()
         client_address = scope["client"][0] if scope.get("client") else ""
-        key = hash(Headers(scope=scope).get("Authorization") or client_address)
-        self.request_counts[key] += 1
-        return self.request_counts[key]
+        if self.count_request(client_address) > self.max_request_count * SESSIONS_PER_ADDRESS:
+            return False
+        session_key = Headers(scope=scope).get("Authorization") or f"anonymous {client_address}"
+        return self.count_request(f"session {session_key}") <= self.max_request_count
+
+    def count_request(self, key: str) -> int:
+        self.request_counts[hash(key)] += 1
+        return self.request_counts[hash(key)]
