@@ -1,6 +1,15 @@
 import uuid
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Integer, UniqueConstraint, text
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Integer,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.countries import CountryCode, Currency, Locale, TimeZone
@@ -43,6 +52,7 @@ class Membership(Versioned, CompanyRecord):
         CheckConstraint("(role = 'customer') = (party_id IS NOT NULL)", name="customer_party"),
         UniqueConstraint("user_id", "company_id", info={"column": "email"}),
         Index(None, "company_id", "party_id"),
+        Index(None, "company_id", "sort_key", "id"),
         Index(
             None,
             "invite_email",
@@ -62,6 +72,9 @@ class Membership(Versioned, CompanyRecord):
     is_supervisor: Mapped[bool] = mapped_column(default=False)
     is_technician: Mapped[bool] = mapped_column(default=False)
     party_id: Mapped[uuid.UUID | None]
+    # Triggers write both columns from the user's name and email, or from the invited address.
+    sort_key: Mapped[str] = mapped_column(Text(collation="C"), server_default="", deferred=True)
+    search_text: Mapped[str] = mapped_column(Text(collation="C"), server_default="", deferred=True)
 
 
 class Permission(CompanyRecord):

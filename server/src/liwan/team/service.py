@@ -3,7 +3,7 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import Text, func, select
+from sqlalchemy import func, select
 
 from liwan.auth.models import User
 from liwan.companies.models import Membership
@@ -26,16 +26,11 @@ from liwan.team.rules import (
 from liwan.team.schemas import MembershipQuery, MembershipUpdate
 
 EMAIL = func.coalesce(User.email, Membership.invite_email).label("email")
-SORT_KEY = func.lower(
-    func.coalesce(User.display_name, Membership.invite_email, ""), type_=Text
-).label("sort_key")
-SEARCH_TEXT = func.normalize_text(func.concat_ws(" ", User.display_name, EMAIL))
 
 SELECT_MEMBERSHIPS = select(
     *Membership.__table__.columns,
     User.display_name,
     EMAIL,
-    SORT_KEY,
     User.email_verified_at.is_not(None).label("is_email_verified"),
     select_label(Party.name, Membership.party_id).label("party_name"),
 ).outerjoin_from(Membership, User)
@@ -45,7 +40,7 @@ async def list_memberships(context: CompanyContext, query: MembershipQuery) -> R
     statement = SELECT_MEMBERSHIPS.where(
         Membership.company_id == context.company.id,
         Membership.status == query.status if query.status else Membership.status != "removed",
-        build_search_condition(SEARCH_TEXT, query.search),
+        build_search_condition(Membership.search_text, query.search),
     )
     if query.role:
         statement = statement.where(Membership.role == query.role)
@@ -55,7 +50,9 @@ async def list_memberships(context: CompanyContext, query: MembershipQuery) -> R
         statement = statement.where(Membership.party_id.is_not(None))
     if query.party_id:
         statement = statement.where(Membership.party_id == query.party_id)
-    return await fetch_page(context.session, statement, query, order_by=[SORT_KEY, Membership.id])
+    return await fetch_page(
+        context.session, statement, query, order_by=[Membership.sort_key, Membership.id]
+    )
 
 
 async def get_membership(context: CompanyContext, membership_id: uuid.UUID) -> dict[str, Any]:
