@@ -27,6 +27,7 @@ export function TargetSheet({ selectedId, onSelect, onClose }: TargetSheetProps)
   function renderTarget(target: TargetResponse) {
     const { buildingName, unitCode, unitType } = target;
     const unitName =
+      unitType &&
       unitCode &&
       `${t(`properties.unitTypes.${unitType}`)} ${formatter.formatIdentifier(unitCode)}`;
     return (

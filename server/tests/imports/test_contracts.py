@@ -150,6 +150,16 @@ def test_opening_receipts_touch_neither_cash_nor_bank(owner):
     assert read_balances(owner).keys() == {"2200", "2300", "3900"}
 
 
+def test_books_open_without_the_rent_that_was_already_paid(owner):
+    owner.create("/ledger/initialize", {"ledgerStartDate": "2027-01-01"})
+
+    import_file(owner, "contracts", [PAID_HEADER, [*LEASE, "Monthly", "450", "4500"]])
+
+    rows = owner.read("/reports/trial-balance", dateFrom="2027-01-01", dateTo="2027-01-10")["rows"]
+    opening_balances = {row["code"]: row["openingBalance"] for row in rows}
+    assert (opening_balances["1200"], opening_balances["2200"]) == ("0.000", "-450.000")
+
+
 def test_import_is_audited_as_the_importer(owner):
     import_file(owner, "contracts", [LEASE_HEADER, LEASE])
 

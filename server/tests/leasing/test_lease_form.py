@@ -7,7 +7,8 @@ import pytest
 from liwan.companies.contexts import open_user_context
 from liwan.core.errors import ApiError
 from liwan.leasing import creation
-from liwan.leasing.creation import OpeningBalance, create_leases
+from liwan.leasing.creation import create_leases
+from liwan.leasing.opening import OpeningBalance
 from liwan.leasing.schemas import LeaseInput
 from tests.support.actor import get_error, get_field_errors
 from tests.support.factories import build_contract_body, create_contract, create_party, create_unit

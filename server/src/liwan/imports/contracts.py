@@ -23,7 +23,8 @@ from liwan.imports.text import fold_text
 from liwan.imports.unit_index import UnitIndex
 from liwan.imports.units import build_unit_preview
 from liwan.jobs.service import ProgressReporter
-from liwan.leasing.creation import OpeningBalance, create_leases
+from liwan.leasing.creation import create_leases
+from liwan.leasing.opening import OpeningBalance
 from liwan.leasing.schemas import LeaseInput, TerminationInput
 from liwan.leasing.termination import terminate_lease
 from liwan.parties.models import Party

@@ -2,36 +2,23 @@
 
 import uuid
 from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import date
-from decimal import Decimal
 
 from liwan.cheques.service import create_cheques
 from liwan.contracts.models import Contract
 from liwan.contracts.service import create_contracts
 from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
-from liwan.core.money import ZERO
 from liwan.jobs.service import enqueue_job
 from liwan.leasing.initialization import BACKFILL_JOB
+from liwan.leasing.opening import OpeningBalance, insert_opening_receipts
 from liwan.leasing.payment_plans import build_cheque_series, resolve_schedule
 from liwan.leasing.schemas import LeaseInput
 from liwan.rent.charges import build_rent_row
 from liwan.rent.leases import save_unposted_totals, synchronize_leases
-from liwan.rent.models import Charge, ReceiptPurpose
-from liwan.rent.receipts import NewReceipt, insert_receipts
+from liwan.rent.models import Charge
 
 # The entries of more leases are posted by a job, so that the ledger is never locked for long.
 MAX_DIRECTLY_POSTED_LEASE_COUNT = 200
-
-
-@dataclass(frozen=True)
-class OpeningBalance:
-    """What the tenant of an imported lease had paid by `date`."""
-
-    date: date
-    rent_paid: Decimal = ZERO
-    deposit_held: Decimal = ZERO
 
 
 async def create_lease(context: CompanyContext, body: LeaseInput) -> Contract:
@@ -47,9 +34,7 @@ async def create_leases(
     """Create all of `bodies` or none. `opening_balances` is empty, or has one for each body."""
     contracts = await insert_leases(context, bodies)
     if opening_balances:
-        pairs = zip(contracts, opening_balances, strict=True)
-        receipts = [receipt for pair in pairs for receipt in build_opening_receipts(*pair)]
-        await insert_receipts(context, receipts)
+        await insert_opening_receipts(context, contracts, opening_balances)
     leases = [contract for contract in contracts if contract.is_lease]
     if len(leases) <= MAX_DIRECTLY_POSTED_LEASE_COUNT:
         await synchronize_leases(context, leases)
@@ -77,23 +62,3 @@ async def insert_leases(
     await insert_rows(context, Charge, charge_rows)
     await create_cheques(context, cheques)
     return contracts
-
-
-def build_opening_receipts(contract: Contract, balance: OpeningBalance) -> list[NewReceipt]:
-    amounts: dict[ReceiptPurpose, Decimal] = {
-        "rent": balance.rent_paid,
-        "deposit": balance.deposit_held,
-    }
-    if any(amounts.values()) and not contract.is_lease:
-        raise ValueError(f"contract {contract.id} has an opening balance but no unit")
-    return [
-        NewReceipt(
-            contract_id=contract.id,
-            date=balance.date,
-            amount=amount,
-            payment_method="opening",
-            purpose=purpose,
-        )
-        for purpose, amount in amounts.items()
-        if amount
-    ]
