@@ -20,6 +20,7 @@ test('a new user lets a unit and sees it turn to renewing', async ({ page }) => 
   await press(page, 'Kuwait', 'radio');
   await press(page, 'Register company');
 
+  await press(page, 'Properties', 'tab');
   await press(page, 'New building');
   await fillField(page, 'Building name', 'Salmiya Tower');
   await fillField(page, 'Floors', '10');

@@ -27,7 +27,6 @@ export async function checkTrialBalance(app: AppDriver) {
   await expectClosingBalance(app, '4200', 'credit', '150');
   await app.expectText(app.t('accounting.balanced'));
 
-  // The imported payments and deposits are dated on the day of the import.
   await app.pressChip('reports.periods.thisMonth');
   await expectClosingBalance(app, '1200', 'debit', '600.250');
   await expectClosingBalance(app, '2200', 'credit', '900');
@@ -36,7 +35,7 @@ export async function checkTrialBalance(app: AppDriver) {
 
 export async function lockMonth(app: AppDriver, { names, monthEnd }: Scenario) {
   await app.openModule('accounting.title');
-  await app.pressButton('accounting.settings.title');
+  await app.pressMenuAction('accounting.settings.title');
   await app.pressChip('reports.periods.endOfLastMonth');
   await app.pressButton('common.actions.save');
 
