@@ -7,6 +7,7 @@ import { parseDecimalInput, toWesternDigits } from '@/lib/format/digits';
 import type { TranslationKey } from '@/lib/i18n';
 
 const MAX_AMOUNT = '999999999999';
+const MAX_LONG_TEXT_LENGTH = 4000;
 
 /** Type-checks a translation key that a schema uses as its error message. */
 export function toMessageKey(key: TranslationKey): string {
@@ -27,6 +28,11 @@ export function createOptionalSchema<Output>(schema: z.ZodType<Output, string>) 
     .transform((text) => text.trim() || null)
     .pipe(schema.nullable());
 }
+
+/** For notes, descriptions, comments and reasons. */
+export const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);
+
+export const optionalLongTextSchema = createOptionalSchema(longTextSchema);
 
 /** For a code or number that is stored with Western digits and its leading zeros. */
 export function createIdentifierSchema(maxLength = 40) {

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
+import { useSignOutAction } from '@/components/account/useSignOutAction';
 import { DailyEmailSwitch } from '@/components/home/DailyEmailSwitch';
 import { Button, Card, DetailScreen, SegmentedTabs, SwitchRow, Text } from '@/components/ui';
-import { useSignOutAction } from '@/hooks/useSignOutAction';
 import { LANGUAGE_NAMES } from '@/lib/i18n/language';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferencesSlice';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useManageAccountAction } from '@/components/account/useManageAccountAction';
+import { useSignOutAction } from '@/components/account/useSignOutAction';
 import { CompanyRows } from '@/components/companies/CompanyRows';
 import { Button, DetailScreen, RowGroup, Text } from '@/components/ui';
-import { useSignOutAction } from '@/hooks/useSignOutAction';
 import { useSwitchCompany } from '@/hooks/useSwitchCompany';
 import { useGetMeQuery } from '@/store/api';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { useManageAccountAction } from '@/components/account/useManageAccountAction';
+import { useSignOutAction } from '@/components/account/useSignOutAction';
 import { RegisterCompanyScreen } from '@/components/companies/RegisterCompanyScreen';
-import { useSignOutAction } from '@/hooks/useSignOutAction';
 
 export default function FirstCompanyScreen() {
   const accountAction = useManageAccountAction();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import {
   type Action,
   AmountText,
@@ -13,10 +14,9 @@ import {
   type QueryResult,
   Row,
   Text,
+  useAction,
+  useDeleteAction,
 } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import {

@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, type OptionalAction, useSnackbar } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
+import {
+  type Action,
+  type OptionalAction,
+  useAction,
+  useDeleteAction,
+  useSnackbar,
+} from '@/components/ui';
 import { useDeviceServices } from '@/lib/device';
 import {
   type AttachmentResponse,

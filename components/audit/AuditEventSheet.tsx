@@ -11,13 +11,13 @@ import {
   Row,
   Text,
 } from '@/components/ui';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
 import type { AuditEventResponse } from '@/store/api';
 
 import { describeAuditEvent, describeChanges } from './describeAuditEvent';
 import { getLinkedRecord } from './linkedRecord';
+import { useHistoryAction } from './useHistoryAction';
 
 interface AuditEventSheetProps {
   event: AuditEventResponse;

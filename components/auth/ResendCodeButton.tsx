@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { Button, useAction } from '@/components/ui';
 
 const COOLDOWN_SECONDS = 30;
 

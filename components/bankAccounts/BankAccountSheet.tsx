@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormSheet, TextField, useSnackbar, useZodForm } from '@/components/ui';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
+import {
+  Button,
+  FormSheet,
+  TextField,
+  useDeleteAction,
+  useSnackbar,
+  useZodForm,
+} from '@/components/ui';
 import { useInitialValue } from '@/hooks/useInitialValue';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';

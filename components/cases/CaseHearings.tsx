@@ -10,9 +10,9 @@ import {
   RowGroup,
   StatusChip,
   Text,
+  useDeleteAction,
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { usePermission } from '@/hooks/usePermission';
 import { splitTimestamp } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';

@@ -5,11 +5,11 @@ import {
   createIdentifierSchema,
   createOptionalSchema,
   createTextSchema,
+  longTextSchema,
+  optionalLongTextSchema,
   optionalRecordIdSchema,
   selectionSchema,
 } from '@/lib/validation';
-
-const longTextSchema = createTextSchema(4000);
 
 export function createCaseSchema(currencyDecimals: number) {
   return z.object({
@@ -20,7 +20,7 @@ export function createCaseSchema(currencyDecimals: number) {
     contractId: optionalRecordIdSchema,
     chequeId: optionalRecordIdSchema,
     assigneeId: optionalRecordIdSchema,
-    description: createOptionalSchema(longTextSchema),
+    description: optionalLongTextSchema,
   });
 }
 
@@ -31,11 +31,11 @@ export const hearingSchema = z.object({
   date: selectionSchema,
   time: selectionSchema,
   court: createTextSchema(),
-  notes: createOptionalSchema(longTextSchema),
+  notes: optionalLongTextSchema,
 });
 
 export type HearingValues = z.output<typeof hearingSchema>;
 
 export const noteSchema = z.object({ note: longTextSchema });
 
-export const transitionSchema = z.object({ note: createOptionalSchema(longTextSchema) });
+export const transitionSchema = z.object({ note: optionalLongTextSchema });

@@ -1,9 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, goBack, type IconName, type StackScreenProps } from '@/components/ui';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
+import {
+  type Action,
+  goBack,
+  type IconName,
+  type StackScreenProps,
+  useDeleteAction,
+} from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { type CaseResponse, useDeleteCaseMutation } from '@/store/api';
 

@@ -3,11 +3,10 @@ import { z } from 'zod';
 
 import { FormSheet, TextField, useSnackbar, useZodForm } from '@/components/ui';
 import { useInitialValue } from '@/hooks/useInitialValue';
+import { optionalLongTextSchema } from '@/lib/validation';
 import { type ChequeResponse, useUpdateChequeMutation } from '@/store/api';
 
-import { notesSchema } from './chequeSchema';
-
-const schema = z.object({ notes: notesSchema });
+const schema = z.object({ notes: optionalLongTextSchema });
 
 interface ChequeNotesSheetProps {
   cheque: ChequeResponse;

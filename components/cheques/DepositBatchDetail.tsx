@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { AmountText, Card, PagedList, StackScreen, Text } from '@/components/ui';
-import { useFileDownload } from '@/hooks/useFileDownload';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
+import { AmountText, Card, PagedList, StackScreen, Text, useFileDownload } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import type { DepositBatchResponse } from '@/store/api';

@@ -14,7 +14,12 @@ import {
   useZodForm,
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { optionalRecordIdSchema, type RecordOption, selectionSchema } from '@/lib/validation';
+import {
+  optionalLongTextSchema,
+  optionalRecordIdSchema,
+  type RecordOption,
+  selectionSchema,
+} from '@/lib/validation';
 import {
   type ChequeResponse,
   useBounceChequeMutation,
@@ -24,13 +29,12 @@ import {
 } from '@/store/api';
 
 import { getTransitionKey, isStale, type Transition } from './chequeRules';
-import { notesSchema } from './chequeSchema';
 
 const BOUNCE_REASONS = ['insufficientFunds', 'signature', 'accountClosed', 'stopped'] as const;
 
 const transitionSchema = z.object({
   date: selectionSchema,
-  reason: notesSchema,
+  reason: optionalLongTextSchema,
   bankAccountId: optionalRecordIdSchema,
 });
 

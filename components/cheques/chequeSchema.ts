@@ -6,8 +6,8 @@ import type { Formatter } from '@/lib/format';
 import {
   createAmountSchema,
   createIdentifierSchema,
-  createOptionalSchema,
   createTextSchema,
+  optionalLongTextSchema,
   optionalRecordIdSchema,
   type RecordOption,
   selectionSchema,
@@ -15,8 +15,6 @@ import {
 import type { ChequeResponse, ContractSummary } from '@/store/api';
 
 import { CHEQUE_DIRECTIONS, CHEQUE_PURPOSES } from './chequeRules';
-
-export const notesSchema = createOptionalSchema(createTextSchema(4000));
 
 export function createChequeSchema(currencyDecimals: number) {
   return z.object({
@@ -29,7 +27,7 @@ export function createChequeSchema(currencyDecimals: number) {
     partyId: optionalRecordIdSchema,
     purpose: z.enum(CHEQUE_PURPOSES),
     accountId: optionalRecordIdSchema,
-    notes: notesSchema,
+    notes: optionalLongTextSchema,
   });
 }
 

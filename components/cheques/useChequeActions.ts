@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, goBack, type OptionalAction } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
+import {
+  type Action,
+  goBack,
+  type OptionalAction,
+  useAction,
+  useDeleteAction,
+} from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import {
   type ChequeResponse,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import {
   DetailScreen,
   KeyValueRow,
@@ -10,7 +11,6 @@ import {
   RowGroup,
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { useFormatter } from '@/lib/format';
 import { useListHolidaysQuery } from '@/store/api';
 

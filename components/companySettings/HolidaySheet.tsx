@@ -6,10 +6,10 @@ import {
   FieldRow,
   FormSheet,
   TextField,
+  useDeleteAction,
   useSnackbar,
   useZodForm,
 } from '@/components/ui';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { addCalendarDays, countDaysBetween } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import {

@@ -2,8 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { BottomSheet, Button, Checkbox, ListRow, StatusChip, Text } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import {
+  BottomSheet,
+  Button,
+  Checkbox,
+  ListRow,
+  StatusChip,
+  Text,
+  useAction,
+} from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
 import {

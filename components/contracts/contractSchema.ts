@@ -7,13 +7,12 @@ import {
   createIdentifierSchema,
   createOptionalSchema,
   createTextSchema,
+  optionalLongTextSchema,
   optionalRecordIdSchema,
   recordIdListSchema,
   selectionSchema,
   toMessageKey,
 } from '@/lib/validation';
-
-const MAX_NOTES_LENGTH = 4000;
 
 export const PAYMENT_INTERVALS = [1, 2, 3, 4, 6, 12] as const;
 
@@ -72,7 +71,7 @@ export function createContractSchema(currencyDecimals: number) {
       unitId: optionalRecordIdSchema,
       vatRate: optionalVatRateSchema,
       depositAmount: createOptionalSchema(depositSchema).transform((amount) => amount ?? '0'),
-      notes: createOptionalSchema(createTextSchema(MAX_NOTES_LENGTH)),
+      notes: optionalLongTextSchema,
     })
     .refine(({ startDate, endDate }) => endDate > startDate, {
       path: ['endDate'],

@@ -2,9 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useRentActions } from '@/components/rent/useRentActions';
-import { type Action, filterActions, goBack, type StackScreenProps } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
+import {
+  type Action,
+  filterActions,
+  goBack,
+  type StackScreenProps,
+  useAction,
+  useDeleteAction,
+} from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import {
   type ContractResponse,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, QueryContent, SwitchRow } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { Card, QueryContent, SwitchRow, useAction } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getAudience } from '@/lib/permissions';

@@ -10,8 +10,8 @@ import {
   ScrollContent,
   StackScreen,
   Text,
+  useFileDownload,
 } from '@/components/ui';
-import { useFileDownload } from '@/hooks/useFileDownload';
 
 import { CreatedCounts } from './CreatedCounts';
 import type { ImportKindOption } from './importKinds';

@@ -3,8 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { JobProgress } from '@/components/reports/JobProgress';
-import { ActionSheet, BottomSheet, IconButton, type OptionalAction } from '@/components/ui';
-import { useFileDownload } from '@/hooks/useFileDownload';
+import {
+  ActionSheet,
+  BottomSheet,
+  IconButton,
+  type OptionalAction,
+  useFileDownload,
+} from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 import type { ImportKind } from './importKinds';

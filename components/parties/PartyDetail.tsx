@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import { ContractSection } from '@/components/contracts/ContractSection';
 import { useInviteCustomerAction } from '@/components/team/useInviteCustomerAction';
 import {
@@ -12,9 +13,8 @@ import {
   type QueryResult,
   RecordHeader,
   RowGroup,
+  useDeleteAction,
 } from '@/components/ui';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type PartyResponse, useDeletePartyMutation } from '@/store/api';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import {
   type Action,
   goBack,
@@ -11,9 +12,8 @@ import {
   RecordHeader,
   RowGroup,
   StackScreen,
+  useDeleteAction,
 } from '@/components/ui';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type BuildingResponse, useDeleteBuildingMutation } from '@/store/api';

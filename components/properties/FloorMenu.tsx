@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionSheet, IconButton } from '@/components/ui';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { ActionSheet, IconButton, useDeleteAction } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';

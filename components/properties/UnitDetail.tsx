@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import { ContractSection } from '@/components/contracts/ContractSection';
 import { describeEndDate } from '@/components/contracts/contractTerm';
 import { PartyRow } from '@/components/parties/PartyRow';
@@ -14,10 +15,9 @@ import {
   type QueryResult,
   RecordHeader,
   RowGroup,
+  useDeleteAction,
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type UnitResponse, useDeleteUnitMutation } from '@/store/api';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import { formatContractNumber } from '@/components/contracts/contractTerm';
 import {
   AmountText,
@@ -16,10 +17,9 @@ import {
   RowGroup,
   StatusChip,
   Text,
+  useFileDownload,
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useFileDownload } from '@/hooks/useFileDownload';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type ReceiptResponse, useVoidReceiptMutation } from '@/store/api';

@@ -5,11 +5,11 @@ import {
   createIdentifierSchema,
   createOptionalSchema,
   createTextSchema,
+  longTextSchema,
+  optionalLongTextSchema,
   optionalRecordIdSchema,
   selectionSchema,
 } from '@/lib/validation';
-
-const MAX_NOTES_LENGTH = 4000;
 
 export const RECEIPT_METHODS = ['transfer', 'cash', 'card'] as const;
 export const RECEIPT_PURPOSES = ['rent', 'deposit'] as const;
@@ -23,7 +23,7 @@ export function createReceiptSchema(currencyDecimals: number) {
     paymentMethod: z.enum(RECEIPT_METHODS),
     bankAccountId: optionalRecordIdSchema,
     reference: createOptionalSchema(createIdentifierSchema()),
-    notes: createOptionalSchema(createTextSchema(MAX_NOTES_LENGTH)),
+    notes: optionalLongTextSchema,
   });
 }
 
@@ -35,11 +35,11 @@ export function createFeeSchema(currencyDecimals: number) {
   });
 }
 
-export const voidSchema = z.object({ reason: createTextSchema(MAX_NOTES_LENGTH) });
+export const voidSchema = z.object({ reason: longTextSchema });
 
 export const terminationSchema = z.object({
   terminationDate: selectionSchema,
-  reason: createOptionalSchema(createTextSchema(MAX_NOTES_LENGTH)),
+  reason: optionalLongTextSchema,
   cancelChequeIds: z.array(z.string()),
 });
 

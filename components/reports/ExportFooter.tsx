@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, type IconName, ScreenFooter } from '@/components/ui';
-import { useFileDownload } from '@/hooks/useFileDownload';
+import { type Action, type IconName, ScreenFooter, useFileDownload } from '@/components/ui';
 
 import { JobProgress } from './JobProgress';
 

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Assignee, AssigneeSheet } from '@/components/assignees/AssigneeSheet';
-import { ListRow } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { ListRow, useAction } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { type RequestDetail, useUpdateRequestMutation } from '@/store/api';
 

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
-import { createTextSchema, toMessageKey } from '@/lib/validation';
+import { longTextSchema, toMessageKey } from '@/lib/validation';
 import type { TargetResponse } from '@/store/api';
 
 export const REQUEST_TYPES = ['maintenance', 'material', 'other'] as const;
-
-export const longTextSchema = createTextSchema(4000);
 
 /** The value of a `TargetField`. */
 export type Target = Pick<TargetResponse, 'id' | 'targetType' | 'buildingName' | 'unitCode'>;

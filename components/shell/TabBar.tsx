@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/ui';
-import { useModules } from '@/hooks/useModules';
 import { spacing, useAppTheme } from '@/lib/theme';
+
+import { useModules } from './useModules';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();

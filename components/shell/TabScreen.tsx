@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { CompanySwitcher } from '@/components/companies/CompanySwitcher';
 import { SearchButton } from '@/components/search/SearchButton';
 import { BackButton, Screen, Text } from '@/components/ui';
-import { useModules } from '@/hooks/useModules';
 import { spacing } from '@/lib/theme';
+
+import { useModules } from './useModules';
 
 interface TabScreenProps {
   title: string;

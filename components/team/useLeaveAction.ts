@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { type Action, useAction } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFormatter } from '@/lib/format';
 import { useDeleteMembershipMutation } from '@/store/api';

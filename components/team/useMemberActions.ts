@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, goBack, type StackScreenProps } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
+import { type Action, goBack, type StackScreenProps, useAction } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
 import {
   type MembershipResponse,
   useDeleteMembershipMutation,

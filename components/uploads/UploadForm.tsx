@@ -8,11 +8,11 @@ import { MediaField } from '@/components/attachments/MediaField';
 import { useAttachmentAccess } from '@/components/attachments/useAttachmentAccess';
 import { FormScreen, SwitchField, TextField, useZodForm } from '@/components/ui';
 import { useMediaSelection } from '@/hooks/useMediaSelection';
-import { createOptionalSchema, createTextSchema } from '@/lib/validation';
+import { optionalLongTextSchema } from '@/lib/validation';
 import type { AttachmentParent } from '@/store/uploads/uploadsSlice';
 
 const uploadSchema = z.object({
-  description: createOptionalSchema(createTextSchema(4000)),
+  description: optionalLongTextSchema,
   isShared: z.boolean(),
   fileCount: z.number().min(1),
 });

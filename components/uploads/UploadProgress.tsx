@@ -10,8 +10,8 @@ import {
   ScrollContent,
   StackScreen,
   Text,
+  useAction,
 } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFormatter } from '@/lib/format';
 import { getErrorMessage } from '@/lib/http/apiError';

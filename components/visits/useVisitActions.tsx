@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Assignee, AssigneeSheet } from '@/components/assignees/AssigneeSheet';
+import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import { formatLocation } from '@/components/requests/requestLabels';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
-import type { Action, OptionalAction } from '@/components/ui';
-import { useAction } from '@/hooks/useAction';
-import { useHistoryAction } from '@/hooks/useHistoryAction';
+import { type Action, type OptionalAction, useAction } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { useCompleteVisitMutation, useConfirmVisitMutation, type VisitDetail } from '@/store/api';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { longTextSchema, targetSchema } from '@/components/requests/requestSchemas';
-import { createOptionalSchema, toMessageKey } from '@/lib/validation';
+import { targetSchema } from '@/components/requests/requestSchemas';
+import { optionalLongTextSchema, toMessageKey } from '@/lib/validation';
 
 import type { LocalStart } from './useVisitTimes';
 
@@ -14,17 +14,16 @@ export function isCompleteStart({ date, time }: LocalStart): boolean {
 const startSchema = z
   .object({ date: z.string(), time: z.string() })
   .refine(isCompleteStart, toMessageKey('visits.fields.startRequired'));
-const optionalTextSchema = createOptionalSchema(longTextSchema);
 
 export const visitSchema = z.object({
   target: targetSchema,
   start: startSchema,
-  notes: optionalTextSchema,
+  notes: optionalLongTextSchema,
   shareWithTenant: z.boolean(),
 });
 export const rescheduleSchema = z.object({ start: startSchema });
-export const cancellationSchema = z.object({ reason: optionalTextSchema });
-export const notesSchema = z.object({ notes: optionalTextSchema });
+export const cancellationSchema = z.object({ reason: optionalLongTextSchema });
+export const notesSchema = z.object({ notes: optionalLongTextSchema });
 
 export type VisitValues = z.output<typeof visitSchema>;
 export type RescheduleValues = z.output<typeof rescheduleSchema>;

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/shell/TabBar';
 
-/** Every file here is a tab route. `lib/modules.ts` decides which ones the tab bar shows. */
+/** Every file here is a tab route. `components/shell/modules.ts` selects the visible tabs. */
 export default function TabsLayout() {
   return (
     <Tabs

@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 
 import { HomeScreen } from '@/components/home/HomeScreen';
-import { useModules } from '@/hooks/useModules';
-import { getModulePath } from '@/lib/modules';
+import { getModulePath } from '@/components/shell/modules';
+import { useModules } from '@/components/shell/useModules';
 
 /** Customers and technicians have no Home, and start on their first tab. */
 export default function IndexScreen() {

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getModulePath } from '@/components/shell/modules';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { useModules } from '@/components/shell/useModules';
 import { ListRow, RowGroup, ScrollContent, StatusChip, Text } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { useModules } from '@/hooks/useModules';
 import { useFormatter } from '@/lib/format';
-import { getModulePath } from '@/lib/modules';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/sessionSlice';
 

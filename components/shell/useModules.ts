@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { getModules } from '@/lib/modules';
+import { useActiveCompany } from '@/hooks/useActiveCompany';
 
-import { useActiveCompany } from './useActiveCompany';
+import { getModules } from './modules';
 
 export function useModules() {
   const { membership } = useActiveCompany();

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { OptionalAction } from '@/components/ui';
-
-import { usePermission } from './usePermission';
+import { usePermission } from '@/hooks/usePermission';
 
 /** Returns the menu action that opens a record's audit events, if the user may view them. */
 export function useHistoryAction(entity: string, entityId: string): OptionalAction {

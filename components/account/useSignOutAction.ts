@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from '@/components/ui';
+import { type Action, useAction } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { endSession } from '@/store/sessionThunks';
 import { selectUnsentFiles } from '@/store/uploads/uploadsSlice';
 import { discardOwnBatches } from '@/store/uploads/uploadThunks';
-
-import { useAction } from './useAction';
 
 export function useSignOutAction(): Action {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Confirmation, useConfirm } from '@/components/ui/feedback/ConfirmProvider';
-import { useSnackbar } from '@/components/ui/feedback/SnackbarProvider';
 import { getErrorMessage } from '@/lib/http/apiError';
+
+import { type Confirmation, useConfirm } from './ConfirmProvider';
+import { useSnackbar } from './SnackbarProvider';
 
 interface ActionOptions<Result> {
   confirmation?: Confirmation;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from '@/components/ui';
-
+import type { Action } from '../Action';
 import { useAction } from './useAction';
 
 interface DeleteOptions {

@@ -1,5 +1,5 @@
 /** The one table behind the tab bar and the More screen. */
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui';
 import type { TranslationKey } from '@/lib/i18n';
 import {
   type Audience,

@@ -2,14 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { useSnackbar } from '@/components/ui/feedback/SnackbarProvider';
+import { useJobProgress } from '@/hooks/useJobProgress';
 import { useDeviceServices } from '@/lib/device';
 import { getErrorMessage, isApiError } from '@/lib/http/apiError';
 import { requestFile } from '@/lib/http/fileRequest';
 import type { RootState } from '@/store';
 import { getRequestHeaders } from '@/store/api/baseQuery';
 
-import { useJobProgress } from './useJobProgress';
+import { useSnackbar } from './SnackbarProvider';
 
 /** A job's file is ready but can be large, so its transfer gets longer than other requests. */
 const JOB_FILE_TIMEOUT_MS = 120_000;
