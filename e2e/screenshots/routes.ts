@@ -25,18 +25,28 @@ async function resolvePath(route: string): Promise<string> {
   return path.replace(/\[(\w+)\]/g, (_match, field) => record[field === 'id' ? idField : field]);
 }
 
-function createScenarios(route: string): [string, Scenario][] {
+function createScenario(route: string, stateName: string): [string, Scenario] {
   const routeName =
     route
       .slice(1)
       .replaceAll('/', '-')
       .replace(/[[\]+]/g, '') || 'home';
-  const stateNames = process.env.STATES?.split(',') ?? Object.keys(STATES);
   // A route's own account wins, because no other account can open that route.
-  return stateNames.map((stateName) => [
+  return [
     `${routeName}.${stateName}`,
     { ...STATES[stateName], ...ROUTE_OPTIONS[route], path: () => resolvePath(route) },
-  ]);
+  ];
 }
 
-defineScreenshots('routes', Object.fromEntries(listRoutes().flatMap(createScenarios)));
+function getAccountName(route: string): string {
+  return String(ROUTE_OPTIONS[route]?.account);
+}
+
+// Consecutive scenarios of one state and account share a page.
+const routes = listRoutes().sort((a, b) => getAccountName(a).localeCompare(getAccountName(b)));
+const stateNames = process.env.STATES?.split(',') ?? Object.keys(STATES);
+const scenarios = stateNames.flatMap((stateName) =>
+  routes.map((route) => createScenario(route, stateName)),
+);
+
+defineScreenshots('routes', Object.fromEntries(scenarios));

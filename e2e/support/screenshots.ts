@@ -1,9 +1,10 @@
-import { expect, type Page, test } from '@playwright/test';
+import { type Browser, expect, type Page, test } from '@playwright/test';
 import type { AxiosInstance } from 'axios';
 import { createInstance } from 'i18next';
 
 import { resources } from '@/lib/i18n/resources';
 
+import { findLayoutFaults, shrinkAmountsToFit } from './layoutChecks';
 import { lengthenResponses } from './longContent';
 import { type AccountName, getApiUrl, getSession, openPreview } from './preview';
 
@@ -61,44 +62,67 @@ async function waitForContent(page: Page, state: Scenario['state']) {
     await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
 }
 
-/** Does what `adjustsFontSizeToFit` does on a phone, which react-native-web ignores. */
-function shrinkAmountsToFit(page: Page) {
-  return page.getByTestId('amount').evaluateAll((amounts: HTMLElement[]) => {
-    for (const amount of amounts) {
-      for (let step = 0; step < 20 && amount.scrollWidth > amount.clientWidth; step += 1) {
-        for (const text of [amount, ...amount.querySelectorAll('span')]) {
-          text.style.fontSize = `${parseFloat(getComputedStyle(text).fontSize) * 0.95}px`;
-        }
-      }
-    }
-  });
+/** The page of the last scenario. `key` is set if a scenario with the same setup can use it. */
+let lastPage: { page: Page; key?: string } | undefined;
+
+async function closeLastPage() {
+  await lastPage?.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await lastPage?.page.context().close();
+  lastPage = undefined;
 }
 
-async function captureScenario(page: Page, scenario: Scenario, variant, filePath: string) {
-  const { path, account = 'owner', hasOpenCompany = true, state, interact } = scenario;
-  const { language, appearance, width, height, isLong } = variant;
-  const pageErrors: Error[] = [];
-  page.on('pageerror', (error) => pageErrors.push(error));
+function navigateInApp(page: Page, path: string) {
+  return page.evaluate((url) => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
 
+/** Opens the scenario's route, in the last page if possible: starting the app takes seconds. */
+async function openScenario(browser: Browser, scenario: Scenario, variant): Promise<Page> {
+  const { account = 'owner', hasOpenCompany = true, state, interact } = scenario;
+  const { language, appearance, width, height, isLong } = variant;
   const session = account ? await getSession(account) : undefined;
-  await page.setViewportSize({ width, height });
+  const path =
+    typeof scenario.path === 'string' ? scenario.path : await scenario.path(session?.client);
+
+  const key = interact ? undefined : JSON.stringify([variant, account, hasOpenCompany, state]);
+  if (key && lastPage?.key === key) {
+    await navigateInApp(lastPage.page, path);
+    return lastPage.page;
+  }
+
+  await closeLastPage();
+  const page = await browser.newPage({ viewport: { width, height } });
+  lastPage = { page, key };
   if (isLong) await lengthenResponses(page);
   await forceState(page, state);
-  await openPreview(page, typeof path === 'string' ? path : await path(session?.client), {
+  await openPreview(page, path, {
     ...session,
     ...(!hasOpenCompany && { companyId: null }),
     language,
     appearance,
   });
+  return page;
+}
+
+async function captureScenario(browser: Browser, scenario: Scenario, variant, filePath: string) {
+  const { state, interact } = scenario;
+  const page = await openScenario(browser, scenario, variant);
   await waitForContent(page, state);
 
-  if (interact) await interact(page, await createInstance().init({ resources, lng: language }));
+  if (interact) {
+    await interact(page, await createInstance().init({ resources, lng: variant.language }));
+  }
   if (state === 'offline') await page.context().setOffline(true);
-  await waitForContent(page, state);
+  if (interact || state === 'offline') await waitForContent(page, state);
   await shrinkAmountsToFit(page);
   await page.screenshot({ path: filePath });
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  expect(pageErrors).toEqual([]);
+  const layoutFaults = await findLayoutFaults(page);
+  await page.context().setOffline(false);
+
+  expect(await page.pageErrors()).toEqual([]);
+  expect(layoutFaults).toEqual([]);
 }
 
 /** Writes `screenshots/<feature>/<scenario>.<variant>.png` for the variants in `VARIANTS`. */
@@ -107,11 +131,13 @@ export function defineScreenshots(feature: string, scenarios: Record<string, Sce
   const variantNames = selection === 'all' ? Object.keys(VARIANTS) : selection.split(',');
 
   test.describe(feature, () => {
-    for (const [name, scenario] of Object.entries(scenarios)) {
-      for (const variantName of variantNames) {
-        test(`${name} ${variantName}`, ({ page }) =>
+    test.afterAll(closeLastPage);
+
+    for (const variantName of variantNames) {
+      for (const [name, scenario] of Object.entries(scenarios)) {
+        test(`${name} ${variantName}`, ({ browser }) =>
           captureScenario(
-            page,
+            browser,
             scenario,
             VARIANTS[variantName],
             `screenshots/${feature}/${name}.${variantName}.png`,
