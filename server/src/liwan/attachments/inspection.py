@@ -1,4 +1,4 @@
-"""Derives a file's type, name and thumbnail from its content."""
+"""Derives a file's type, name and thumbnail from its content, and erases a video's metadata."""
 
 import io
 import os
@@ -10,6 +10,9 @@ from pathlib import Path
 import filetype
 from anyio import CapacityLimiter, to_thread
 from PIL import Image, ImageOps
+
+from liwan.attachments import office
+from liwan.attachments.video_metadata import TooManyBoxesError, erase_video_metadata
 
 # The first extension is added to a name that has none of them.
 EXTENSIONS_BY_MIME = {
@@ -24,10 +27,11 @@ EXTENSIONS_BY_MIME = {
     "application/pdf": (".pdf",),
     "application/msword": (".doc",),
     "application/vnd.ms-excel": (".xls",),
-    "application/vnd.openxmlformats-officedocument.wordprocessingml.document": (".docx",),
-    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": (".xlsx",),
-    "application/vnd.openxmlformats-officedocument.presentationml.presentation": (".pptx",),
+    office.DOCX_MIME: (".docx",),
+    office.XLSX_MIME: (".xlsx",),
+    office.PPTX_MIME: (".pptx",),
 }
+ISO_MEDIA_MIMES = {"video/mp4", "video/x-m4v", "video/3gpp", "video/quicktime"}
 
 # In Arabic this is 200 bytes, which leaves room for an extension in a phone's 255-byte names.
 MAX_FILE_NAME_LENGTH = 100
@@ -46,9 +50,10 @@ class FileContent:
 
 
 async def inspect_file(path: Path) -> FileContent:
-    """Read the type and thumbnail of the file, and flush it to disk."""
+    """Read the type and thumbnail of the file, erase a video's metadata, and flush it to disk."""
+    content = await to_thread.run_sync(process_content, path, limiter=INSPECTION_LIMITER)
     await to_thread.run_sync(flush_path, path)
-    return await to_thread.run_sync(read_content, path, limiter=INSPECTION_LIMITER)
+    return content
 
 
 def flush_path(path: Path) -> None:
@@ -59,10 +64,22 @@ def flush_path(path: Path) -> None:
         os.close(descriptor)
 
 
-def read_content(path: Path) -> FileContent:
-    mime = filetype.guess_mime(str(path))
+def read_mime(path: Path) -> str | None:
+    with path.open("rb") as file:
+        is_zip = file.read(len(office.ZIP_SIGNATURE)) == office.ZIP_SIGNATURE
+    mime: str | None = office.read_office_mime(path) if is_zip else filetype.guess_mime(str(path))
+    return mime
+
+
+def process_content(path: Path) -> FileContent:
+    mime = read_mime(path)
     if mime not in EXTENSIONS_BY_MIME:
         return FileContent(None, None)
+    if mime in ISO_MEDIA_MIMES:
+        try:
+            erase_video_metadata(path)
+        except TooManyBoxesError:
+            return FileContent(None, None)
     return FileContent(mime, render_thumbnail(path) if mime.startswith("image/") else None)
 
 
