@@ -30,9 +30,7 @@ export function BankAccountCard({ bankAccount, onPress }: BankAccountCardProps) 
       {!!iban && (
         <>
           <Divider />
-          <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-            {formatIdentifier(formatIban(iban))}
-          </Text>
+          <Text variant="caption">{formatIdentifier(formatIban(iban))}</Text>
         </>
       )}
     </Card>

@@ -25,7 +25,7 @@ export function CaseCard({ legalCase }: { legalCase: CaseSummary }) {
             {legalCase.title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={3}>
               {subtitle}
             </Text>
           )}
@@ -41,11 +41,13 @@ export function CaseCard({ legalCase }: { legalCase: CaseSummary }) {
         </Row>
       )}
       <Divider />
-      <Row style={styles.detail}>
-        <Icon name="person-outline" size={16} />
-        <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
-          {formatName(legalCase.assigneeName ?? t('cases.unassigned'))}
-        </Text>
+      <Row style={styles.footer}>
+        <Row style={[styles.detail, styles.assignee]}>
+          <Icon name="person-outline" size={16} />
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+            {formatName(legalCase.assigneeName ?? t('cases.unassigned'))}
+          </Text>
+        </Row>
         {!!claimAmount && <AmountText amount={claimAmount} />}
       </Row>
     </Card>
@@ -55,5 +57,7 @@ export function CaseCard({ legalCase }: { legalCase: CaseSummary }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md + 2 },
   detail: { gap: 6 },
+  footer: { flexWrap: 'wrap', gap: 6 },
+  assignee: { flexGrow: 1, flexBasis: 120 },
   fill: { flex: 1 },
 });

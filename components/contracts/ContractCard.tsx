@@ -25,7 +25,7 @@ export function ContractCard({ contract }: { contract: ContractSummary }) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {contract.tenantName}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={3}>
             {joinDetails(contract.buildingName, formatIdentifier(code))}
           </Text>
         </View>

@@ -37,20 +37,23 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const hasChevron = onPress && trailing === undefined && !accessory && isSelected === undefined;
+  const contentStyle = [styles.content, !!accessory && styles.contentBeforeAccessory];
   const content = (
     <>
       {icon && <IconDisc icon={icon} tone={isDisabled ? 'neutral' : tone} />}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={isDisabled ? 'muted' : titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" color={isDisabled ? 'muted' : titleColor} numberOfLines={3}>
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="caption" color="muted" numberOfLines={4}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       {isSelected && <Icon name="checkmark-circle" color="primary" size={24} />}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
@@ -63,12 +66,12 @@ export function ListRow({
           aria-selected={isSelected}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {!!accessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
@@ -86,7 +89,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
   },
-  texts: { flex: 1 },
-  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  contentBeforeAccessory: { paddingEnd: spacing.xs },
+  // Trailing content that would leave the texts less than their basis moves below them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%', marginStart: 'auto' },
   accessory: { marginEnd: spacing.sm },
 });

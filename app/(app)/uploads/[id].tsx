@@ -15,7 +15,11 @@ export default function UploadBatchScreen() {
     <UploadProgress batch={batch} />
   ) : (
     <StackScreen title={t('attachments.upload.title')}>
-      <EmptyState icon="cloud-done-outline" title={t('attachments.queue.emptyTitle')} />
+      <EmptyState
+        icon="cloud-done-outline"
+        title={t('attachments.queue.emptyTitle')}
+        message={t('attachments.queue.emptyMessage')}
+      />
     </StackScreen>
   );
 }
