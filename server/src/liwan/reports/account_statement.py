@@ -2,7 +2,7 @@ import uuid
 from dataclasses import asdict
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
@@ -49,7 +49,7 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
     closing_balance = lines[-1]["balance"] if lines else account.opening_balance
     opening_balance = closing_balance - debit + credit
 
-    party_names = await load_party_names(context)
+    party_names = await load_party_names(context, {line["party_id"] for line in lines} - {None})
     locale = context.locale
     opening_label = labels.OPENING_BALANCE.translate(locale)
     closing_label = labels.TOTAL_AND_CLOSING_BALANCE.translate(locale)
@@ -79,8 +79,13 @@ async def build_document(context: CompanyContext, query: AccountStatementQuery) 
     )
 
 
-async def load_party_names(context: CompanyContext) -> dict[uuid.UUID, str]:
-    statement = select(Party.id, Party.name).filter_by(company_id=context.company.id)
+async def load_party_names(
+    context: CompanyContext, party_ids: set[uuid.UUID]
+) -> dict[uuid.UUID, str]:
+    statement = select(Party.id, Party.name).where(
+        Party.company_id == context.company.id,
+        Party.id == any_(literal(list(party_ids), ARRAY(Uuid))),
+    )
     return {party.id: party.name for party in await context.session.execute(statement)}
 
 
