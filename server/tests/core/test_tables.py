@@ -15,6 +15,7 @@ UNAUDITED_TABLES = {
     "counters",
     "daily_task_runs",
     "jobs",
+    "late_payments",
     "lease_balances",
     "monthly_collections",
     "unpaid_items",

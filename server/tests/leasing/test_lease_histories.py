@@ -18,6 +18,7 @@ from sqlalchemy import select
 
 from liwan.contracts.models import Contract
 from liwan.rent.figures import select_balance, select_deposit_held, select_overdue_amount
+from liwan.rent.history import load_histories
 from tests.support.factories import create_lease
 from tests.support.ledger import initialize_ledger, lock_period
 from tests.support.rent import (
@@ -68,6 +69,19 @@ async def read_stored_figures(context):
     queries = (select_balance, select_overdue_amount, select_deposit_held)
     rows = await context.session.execute(select(Contract.id, *(q(context.today) for q in queries)))
     return {str(contract_id): figures for contract_id, *figures in rows}
+
+
+async def recompute_arrears(context, report_date):
+    """Return each lease's overdue amount and oldest due date, from its events up to the date."""
+    leases = list(await context.session.scalars(select(Contract)))
+    arrears = {}
+    for history in await load_histories(context, leases):
+        history.events = [event for event in history.events if event.date <= report_date]
+        items = [item for item in history.list_unpaid_amounts() if item[0].date < report_date]
+        if items:
+            oldest_due_date = min(event.date for event, _ in items).isoformat()
+            arrears[str(history.contract.id)] = (sum(item[1] for item in items), oldest_due_date)
+    return arrears
 
 
 class LeaseMachine(RuleBasedStateMachine):
@@ -205,6 +219,13 @@ class LeaseMachine(RuleBasedStateMachine):
             figures = [Decimal(account[n]) for n in ("balance", "overdueAmount", "depositHeld")]
             assert stored_figures[lease["id"]] == figures
             assert Decimal(account["depositHeld"]) >= 0
+
+    @invariant()
+    def check_past_ageing(self):
+        report_date = self.today - timedelta(10)
+        rows = self.owner.list_items("/reports/ageing", dateTo=report_date.isoformat())
+        arrears = {row["id"]: (Decimal(row["amount"]), row["oldestDueDate"]) for row in rows}
+        assert arrears == self.server.call_service(self.owner, recompute_arrears, report_date)
 
     @precondition(lambda self: self.has_ledger)
     @invariant()

@@ -56,3 +56,12 @@ def test_past_date_gives_the_report_of_that_day(owner, record_receipt, travel_to
     record_receipt("2027-08-01", "700")
 
     assert owner.list_items("/reports/ageing", dateTo="2027-05-01") == expected_rows
+
+
+def test_past_date_leaves_out_a_voided_late_payment(owner, record_receipt):
+    expected_rows = owner.list_items("/reports/ageing", dateTo="2027-03-15")
+    receipt = record_receipt("2027-04-20", "500")
+
+    owner.create(f"/receipts/{receipt['id']}/void")
+
+    assert owner.list_items("/reports/ageing", dateTo="2027-03-15") == expected_rows

@@ -66,6 +66,15 @@ class LeaseEvent(NamedTuple):
     def total_amount(self) -> Decimal:
         return self.amount + self.vat_amount
 
+    @property
+    def is_debit(self) -> bool:
+        return self.kind in CHARGE_SIGNS and self.total_amount > 0
+
+    @property
+    def credit_change(self) -> Decimal:
+        """The change of the tenant's credit, which covers the debits."""
+        return ZERO if self.is_debit else -self.total_amount * BALANCE_SIGNS.get(self.kind, 0)
+
 
 @dataclass
 class LeaseHistory:
@@ -99,14 +108,8 @@ class LeaseHistory:
 
     def list_unpaid_amounts(self) -> list[tuple[LeaseEvent, Decimal]]:
         """Allocate the tenant's credit to the debits, oldest first, and list what remains."""
-        debits = []
-        credit = ZERO
-        for event in self.events:
-            is_debit = event.kind in CHARGE_SIGNS and event.total_amount > 0
-            if is_debit:
-                debits.append(event)
-            else:
-                credit -= event.total_amount * BALANCE_SIGNS.get(event.kind, 0)
+        debits = [event for event in self.events if event.is_debit]
+        credit = sum((event.credit_change for event in self.events), ZERO)
 
         unpaid_amounts = []
         if credit < 0:

@@ -21,6 +21,7 @@ from liwan.rent.history import (
     LeaseHistory,
     load_histories,
 )
+from liwan.rent.late_payments import calculate_late_payments
 from liwan.rent.models import SettlementItem
 from liwan.rent.posting import post_lease_entries
 
@@ -47,6 +48,19 @@ SAVE_TOTALS = text("""
         ON CONFLICT (company_id, id) DO UPDATE
         SET due_date = excluded.due_date, amount = excluded.amount
         WHERE (stored.due_date, stored.amount) <> (excluded.due_date, excluded.amount)
+    ), payments AS (
+        SELECT * FROM json_populate_recordset(NULL::late_payments, CAST(:late_payments AS json))
+    ), deleted_payments AS (
+        DELETE FROM late_payments
+        WHERE company_id = :company_id AND contract_id = ANY(:contract_ids)
+            AND (contract_id, due_date, date) NOT IN (
+                SELECT contract_id, due_date, date FROM payments
+            )
+    ), saved_payments AS (
+        INSERT INTO late_payments AS stored (company_id, contract_id, due_date, date, amount)
+        SELECT :company_id, contract_id, due_date, date, amount FROM payments
+        ON CONFLICT (company_id, contract_id, due_date, date) DO UPDATE
+        SET amount = excluded.amount WHERE stored.amount <> excluded.amount
     )
     INSERT INTO lease_balances (
         company_id, id, credited_amount, final_balance, final_deposit, last_date, next_posting_date
@@ -149,6 +163,11 @@ async def save_totals(
         for history in histories
         for event, amount in history.list_unpaid_amounts()
     ]
+    late_payments = [
+        {"contract_id": history.contract.id, "due_date": due_date, "date": day, "amount": amount}
+        for history in histories
+        for (due_date, day), amount in calculate_late_payments(history).items()
+    ]
     balances = [
         {
             "id": history.contract.id,
@@ -166,6 +185,7 @@ async def save_totals(
         "company_id": context.company.id,
         "contract_ids": [history.contract.id for history in histories],
         "unpaid_items": to_json(unpaid_items).decode(),
+        "late_payments": to_json(late_payments).decode(),
         "balances": to_json(balances).decode(),
     }
     await context.session.execute(SAVE_TOTALS, parameters)

@@ -147,6 +147,25 @@ class UnpaidItem(Base):
     amount: Mapped[Decimal]
 
 
+class LatePayment(Base):
+    """What was taken off the debits of `due_date` on a later `date`. A refund makes it negative.
+
+    The arrears on a past day are the `UnpaidItem` rows plus the late payments after that day.
+    """
+
+    __tablename__ = "late_payments"
+    __table_args__ = (
+        build_reference("contract_id", "contracts", ondelete="CASCADE"),
+        Index(None, "company_id", "date", "due_date", postgresql_include=["contract_id", "amount"]),
+    )
+
+    company_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
+    contract_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
+    due_date: Mapped[datetime.date] = mapped_column(primary_key=True)
+    date: Mapped[datetime.date] = mapped_column(primary_key=True)
+    amount: Mapped[Decimal] = mapped_column(Numeric(20, 3))
+
+
 class LeaseBalance(Base):
     """The totals of one lease. `id` is the contract's."""
 

@@ -3,7 +3,16 @@
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import Numeric, Select, Subquery, func, literal_column, select, type_coerce
+from sqlalchemy import (
+    Numeric,
+    Select,
+    Subquery,
+    func,
+    literal_column,
+    select,
+    type_coerce,
+    union_all,
+)
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
@@ -11,9 +20,7 @@ from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
-from liwan.rent.figures import select_statement_lines
-from liwan.rent.history import CHARGE_SIGNS
-from liwan.rent.models import UnpaidItem
+from liwan.rent.models import LatePayment, UnpaidItem
 from liwan.rent_reports.schemas import PortfolioFilter, PortfolioQuery
 
 # The first and the last day overdue of each bucket.
@@ -34,30 +41,24 @@ LEASE_LABELS = {
 
 
 def select_past_unpaid_items(context: CompanyContext, report_date: date) -> Subquery:
-    """Rebuild `UnpaidItem` as it stood on `report_date`.
-
-    Receipts settle the oldest charges, so a lease's balance consists of its newest ones.
-    """
-    lines = select_statement_lines(context.company.id).c
-    is_debit = lines.kind.in_([*CHARGE_SIGNS, "refund"]) & (lines.balance_change > 0)
-    newest_first = [lines.kind == "refund", lines.date.desc(), lines.id]
-    debit_total = func.sum(lines.balance_change).filter(is_debit)
-    later_debits = (
-        debit_total.over(partition_by=lines.contract_id, order_by=newest_first)
-        - lines.balance_change
-    )
-    balance = func.sum(lines.balance_change).over(partition_by=lines.contract_id)
-    items = (
-        select(
-            lines.contract_id,
-            lines.date.label("due_date"),
-            is_debit.label("is_debit"),
-            func.least(lines.balance_change, balance - later_debits).label("amount"),
-        )
-        .where(lines.date <= report_date)
+    """Rebuild the overdue `UnpaidItem` rows of `report_date` by undoing the later payments."""
+    amounts = union_all(
+        select(UnpaidItem.contract_id, UnpaidItem.due_date, UnpaidItem.amount).where(
+            UnpaidItem.company_id == context.company.id, UnpaidItem.due_date < report_date
+        ),
+        select(LatePayment.contract_id, LatePayment.due_date, LatePayment.amount).where(
+            LatePayment.company_id == context.company.id,
+            LatePayment.due_date < report_date,
+            LatePayment.date > report_date,
+        ),
+    ).subquery()
+    amount = func.sum(amounts.c.amount)
+    return (
+        select(amounts.c.contract_id, amounts.c.due_date, amount.label("amount"))
+        .group_by(amounts.c.contract_id, amounts.c.due_date)
+        .having(amount > 0)
         .subquery()
     )
-    return select(items).where(items.c.is_debit, items.c.amount > 0).subquery()
 
 
 def sum_amounts(amount: Any, *conditions: Any) -> Any:
