@@ -13,6 +13,7 @@ from liwan.core.models import (
     build_choice_check,
     build_reference,
     build_search_column,
+    build_search_index,
 )
 
 CaseStatus = Literal["open", "in_progress", "closed"]
@@ -40,6 +41,7 @@ class Case(Versioned, CompanyRecord):
             "id",
             postgresql_where=text("status <> 'closed'"),
         ),
+        build_search_index("cases"),
     )
     audited_entity = Entity("case", screen="cases")
 

@@ -16,7 +16,7 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import fetch_record_row, get_record
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
 
 # A hearing counts as upcoming for the whole of its day.
@@ -88,7 +88,7 @@ def get_day_start(context: CompanyContext) -> datetime:
 async def list_cases(context: CompanyContext, query: CaseQuery) -> RowPage:
     statement = SELECT_SUMMARIES.where(Case.company_id == context.company.id)
     if query.search:
-        statement = statement.where(build_search_condition(Case.search_text, query.search))
+        statement = statement.where(await resolve_search_condition(context, Case, query.search))
     if query.status:
         statement = statement.where(Case.status == query.status)
     if query.exclude_closed:

@@ -24,7 +24,7 @@ class DepositSlipQuery(ExportQuery):
 async def build_document(context: CompanyContext, query: DepositSlipQuery) -> TableDocument:
     batch = await get_deposit_batch(context, query.deposit_batch_id)
     bank_account = await get_record(context, BankAccount, batch["bank_account_id"])
-    statement = select_cheques(context, ChequeFilter(deposit_batch_id=batch["id"]))
+    statement = await select_cheques(context, ChequeFilter(deposit_batch_id=batch["id"]))
     cheques = await fetch_rows(context.session, statement.order_by(*LIST_ORDER))
 
     locale = context.locale

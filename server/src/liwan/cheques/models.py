@@ -6,7 +6,14 @@ from typing import Literal
 from sqlalchemy import CheckConstraint, FetchedValue, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from liwan.core.models import CompanyRecord, Entity, Versioned, build_choice_check, build_reference
+from liwan.core.models import (
+    CompanyRecord,
+    Entity,
+    Versioned,
+    build_choice_check,
+    build_reference,
+    build_search_index,
+)
 
 ChequeDirection = Literal["in", "out"]
 ChequeStatus = Literal["pending", "deposited", "cleared", "bounced", "cancelled"]
@@ -81,6 +88,7 @@ class Cheque(Versioned, CompanyRecord):
         build_reference_index("bank_account_id"),
         build_reference_index("deposit_batch_id"),
         build_reference_index("replaced_cheque_id"),
+        build_search_index("cheques"),
     )
     audited_entity = Entity("cheque", screen="cheques")
 

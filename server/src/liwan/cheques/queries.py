@@ -6,15 +6,11 @@ from itertools import groupby
 from typing import Any
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Select,
-    Uuid,
-    any_,
     bindparam,
     case,
     func,
-    literal,
     select,
 )
 from sqlalchemy.orm import aliased
@@ -31,7 +27,7 @@ from liwan.core.errors import NotFoundError
 from liwan.core.models import join_on, select_label
 from liwan.core.money import ZERO
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 
@@ -115,14 +111,14 @@ def build_state_condition(state: ChequeState, today: date) -> ColumnElement[bool
             return conditions.NEEDS_ACTION
 
 
-def list_filter_conditions(
+async def list_filter_conditions(
     context: CompanyContext, query: ChequeFilter
 ) -> list[ColumnElement[bool]]:
     values = query.model_dump(include=EQUALITY_FILTERS, exclude_none=True)
     filters = [Cheque.company_id == context.company.id]
     filters += [getattr(Cheque, name) == value for name, value in values.items()]
     if query.search:
-        filters.append(build_search_condition(Cheque.search_text, query.search))
+        filters.append(await resolve_search_condition(context, Cheque, query.search))
     if query.state:
         filters.append(build_state_condition(query.state, context.today))
     if query.bank:
@@ -134,8 +130,8 @@ def list_filter_conditions(
     return filters
 
 
-def select_cheques(context: CompanyContext, query: ChequeFilter) -> Select[*tuple[Any, ...]]:
-    return SELECT_SUMMARIES.where(*list_filter_conditions(context, query))
+async def select_cheques(context: CompanyContext, query: ChequeFilter) -> Select[*tuple[Any, ...]]:
+    return SELECT_SUMMARIES.where(*await list_filter_conditions(context, query))
 
 
 def get_due_group(due_date: date, today: date, query: ChequeFilter) -> str:
@@ -152,33 +148,16 @@ def get_due_group(due_date: date, today: date, query: ChequeFilter) -> str:
 
 
 async def list_cheques(context: CompanyContext, query: ChequeQuery) -> RowPage:
-    # A search may pass over every cheque, so it reads only the columns that an index holds.
-    columns = select(*LIST_ORDER) if query.search else SELECT_SUMMARIES
     page = await fetch_page(
         context.session,
-        columns.where(*list_filter_conditions(context, query)),
+        await select_cheques(context, query),
         query,
         order_by=LIST_ORDER,
         descending=query.order == "desc",
     )
-    rows = await fetch_summaries(context, page.items) if query.search else page.items
-    for row in rows:
+    for row in page.items:
         row["due_group"] = get_due_group(row["due_date"], context.today, query)
-    return RowPage(rows, page.next_cursor)
-
-
-async def fetch_summaries(
-    context: CompanyContext, keys: list[dict[str, Any]]
-) -> list[dict[str, Any]]:
-    """Fetch the cheques whose `id` is in `keys`, in the same order."""
-    ids = [key["id"] for key in keys]
-    if not ids:
-        return []
-    statement = SELECT_SUMMARIES.where(
-        Cheque.company_id == context.company.id, Cheque.id == any_(literal(ids, ARRAY(Uuid)))
-    )
-    rows_by_id = {row["id"]: row for row in await fetch_rows(context.session, statement)}
-    return [rows_by_id[cheque_id] for cheque_id in ids if cheque_id in rows_by_id]
+    return page
 
 
 def sum_totals(totals: list[dict[str, Any]]) -> dict[str, Any]:
@@ -196,7 +175,7 @@ async def get_cheque_totals(context: CompanyContext, query: ChequeFilter) -> dic
             func.count().label("cheque_count"),
             func.sum(Cheque.amount).label("amount"),
         )
-        .where(*list_filter_conditions(context, query))
+        .where(*await list_filter_conditions(context, query))
         .group_by(Cheque.due_date)
         .order_by(Cheque.due_date),
     )

@@ -20,6 +20,7 @@ from liwan.core.models import (
     Versioned,
     build_choice_check,
     build_reference,
+    build_search_index,
 )
 from liwan.core.permissions import MembershipStatus, Role, Screen
 
@@ -61,6 +62,7 @@ class Membership(Versioned, CompanyRecord):
             postgresql_where=text("status = 'invited'"),
             info={"column": "email"},
         ),
+        build_search_index("memberships"),
     )
     audited_entity = Entity("membership", screen=None)
 

@@ -14,6 +14,7 @@ from liwan.core.models import join_on
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.permissions import Screen
 from liwan.core.records import get_referenced_record
+from liwan.core.search_index import resolve_search_condition
 from liwan.core.text import build_search_condition
 
 NORMALIZED_NAME = func.normalize_text(User.display_name, type_=Text).label("normalized_name")
@@ -42,6 +43,8 @@ async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
             Membership.company_id == context.company.id,
             Membership.status == "active",
             Membership.party_id.is_(None),
+            # The indexed text also holds the email, which this list must not reveal.
+            await resolve_search_condition(context, Membership, query.search),
             build_search_condition(NORMALIZED_NAME, query.search),
         )
     )

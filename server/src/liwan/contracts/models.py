@@ -19,7 +19,14 @@ from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.countries import Currency
-from liwan.core.models import CompanyRecord, Entity, Versioned, build_choice_check, build_reference
+from liwan.core.models import (
+    CompanyRecord,
+    Entity,
+    Versioned,
+    build_choice_check,
+    build_reference,
+    build_search_index,
+)
 
 ContractStatus = Literal["draft", "active", "expired", "terminated"]
 
@@ -77,6 +84,7 @@ class Contract(Versioned, CompanyRecord):
             postgresql_include=["start_date"],
             postgresql_where=text("status = 'active'"),
         ),
+        build_search_index("contracts"),
     )
     audited_entity = Entity("contract", screen="contracts")
 

@@ -12,7 +12,7 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import RowPage, apply_page, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Floor, Unit
 
@@ -60,10 +60,12 @@ def format_contract_number(number: int) -> str:
     return f"C-{number:04}"
 
 
-def select_contracts(context: CompanyContext, query: ContractFilter) -> Select[*tuple[Any, ...]]:
+async def select_contracts(
+    context: CompanyContext, query: ContractFilter
+) -> Select[*tuple[Any, ...]]:
     statement = SELECT_SUMMARIES.where(Contract.company_id == context.company.id)
     if query.search:
-        statement = statement.where(build_search_condition(Contract.search_text, query.search))
+        statement = statement.where(await resolve_search_condition(context, Contract, query.search))
     if query.status:
         statement = statement.where(Contract.status == query.status)
     if query.unit_id:
@@ -81,7 +83,7 @@ def select_contracts(context: CompanyContext, query: ContractFilter) -> Select[*
 
 
 async def list_contracts(context: CompanyContext, query: ContractQuery) -> RowPage:
-    statement = select_contracts(context, query)
+    statement = await select_contracts(context, query)
     if query.search:
         # Finding the numbers first reads only the index, however few contracts match.
         numbers = apply_page(

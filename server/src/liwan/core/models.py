@@ -13,6 +13,7 @@ from sqlalchemy import (
     DateTime,
     ForeignKey,
     ForeignKeyConstraint,
+    Index,
     MetaData,
     Numeric,
     PrimaryKeyConstraint,
@@ -121,6 +122,16 @@ def build_search_column(*column_names: str) -> Mapped[str]:
     joined_text = " || ' ' || ".join(f"coalesce({name}, '')" for name in column_names)
     return mapped_column(
         Text(collation="C"), Computed(f"normalize_text({joined_text})", persisted=True)
+    )
+
+
+def build_search_index(table_name: str) -> Index:
+    """Declare the n-gram index that the migration step `index_search_text` creates."""
+    return Index(
+        f"{table_name}_search_index",
+        text("hash_ngrams(company_id, search_text, 1)"),
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
 
 

@@ -1,6 +1,6 @@
 """Exports the units, contracts and cheques lists under their filters, in the import's columns."""
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from typing import Any, Literal
 
 from sqlalchemy import Select, func, select
@@ -65,7 +65,8 @@ def get_label(context: CompanyContext, choices: fields.Choices[Any], value: obje
 
 
 async def build_unit_document(context: CompanyContext, query: UnitExportQuery) -> TableDocument:
-    units = await fetch_rows(context.session, select_units(context, query).order_by(Unit.sort_key))
+    statement = await select_units(context, query)
+    units = await fetch_rows(context.session, statement.order_by(Unit.sort_key))
     rows: list[Cells] = [
         {
             fields.BUILDING: unit["building_name"],
@@ -84,7 +85,7 @@ async def build_contract_document(
     fee_amount = select_sum(
         Charge, Charge.amount + Charge.vat_amount, Charge.kind == "fee", Charge.voided_at.is_(None)
     )
-    statement = select_contracts(context, query).add_columns(
+    statement = (await select_contracts(context, query)).add_columns(
         Contract.payment_interval_months,
         Contract.vat_rate,
         Contract.deposit_amount,
@@ -130,7 +131,7 @@ def build_contract_cells(context: CompanyContext, contract: dict[str, Any]) -> C
 
 
 async def build_cheque_document(context: CompanyContext, query: ChequeExportQuery) -> TableDocument:
-    statement = select_cheques(context, query).add_columns(*LEASE_LABELS)
+    statement = (await select_cheques(context, query)).add_columns(*LEASE_LABELS)
     cheques = await fetch_rows(context.session, statement.order_by(Cheque.due_date, Cheque.number))
     rows: list[Cells] = [
         {
@@ -151,10 +152,11 @@ async def build_cheque_document(context: CompanyContext, query: ChequeExportQuer
 
 
 def build_row_counter(
-    select_rows: Callable[[CompanyContext, Any], Select[*tuple[Any, ...]]],
+    select_rows: Callable[[CompanyContext, Any], Awaitable[Select[*tuple[Any, ...]]]],
 ) -> Any:
     async def count_rows(context: CompanyContext, query: SheetQuery) -> int:
-        statement = select(func.count()).select_from(select_rows(context, query).subquery())
+        rows = await select_rows(context, query)
+        statement = select(func.count()).select_from(rows.subquery())
         return await context.session.scalar(statement) or 0
 
     return count_rows

@@ -5,7 +5,7 @@ import uuid
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, false, func, select
 from sqlalchemy.orm import aliased
 
 from liwan.core.context import CompanyContext
@@ -13,7 +13,8 @@ from liwan.core.countries import Locale
 from liwan.core.errors import NotFoundError
 from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page
-from liwan.core.text import build_search_condition, convert_to_western_digits
+from liwan.core.search_index import resolve_search_condition
+from liwan.core.text import convert_to_western_digits
 from liwan.ledger.models import Account, JournalEntry, JournalLine
 from liwan.ledger.schemas import JournalEntryQuery
 from liwan.parties.models import Party
@@ -71,14 +72,15 @@ def select_entry_lines(locale: Locale) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_entry_search_condition(search: str) -> ColumnElement[bool]:
+async def resolve_entry_search_condition(
+    context: CompanyContext, search: str
+) -> ColumnElement[bool]:
     """Match "JE-42" as a number, "42" as a number or in the memo, and other text in the memo."""
-    memo_condition = build_search_condition(JournalEntry.search_text, search)
     match = ENTRY_NUMBER_PATTERN.fullmatch(convert_to_western_digits(search))
-    if match is None:
-        return memo_condition
-    number_condition = JournalEntry.number == int(match["number"])
-    return number_condition if match["prefix"] else number_condition | memo_condition
+    number_condition = JournalEntry.number == int(match["number"]) if match else false()
+    if match and match["prefix"]:
+        return number_condition
+    return number_condition | await resolve_search_condition(context, JournalEntry, search)
 
 
 async def list_entries(context: CompanyContext, query: JournalEntryQuery) -> RowPage:
@@ -92,7 +94,7 @@ async def list_entries(context: CompanyContext, query: JournalEntryQuery) -> Row
     if query.source_id:
         statement = statement.where(JournalEntry.source_id == query.source_id)
     if query.search:
-        statement = statement.where(build_entry_search_condition(query.search))
+        statement = statement.where(await resolve_entry_search_condition(context, query.search))
     order_by = [JournalEntry.date, JournalEntry.sort_number, JournalEntry.id]
     return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
 

@@ -14,6 +14,7 @@ from liwan.core.models import (
     build_choice_check,
     build_reference,
     build_search_column,
+    build_search_index,
     build_sort_column,
 )
 
@@ -97,6 +98,7 @@ class JournalEntry(Versioned, CompanyRecord):
             "id",
             postgresql_where=text("NOT posted"),
         ),
+        build_search_index("journal_entries"),
     )
     audited_entity = Entity("journal_entry", screen="accounting")
 

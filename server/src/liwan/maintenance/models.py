@@ -12,6 +12,7 @@ from liwan.core.models import (
     build_choice_check,
     build_reference,
     build_search_column,
+    build_search_index,
 )
 
 TargetType = Literal["unit", "building"]
@@ -44,6 +45,7 @@ class ServiceRequest(Versioned, CompanyRecord):
         Index(None, "company_id", "unit_id", "number"),
         Index(None, "company_id", "assignee_id", "number"),
         Index(None, "company_id", "party_id", "number"),
+        build_search_index("requests"),
     )
     audited_entity = Entity("request", screen="requests")
 

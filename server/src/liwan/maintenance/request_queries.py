@@ -11,7 +11,7 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import select_label
 from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import fetch_record_row
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import find_matches
 from liwan.maintenance.models import RequestComment, ServiceRequest
 from liwan.maintenance.schemas import RequestQuery
 from liwan.maintenance.targets import filter_by_location, list_location_columns
@@ -55,19 +55,16 @@ def format_request_number(number: int) -> str:
     return f"R-{number:04}"
 
 
-def build_request_search_condition(context: CompanyContext, search: str) -> ColumnElement[bool]:
+async def resolve_request_search_condition(
+    context: CompanyContext, search: str
+) -> ColumnElement[bool]:
     """Match the request's number and description, or the name of its building or unit."""
-    unit_ids = select(Unit.id).where(
-        Unit.company_id == context.company.id, build_search_condition(Unit.search_text, search)
-    )
-    building_ids = select(Building.id).where(
-        Building.company_id == context.company.id,
-        build_search_condition(Building.search_text, search),
-    )
+    models = [ServiceRequest, Unit, Building]
+    requests, units, buildings = await find_matches(context, models, search)
     return or_(
-        build_search_condition(ServiceRequest.search_text, search),
-        ServiceRequest.unit_id.in_(unit_ids),
-        ServiceRequest.unit_id.is_(None) & ServiceRequest.building_id.in_(building_ids),
+        requests.build_condition(),
+        units.build_condition(ServiceRequest.unit_id),
+        ServiceRequest.unit_id.is_(None) & buildings.build_condition(ServiceRequest.building_id),
     )
 
 
@@ -75,7 +72,7 @@ async def list_requests(context: CompanyContext, query: RequestQuery) -> RowPage
     statement = SELECT_SUMMARIES.where(build_request_condition(context))
     statement = filter_by_location(statement, ServiceRequest, query)
     if query.search:
-        statement = statement.where(build_request_search_condition(context, query.search))
+        statement = statement.where(await resolve_request_search_condition(context, query.search))
     if query.status:
         statement = statement.where(ServiceRequest.status == query.status)
     if query.type:

@@ -12,7 +12,7 @@ from liwan.core.errors import InvalidFieldError
 from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import get_referenced_record
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import find_matches
 from liwan.maintenance.models import ServiceRequest, TargetType, Visit
 from liwan.maintenance.schemas import LocationQuery, TargetQuery
 from liwan.occupancy.status import IS_CURRENT
@@ -77,14 +77,12 @@ async def list_targets(context: CompanyContext, query: TargetQuery) -> RowPage:
     """List each building followed by its units. A customer gets only the ones that they rent."""
     if not context.is_customer and not context.has_permission("visits", "create"):
         context.check_permission("requests", "create")
-    buildings = SELECT_BUILDINGS.where(
-        Building.company_id == context.company.id,
-        build_search_condition(Building.search_text, query.search),
-    )
-    units = SELECT_UNITS.where(
-        Unit.company_id == context.company.id,
-        build_search_condition(Unit.search_text, query.search),
-    )
+    buildings = SELECT_BUILDINGS.where(Building.company_id == context.company.id)
+    units = SELECT_UNITS.where(Unit.company_id == context.company.id)
+    if query.search:
+        building_matches, unit_matches = await find_matches(context, [Building, Unit], query.search)
+        buildings = buildings.where(building_matches.build_condition())
+        units = units.where(unit_matches.build_condition())
     if context.is_customer:
         leases = select_current_leases(context, Contract.unit_id).where(
             Contract.tenant_party_id == context.get_member().party_id

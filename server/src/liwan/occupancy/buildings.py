@@ -9,7 +9,7 @@ from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import resolve_search_condition
 from liwan.occupancy.schemas import BuildingQuery, UnitCounts
 from liwan.occupancy.status import IS_CURRENT, IS_ENDING_SOON, build_date_parameters
 from liwan.properties.models import Building, Unit
@@ -63,7 +63,7 @@ SELECT_COMPANY_COUNTS = select_unit_counts(
 async def list_buildings(context: CompanyContext, query: BuildingQuery) -> RowPage:
     statement = SELECT_BUILDINGS.where(Building.company_id == context.company.id)
     if query.search:
-        statement = statement.where(build_search_condition(Building.search_text, query.search))
+        statement = statement.where(await resolve_search_condition(context, Building, query.search))
     if query.unit_status:
         statement = statement.where(BUILDING_COUNTS.c[f"{query.unit_status}_unit_count"] > 0)
     statement = statement.params(build_date_parameters(context.today))

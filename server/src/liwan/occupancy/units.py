@@ -11,7 +11,7 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import fetch_record_row
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import resolve_search_condition
 from liwan.occupancy.schemas import UnitFilter, UnitQuery
 from liwan.occupancy.status import (
     IS_ACTIVE,
@@ -73,10 +73,10 @@ SELECT_UNITS = select(
 ).outerjoin_from(Unit, CURRENT_LEASE, true())
 
 
-def select_units(context: CompanyContext, query: UnitFilter) -> Select[*tuple[Any, ...]]:
+async def select_units(context: CompanyContext, query: UnitFilter) -> Select[*tuple[Any, ...]]:
     statement = SELECT_UNITS.where(Unit.company_id == context.company.id)
     if query.search:
-        statement = statement.where(build_search_condition(Unit.search_text, query.search))
+        statement = statement.where(await resolve_search_condition(context, Unit, query.search))
     if query.building_id:
         statement = statement.where(Unit.building_id == query.building_id)
     if query.floor_id:
@@ -89,7 +89,7 @@ def select_units(context: CompanyContext, query: UnitFilter) -> Select[*tuple[An
 
 
 async def list_units(context: CompanyContext, query: UnitQuery) -> RowPage:
-    statement = select_units(context, query)
+    statement = await select_units(context, query)
     return await fetch_page(context.session, statement, query, order_by=[Unit.sort_key, Unit.id])
 
 

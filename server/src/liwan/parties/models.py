@@ -9,6 +9,7 @@ from liwan.core.models import (
     Versioned,
     build_choice_check,
     build_search_column,
+    build_search_index,
     build_sort_column,
 )
 
@@ -20,6 +21,7 @@ class Party(Versioned, CompanyRecord):
     __table_args__ = (
         build_choice_check("kind", PartyKind),
         Index(None, "company_id", "sort_key", "id", postgresql_include=["search_text"]),
+        build_search_index("parties"),
     )
     audited_entity = Entity("party", screen="parties")
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from liwan.core.context import CompanyContext
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import delete_record, get_record, insert_record, update_record
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
 from liwan.parties.schemas import PartyInput, PartyQuery, PartyUpdate
 
@@ -24,7 +24,7 @@ SELECT_PARTIES = select(
 async def list_parties(context: CompanyContext, query: PartyQuery) -> RowPage:
     statement = SELECT_PARTIES.where(Party.company_id == context.company.id)
     if query.search:
-        statement = statement.where(build_search_condition(Party.search_text, query.search))
+        statement = statement.where(await resolve_search_condition(context, Party, query.search))
     if query.kind:
         statement = statement.where(Party.kind == query.kind)
     return await fetch_page(context.session, statement, query, order_by=[Party.sort_key, Party.id])

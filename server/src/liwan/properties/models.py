@@ -11,6 +11,7 @@ from liwan.core.models import (
     build_choice_check,
     build_reference,
     build_search_column,
+    build_search_index,
     build_sort_column,
 )
 
@@ -22,6 +23,7 @@ class Building(Versioned, CompanyRecord):
     __table_args__ = (
         UniqueConstraint("company_id", "search_text", info={"column": "name"}),
         Index(None, "company_id", "sort_key", "id"),
+        build_search_index("buildings"),
     )
     audited_entity = Entity("building", screen="properties")
 
@@ -69,6 +71,7 @@ class Unit(Versioned, CompanyRecord):
         Index(None, "company_id", "sort_key", "id", postgresql_include=["search_text"]),
         Index(None, "company_id", "building_id", "sort_key", "id"),
         Index(None, "company_id", "floor_id"),
+        build_search_index("units"),
     )
     audited_entity = Entity("unit", screen="properties")
 

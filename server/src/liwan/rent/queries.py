@@ -15,7 +15,7 @@ from liwan.core.models import join_on, select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
 from liwan.core.schemas import normalize_identifier
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import find_matches
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 from liwan.rent.models import Charge, Receipt, UnpaidItem
@@ -145,15 +145,14 @@ async def get_charge(context: CompanyContext, charge_id: uuid.UUID) -> dict[str,
     return charge
 
 
-def build_receipt_search_condition(context: CompanyContext, search: str) -> ColumnElement[bool]:
+async def resolve_receipt_search_condition(
+    context: CompanyContext, search: str
+) -> ColumnElement[bool]:
     """Match a receipt's number, or else a party or the number of its contract."""
     if match := RECEIPT_NUMBER_PATTERN.fullmatch(normalize_identifier(search)):
         return Receipt.number == int(match[1])
-    contract_ids = select(Contract.id).where(
-        Contract.company_id == context.company.id,
-        build_search_condition(Contract.search_text, search),
-    )
-    return Receipt.contract_id.in_(contract_ids)
+    [contracts] = await find_matches(context, [Contract], search)
+    return contracts.build_condition(Receipt.contract_id)
 
 
 async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage:
@@ -162,7 +161,7 @@ async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage
     if query.contract_id:
         statement = statement.where(Receipt.contract_id == query.contract_id)
     if query.search:
-        statement = statement.where(build_receipt_search_condition(context, query.search))
+        statement = statement.where(await resolve_receipt_search_condition(context, query.search))
     if query.cheque_id:
         statement = statement.where(Receipt.cheque_id == query.cheque_id)
     return await fetch_page(

@@ -36,7 +36,7 @@ async def list_cheques_on_hand(context: CompanyContext, query: ChequesOnHandQuer
 
 
 async def count_rows(context: CompanyContext, query: ChequesOnHandQuery) -> int:
-    conditions = queries.list_filter_conditions(context, build_cheque_query(query))
+    conditions = await queries.list_filter_conditions(context, build_cheque_query(query))
     return await context.session.scalar(select(func.count(Cheque.id)).where(*conditions)) or 0
 
 
@@ -52,7 +52,7 @@ def list_total_cells(label: str, cheques: list[dict[str, Any]]) -> list[Cell]:
 
 
 async def build_document(context: CompanyContext, query: ChequesOnHandQuery) -> TableDocument:
-    statement = queries.select_cheques(context, build_cheque_query(query))
+    statement = await queries.select_cheques(context, build_cheque_query(query))
     statement = statement.add_columns(*queries.LEASE_LABELS).order_by(*queries.LIST_ORDER)
     cheques = await fetch_rows(context.session, statement)
 

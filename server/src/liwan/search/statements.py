@@ -1,13 +1,13 @@
 """Builds the one statement that searches every group.
 
-Row-level security rules out LIKE and trigram indexes. Names are matched in covering indexes.
-Contracts and cheques grow each year, and so are reached by index lookups where possible.
+Names are matched through the n-gram indexes, and contract and cheque numbers through B-trees.
 """
 
 from functools import cache
 from typing import Any
 
 from sqlalchemy import ARRAY, Integer, Select, Text, bindparam, case, func, select, true
+from sqlalchemy.dialects.postgresql import array
 
 from liwan.cases.models import Case
 from liwan.cheques.models import Cheque
@@ -15,6 +15,7 @@ from liwan.contracts.models import Contract, ContractParty
 from liwan.contracts.queries import SELECT_SUMMARIES as SELECT_CONTRACTS
 from liwan.core.json_rows import limit_rows, select_json_rows
 from liwan.core.models import select_label
+from liwan.core.search_index import build_id_condition, build_search_call
 from liwan.core.text import build_words_condition
 from liwan.occupancy.buildings import COMPANY_ID
 from liwan.occupancy.units import SELECT_UNITS
@@ -29,8 +30,8 @@ CONTRACT_NUMBER = bindparam("contract_number", type_=Integer)
 CHEQUE_PREFIXES = bindparam("cheque_prefixes", type_=ARRAY(Text))
 # A bound that SQL concatenates is not leakproof, and so cannot be an index condition.
 CHEQUE_UPPER_BOUNDS = bindparam("cheque_upper_bounds", type_=ARRAY(Text))
-# From this count of matching parties, one scan of the contracts replaces the lookup for each party.
-# It must exceed the largest `row_count`.
+# From this count of matching parties, one search of the contracts replaces the lookup for each
+# party. It must exceed the largest `row_count`.
 MAX_PARTY_COUNT = 60
 
 
@@ -44,14 +45,12 @@ class SearchStatements:
     def __init__(self, word_count: int, row_count: int) -> None:
         self.row_count = row_count
         self.words = [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
-        # Parties and contracts share this scan, which stops at MAX_PARTY_COUNT.
-        party_ids = (
-            select(Party.id)
-            .where(Party.company_id == COMPANY_ID, self.match_words(Party.search_text))
-            .order_by(Party.sort_key, Party.id)
+        # Parties and contracts share this search, which stops at MAX_PARTY_COUNT.
+        party_ids = self.collect_matching_keys(
+            Party, select(Party.id).order_by(Party.sort_key, Party.id), MAX_PARTY_COUNT
         )
         self.matching_parties = (
-            limit_rows(party_ids, MAX_PARTY_COUNT)
+            select(func.unnest(party_ids).label("id"))
             .cte("matching_parties")
             .prefix_with("MATERIALIZED")
         )
@@ -63,36 +62,48 @@ class SearchStatements:
         """Build an array of the first keys of `statement`, whose rows are then read by index."""
         return build_array(limit_rows(statement, self.row_count))
 
+    def collect_matching_keys(self, model: Any, keys: Statement, row_count: int) -> Any:
+        """Build an array of the first `row_count` of `keys` whose row of `model` has the words."""
+        lookup = (
+            select(build_search_call(model, array(self.words)).label("ids"))
+            .cte(f"{model.__tablename__}_lookup")
+            .prefix_with("MATERIALIZED")
+        )
+        ids = select(lookup.c.ids)
+        keys = limit_rows(keys.where(model.company_id == COMPANY_ID), row_count)
+        scanned_keys = build_array(keys.where(self.match_words(model.search_text)))
+        indexed_keys = build_array(keys.where(build_id_condition(model.id, ids)))
+        return case((ids.scalar_subquery().is_(None), scanned_keys), else_=indexed_keys)
+
     def select_parties(self) -> Statement:
         ids = self.collect_keys(select(self.matching_parties.c.id))
         statement = SELECT_PARTIES.where(Party.company_id == COMPANY_ID, Party.id == func.any(ids))
         return statement.order_by(Party.sort_key, Party.id)
 
     def select_units(self) -> Statement:
-        ids = self.collect_keys(
-            select(Unit.id)
-            .where(Unit.company_id == COMPANY_ID, self.match_words(Unit.search_text))
-            .order_by(Unit.sort_key, Unit.id)
+        keys = select(Unit.id).order_by(Unit.sort_key, Unit.id)
+        ids = select(self.collect_matching_keys(Unit, keys, self.row_count))
+        statement = SELECT_UNITS.where(
+            Unit.company_id == COMPANY_ID, build_id_condition(Unit.id, ids)
         )
-        statement = SELECT_UNITS.where(Unit.company_id == COMPANY_ID, Unit.id == func.any(ids))
         return statement.order_by(Unit.sort_key, Unit.id)
 
     def collect_contract_numbers_by_name(self) -> Any:
-        # A party can match by its phone, which a caller who views only contracts must not learn.
-        by_name = (
-            select(Contract.number)
-            .where(Contract.company_id == COMPANY_ID, self.match_words(Contract.search_text))
-            .order_by(Contract.number.desc())
-        )
+        numbers = select(Contract.number).order_by(Contract.number.desc())
         linked_ids = select(ContractParty.contract_id).where(
             ContractParty.company_id == COMPANY_ID,
             ContractParty.party_id == func.any(build_array(select(self.matching_parties.c.id))),
         )
-        by_party = by_name.where(Contract.id == func.any(build_array(linked_ids)))
+        # A party can match by its phone, which a caller who views only contracts must not learn.
+        by_party = numbers.where(
+            Contract.company_id == COMPANY_ID,
+            Contract.id == func.any(build_array(linked_ids)),
+            self.match_words(Contract.search_text),
+        )
         has_all_parties = select(func.count() < MAX_PARTY_COUNT).select_from(self.matching_parties)
         return case(
             (has_all_parties.scalar_subquery(), self.collect_keys(by_party)),
-            else_=self.collect_keys(by_name),
+            else_=self.collect_matching_keys(Contract, numbers, self.row_count),
         )
 
     def select_contracts(self) -> Statement:
@@ -133,11 +144,13 @@ class SearchStatements:
         )
 
     def select_cases(self) -> Statement:
+        order = [Case.created_at.desc(), Case.id.desc()]
+        ids = self.collect_matching_keys(Case, select(Case.id).order_by(*order), self.row_count)
         return (
             select(Case.id, Case.title, Case.status, Case.court_number)
             .add_columns(select_label(Party.name, Case.party_id).label("party_name"))
-            .where(Case.company_id == COMPANY_ID, self.match_words(Case.search_text))
-            .order_by(Case.created_at.desc(), Case.id.desc())
+            .where(Case.company_id == COMPANY_ID, build_id_condition(Case.id, select(ids)))
+            .order_by(*order)
         )
 
 

@@ -11,7 +11,7 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import apply_changes, check_version, fetch_record_row, get_record
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import resolve_search_condition
 from liwan.maintenance.technicians import unassign_future_visits
 from liwan.parties.models import Party
 from liwan.team.permissions import write_matrix
@@ -40,7 +40,7 @@ async def list_memberships(context: CompanyContext, query: MembershipQuery) -> R
     statement = SELECT_MEMBERSHIPS.where(
         Membership.company_id == context.company.id,
         Membership.status == query.status if query.status else Membership.status != "removed",
-        build_search_condition(Membership.search_text, query.search),
+        await resolve_search_condition(context, Membership, query.search),
     )
     if query.role:
         statement = statement.where(Membership.role == query.role)

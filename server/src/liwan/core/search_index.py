@@ -1,0 +1,97 @@
+"""Text search whose cost does not follow the size of the company.
+
+The SQL function `search_<table>` looks a rare search up in an n-gram index, and returns the ids of
+its matches. For a common search it returns NULL, and a scan in list order soon fills a page. A
+statement keeps its own company and visibility conditions in both cases.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    false,
+    func,
+    literal,
+    select,
+    true,
+)
+
+from liwan.core.context import CompanyContext
+from liwan.core.models import select_label
+from liwan.core.text import build_search_condition, split_search_words
+
+ID_ARRAY = ARRAY(Uuid)
+EMPTY_ARRAY = "{}"
+
+
+@dataclass(frozen=True)
+class Matches:
+    """The rows of `model` that contain every word of `search`."""
+
+    model: Any
+    search: str
+    # A uuid[] as text, which is returned to PostgreSQL unparsed. None for a common search.
+    ids: str | None
+
+    def build_condition(self, reference: Any = None) -> ColumnElement[bool]:
+        """Match these rows, or the rows whose column `reference` points at one of them."""
+        if self.ids is None:
+            search_text = self.model.search_text
+            if reference is not None:
+                search_text = select_label(search_text, reference)
+            return build_search_condition(search_text, self.search)
+        if self.ids == EMPTY_ARRAY:
+            return false()
+        ids = select(cast(literal(self.ids, Text), ID_ARRAY))
+        return build_id_condition(self.model.id if reference is None else reference, ids)
+
+
+def build_id_condition(column: Any, ids: Select[*tuple[Any, ...]]) -> ColumnElement[bool]:
+    """Match `column` against the uuid[] that `ids` selects.
+
+    The planner cannot see the length of a subquery's array, so it always looks the ids up.
+    """
+    condition: ColumnElement[bool] = column == any_(cast(ids.scalar_subquery(), ID_ARRAY))
+    return condition
+
+
+def build_search_call(model: Any, words: Any) -> Any:
+    """Call the search function of `model`'s table with `words`, a text[] expression."""
+    return getattr(func, f"search_{model.__tablename__}")(words, type_=ID_ARRAY)
+
+
+@cache
+def select_matching_ids(models: tuple[Any, ...]) -> Select[*tuple[Any, ...]]:
+    words = bindparam("words", type_=ARRAY(Text))
+    return select(*(cast(build_search_call(model, words), Text) for model in models))
+
+
+async def find_matches(
+    context: CompanyContext, models: Sequence[Any], search: str
+) -> list[Matches]:
+    """Search each of `models`, in one round trip."""
+    parameters = {"words": split_search_words(search)}
+    await context.session.flush()
+    connection = await context.session.connection()
+    row = (await connection.execute(select_matching_ids(tuple(models)), parameters)).one()
+    return [Matches(model, search, ids) for model, ids in zip(models, row, strict=True)]
+
+
+async def resolve_search_condition(
+    context: CompanyContext, model: Any, search: str | None
+) -> ColumnElement[bool]:
+    """Return the condition for the rows of `model` that contain every word of `search`."""
+    if not search:
+        return true()
+    [matches] = await find_matches(context, [model], search)
+    return matches.build_condition()
