@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { type ApiError, isRetryableError } from '@/lib/http/apiError';
+import { type ApiError, createApiError, isRetryableError } from '@/lib/http/apiError';
 import { type JobResponse, useLazyGetJobQuery } from '@/store/api';
 
 const POLL_INTERVAL_MS = 1000;
 
 function toJobError({ error }: JobResponse): ApiError {
-  return { status: 422, code: 'server_error', fields: [], params: {}, ...error };
+  return { ...createApiError('server_error', 422), ...error };
 }
 
 /** Follows a background job. `progressPercent` is null while none is being followed. */

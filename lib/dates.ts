@@ -24,6 +24,15 @@ export function addCalendarMonths(date: string, monthCount: number): string {
   return toCalendarDate(addMonths(parseISO(date), monthCount));
 }
 
+export function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+/** Returns the last day of a period of `monthCount` months. */
+export function getEndDate(startDate: string, monthCount: number): string {
+  return addCalendarDays(addCalendarMonths(startDate, monthCount), -1);
+}
+
 /** Returns a negative count when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));

@@ -1,11 +1,11 @@
 import type { UploadResponse } from '@/lib/device/uploadStorage';
+import { createApiError, parseApiError } from '@/lib/http/apiError';
 import type { PickedFile } from '@/lib/uploads/files';
 import { startIdleTimeout } from '@/lib/uploads/idleTimeout';
 import type { AppThunk } from '@/store';
 import type { CreateImportApiArg, CreateImportApiResponse } from '@/store/api';
 import { getRequestHeaders } from '@/store/api/baseQuery';
 import { signedOut } from '@/store/sessionSlice';
-import { createError, parseError } from '@/store/uploads/transferFile';
 
 type ImportForm = Required<Omit<CreateImportApiArg['importForm'], 'file'>>;
 
@@ -25,13 +25,13 @@ export const sendImport =
         onProgress: idleTimeout.reportProgress,
       });
     } catch {
-      throw createError('network_error');
+      throw createApiError('network_error');
     } finally {
       idleTimeout.cancel();
     }
 
     if (response.status < 300) return JSON.parse(response.body);
-    const error = parseError(response.status, response.body);
+    const error = parseApiError(response.status, response.body);
     if (error.code === 'unauthenticated') dispatch(signedOut());
     throw error;
   };

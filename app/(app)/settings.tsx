@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSignOutAction } from '@/components/account/useSignOutAction';
 import { DailyEmailSwitch } from '@/components/home/DailyEmailSwitch';
 import { Button, Card, DetailScreen, SegmentedTabs, SwitchRow, Text } from '@/components/ui';
-import { LANGUAGE_NAMES } from '@/lib/i18n/language';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/i18n/language';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferencesSlice';
 
-const LANGUAGES = ['ar', 'en'] as const;
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export default function PreferencesScreen() {

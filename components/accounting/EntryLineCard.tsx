@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BUILDING_SOURCE } from '@/components/properties/buildingSource';
 import { AmountField, Card, IconButton } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { spacing } from '@/lib/theme';
 
-import { BUILDING_SOURCE } from './buildingSource';
 import type { EntryControl } from './entrySchema';
 import { LinePickerField } from './LinePickerField';
 import { useAccountSource } from './useAccountSource';

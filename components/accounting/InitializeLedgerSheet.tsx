@@ -5,7 +5,7 @@ import { JobProgress } from '@/components/reports/JobProgress';
 import { FormSheet, SelectField, Text, useSnackbar, useZodForm } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useJobProgress } from '@/hooks/useJobProgress';
-import { addCalendarMonths } from '@/lib/dates';
+import { addCalendarMonths, getMonthStart } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import { selectionSchema } from '@/lib/validation';
 import { api, useInitializeLedgerMutation } from '@/store/api';
@@ -23,7 +23,7 @@ export function InitializeLedgerSheet({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
   const [initializeLedger] = useInitializeLedgerMutation();
   const { waitForJob, progressPercent } = useJobProgress();
-  const thisMonth = `${today.slice(0, 7)}-01`;
+  const thisMonth = getMonthStart(today);
   const form = useZodForm(initializationSchema, { ledgerStartDate: thisMonth });
 
   const months = Array.from({ length: START_MONTH_COUNT }, (_, index) =>

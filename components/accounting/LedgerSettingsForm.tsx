@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useInitialValue } from '@/hooks/useInitialValue';
-import { addCalendarDays, addCalendarMonths } from '@/lib/dates';
+import { addCalendarDays, addCalendarMonths, getMonthStart } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import { createOptionalSchema } from '@/lib/validation';
 import { type LedgerSettingsResponse, useUpdateLedgerSettingsMutation } from '@/store/api';
@@ -40,7 +40,7 @@ export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsRespo
   });
 
   const lockDate = useWatch({ control: form.control, name: 'lockDate' });
-  const lastMonthEnd = addCalendarDays(`${today.slice(0, 7)}-01`, -1);
+  const lastMonthEnd = addCalendarDays(getMonthStart(today), -1);
   const monthOptions = Array.from({ length: 12 }, (_, index) => ({
     value: index + 1,
     label: formatMonth(addCalendarMonths(`${today.slice(0, 4)}-01-01`, index)),
@@ -82,7 +82,7 @@ export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsRespo
           {...importAction}
           variant="text"
           icon="download-outline"
-          label={t('accounting.settings.importBalances')}
+          label={t('accounting.importBalances')}
         />
       )}
     </FormScreen>

@@ -1,4 +1,5 @@
 import type { Formatter } from '@/lib/format';
+import { formatSerialNumber } from '@/lib/format/serialNumber';
 import type { RecordOption } from '@/lib/validation';
 import type { AccountResponse } from '@/store/api';
 
@@ -11,7 +12,7 @@ export function formatAccountLabel(formatter: Formatter, code: string, name: str
 }
 
 export function formatEntryNumber(number: number): string {
-  return `JE-${String(number).padStart(4, '0')}`;
+  return formatSerialNumber('JE', number);
 }
 
 export function toAccountOption(formatter: Formatter, account: AccountResponse): RecordOption {

@@ -4,7 +4,7 @@ import { ThemeProvider } from 'react-native-paper';
 
 import { darkTheme } from '@/lib/theme';
 
-/** Photos and the camera stand on a dark ground in either appearance. */
+/** Photos and the camera have a dark background in both colour schemes. */
 export function DarkTheme({ children }: { children: ReactNode }) {
   return (
     <ThemeProvider theme={darkTheme}>

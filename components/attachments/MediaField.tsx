@@ -13,7 +13,7 @@ import { FileTile } from './FileTile';
 import { SourceButton } from './SourceButton';
 import { TileGrid } from './TileGrid';
 
-type PickerProblem = 'cameraDenied' | 'libraryDenied' | 'failed';
+type PickerError = 'cameraDenied' | 'libraryDenied' | 'failed';
 
 interface MediaFieldProps {
   selection: MediaSelection;
@@ -26,19 +26,19 @@ export function MediaField({ selection, label, errorMessage }: MediaFieldProps) 
   const { files, oversizedNames, excessCount, addFiles, removeFile } = selection;
   const { t } = useTranslation();
   const { mediaPicker } = useDeviceServices();
-  const [problem, setProblem] = useState<PickerProblem>();
+  const [pickerError, setPickerError] = useState<PickerError>();
   const [isPicking, setIsPicking] = useState(false);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const freeCount = MAX_BATCH_FILE_COUNT - files.length;
+  const remainingCount = MAX_BATCH_FILE_COUNT - files.length;
   const limits = { max: MAX_BATCH_FILE_COUNT, size: MAX_FILE_MEGABYTES };
 
   async function openLibrary() {
-    if (!(await mediaPicker.requestLibraryAccess())) return setProblem('libraryDenied');
-    addFiles(await mediaPicker.pickFromLibrary(freeCount));
+    if (!(await mediaPicker.requestLibraryAccess())) return setPickerError('libraryDenied');
+    addFiles(await mediaPicker.pickFromLibrary(remainingCount));
   }
 
   async function openCamera() {
-    if (!(await mediaPicker.requestCameraAccess())) return setProblem('cameraDenied');
+    if (!(await mediaPicker.requestCameraAccess())) return setPickerError('cameraDenied');
     setIsCameraOpen(true);
   }
 
@@ -48,9 +48,9 @@ export function MediaField({ selection, label, errorMessage }: MediaFieldProps) 
 
   async function runPicker(openPicker: () => Promise<void>) {
     Keyboard.dismiss();
-    setProblem(undefined);
+    setPickerError(undefined);
     setIsPicking(true);
-    await openPicker().catch(() => setProblem('failed'));
+    await openPicker().catch(() => setPickerError('failed'));
     setIsPicking(false);
   }
 
@@ -77,18 +77,18 @@ export function MediaField({ selection, label, errorMessage }: MediaFieldProps) 
               key={name}
               icon={icon}
               label={t(`attachments.picker.${name}`)}
-              isDisabled={isPicking || freeCount === 0}
+              isDisabled={isPicking || remainingCount === 0}
               onPress={() => runPicker(openPicker)}
             />
           ))}
         </View>
       </FieldFrame>
-      {problem && (
+      {pickerError && (
         <Notice
           tone="warning"
-          message={t(`attachments.picker.${problem}`)}
+          message={t(`attachments.picker.${pickerError}`)}
           action={
-            problem !== 'failed' && {
+            pickerError !== 'failed' && {
               label: t('attachments.picker.openSettings'),
               isAvailableOffline: true,
               onPress: () => void Linking.openSettings(),

@@ -18,7 +18,7 @@ export const bankAccountSchema = z.object({
   accountId: optionalRecordIdSchema,
 });
 
-export type BankAccountFormInput = z.input<typeof bankAccountSchema>;
+type BankAccountFormInput = z.input<typeof bankAccountSchema>;
 export type BankAccountValues = z.output<typeof bankAccountSchema>;
 
 /** Returns the printed form of an IBAN, in groups of four characters. */

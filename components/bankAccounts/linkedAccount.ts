@@ -1,3 +1,4 @@
+import { formatAccountLabel } from '@/components/accounting/labels';
 import type { Formatter } from '@/lib/format';
 import type { RecordOption } from '@/lib/validation';
 import type { BankAccountResponse } from '@/store/api';
@@ -8,10 +9,10 @@ type AccountLink = Partial<
 
 /** Returns the ledger account that a cheque or a bank account names, or null. */
 export function toLinkedAccountOption(
-  { formatIdentifier, getLocalizedName, joinDetails }: Formatter,
+  formatter: Formatter,
   { accountId, accountCode, accountName, accountNameAr }: AccountLink,
 ): RecordOption | null {
   if (!accountId || !accountCode || !accountName) return null;
-  const name = getLocalizedName({ nameEn: accountName, nameAr: accountNameAr });
-  return { id: accountId, label: joinDetails(formatIdentifier(accountCode), name) };
+  const name = formatter.getLocalizedName({ nameEn: accountName, nameAr: accountNameAr });
+  return { id: accountId, label: formatAccountLabel(formatter, accountCode, name) };
 }

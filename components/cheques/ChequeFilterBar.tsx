@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, FilterChips, IconButton, Row, SearchField } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { addCalendarDays, addCalendarMonths } from '@/lib/dates';
+import { addCalendarDays, getEndDate, getMonthStart } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
 
@@ -15,11 +15,11 @@ const PERIODS = ['all', 'week', 'month'] as const;
 type Period = (typeof PERIODS)[number];
 
 function getPeriodRanges(today: string): Record<Period, Pick<ChequeFilter, 'dueFrom' | 'dueTo'>> {
-  const monthStart = `${today.slice(0, 7)}-01`;
+  const monthStart = getMonthStart(today);
   return {
     all: { dueFrom: undefined, dueTo: undefined },
     week: { dueFrom: today, dueTo: addCalendarDays(today, 7) },
-    month: { dueFrom: monthStart, dueTo: addCalendarDays(addCalendarMonths(monthStart, 1), -1) },
+    month: { dueFrom: monthStart, dueTo: getEndDate(monthStart, 1) },
   };
 }
 

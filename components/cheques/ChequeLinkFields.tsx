@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PostingAccountField } from '@/components/bankAccounts/PostingAccountField';
+import { formatContractLabel } from '@/components/contracts/contractLabel';
 import { usePartySource } from '@/components/parties/usePartySource';
 import { ChoiceField, RecordPickerField, type ZodForm } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
@@ -10,7 +11,7 @@ import { useFormatter } from '@/lib/format';
 import type { ContractSummary } from '@/store/api';
 
 import { CHEQUE_PURPOSES } from './chequeRules';
-import { type ChequeFormInput, type ChequeValues, toContractOption } from './chequeSchema';
+import { type ChequeFormInput, type ChequeValues } from './chequeSchema';
 
 interface ChequeLinkFieldsProps {
   form: ZodForm<ChequeFormInput, ChequeValues>;
@@ -51,7 +52,8 @@ export function ChequeLinkFields({ form, startsWithLease }: ChequeLinkFieldsProp
           endpointName: 'listContracts',
           icon: 'document-text-outline',
           toOption: (item) => ({
-            ...toContractOption(formatter, item),
+            id: item.id,
+            label: formatContractLabel(formatter, item),
             description: formatter.joinDetails(
               item.tenantName,
               t(`contracts.statuses.${item.status}`),

@@ -32,7 +32,7 @@ export function ChequeLinks({ cheque }: { cheque: ChequeResponse }) {
       {!!contractNumber && (
         <ListRow
           icon="document-text-outline"
-          title={t('cheques.contractName', { number: formatContractNumber(contractNumber) })}
+          title={t('contracts.numberedTitle', { number: formatContractNumber(contractNumber) })}
           subtitle={joinDetails(cheque.buildingName, unitCode && formatIdentifier(unitCode))}
           onPress={
             canViewContract ? () => router.push(`/contracts/${cheque.contractId}`) : undefined

@@ -1,4 +1,5 @@
 import { addCalendarMonths } from '@/lib/dates';
+import { formatSerialNumber } from '@/lib/format/serialNumber';
 import type { ChequeSummary } from '@/store/api';
 
 export type ChequeStatus = ChequeSummary['status'];
@@ -29,5 +30,5 @@ export function getTransitionKey(transition: Transition, direction: ChequeDirect
 }
 
 export function formatBatchNumber(batchNumber: number): string {
-  return `D-${String(batchNumber).padStart(4, '0')}`;
+  return formatSerialNumber('D', batchNumber);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { toLinkedAccountOption } from '@/components/bankAccounts/linkedAccount';
-import { formatContractNumber } from '@/components/contracts/contractTerm';
+import { formatContractLabel } from '@/components/contracts/contractLabel';
 import type { Formatter } from '@/lib/format';
 import {
   createAmountSchema,
@@ -9,7 +9,6 @@ import {
   createTextSchema,
   optionalLongTextSchema,
   optionalRecordIdSchema,
-  type RecordOption,
   selectionSchema,
 } from '@/lib/validation';
 import type { ChequeResponse, ContractSummary } from '@/store/api';
@@ -33,19 +32,6 @@ export function createChequeSchema(currencyDecimals: number) {
 
 export type ChequeFormInput = z.input<ReturnType<typeof createChequeSchema>>;
 export type ChequeValues = z.output<ReturnType<typeof createChequeSchema>>;
-
-type ContractLabels = Pick<ContractSummary, 'id' | 'number' | 'buildingName' | 'unitCode'>;
-
-export function toContractOption(
-  { formatIdentifier, joinDetails }: Formatter,
-  { id, number, buildingName, unitCode }: ContractLabels,
-): RecordOption {
-  const contractName = formatIdentifier(formatContractNumber(number));
-  return {
-    id,
-    label: joinDetails(contractName, buildingName, unitCode && formatIdentifier(unitCode)),
-  };
-}
 
 /** Returns the fields of a cheque that follow from its contract. */
 export function getContractDefaults(contract: ContractSummary): Partial<ChequeResponse> {
@@ -74,12 +60,14 @@ export function toChequeFormInput(
     dueDate: cheque.dueDate ?? today,
     contractId:
       contractId && contractNumber
-        ? toContractOption(formatter, {
+        ? {
             id: contractId,
-            number: contractNumber,
-            buildingName,
-            unitCode,
-          })
+            label: formatContractLabel(formatter, {
+              number: contractNumber,
+              buildingName,
+              unitCode,
+            }),
+          }
         : null,
     partyId: partyId && partyName ? { id: partyId, label: partyName } : null,
     purpose: cheque.purpose ?? (direction === 'in' && unitCode ? 'rent' : 'other'),

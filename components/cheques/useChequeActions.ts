@@ -16,8 +16,8 @@ import {
   useDismissBounceMutation,
 } from '@/store/api';
 
-import { useBounceFollowUps } from './BounceFollowUps';
 import { getTransitionKey, type Transition } from './chequeRules';
+import { useBounceFollowUps } from './useBounceFollowUps';
 
 export type ChequeSheet = Transition | 'notes';
 

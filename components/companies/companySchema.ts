@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { LANGUAGES } from '@/lib/i18n/language';
 import { createTextSchema, toMessageKey } from '@/lib/validation';
 import type { CountryResponse } from '@/store/api';
 
 const REQUIRED = toMessageKey('errors.fieldErrorCodes.required');
 
-export const weekendDaysSchema = z
+const weekendDaysSchema = z
   .array(z.number())
   .max(6, toMessageKey('companies.validation.noWorkingDay'));
 
@@ -16,7 +17,7 @@ export const companySchema = z.object({
   currency: z.string().pipe(z.custom<CountryResponse['currency']>(Boolean, REQUIRED)),
   timeZone: z.string().pipe(z.custom<CountryResponse['timeZone']>(Boolean, REQUIRED)),
   weekendDays: weekendDaysSchema,
-  defaultLocale: z.enum(['ar', 'en']),
+  defaultLocale: z.enum(LANGUAGES),
 });
 
 export type CompanyFormInput = z.input<typeof companySchema>;

@@ -5,10 +5,8 @@ import { companySchema, type CompanyValues } from '@/components/companies/compan
 import { ChoiceField, FormScreen, goBack, useSnackbar, useZodForm } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useInitialValue } from '@/hooks/useInitialValue';
-import { LANGUAGE_NAMES } from '@/lib/i18n/language';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/i18n/language';
 import { useUpdateCompanyMutation } from '@/store/api';
-
-const LANGUAGES = ['ar', 'en'] as const;
 
 export function CompanySettingsForm() {
   const { t } = useTranslation();

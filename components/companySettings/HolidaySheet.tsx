@@ -48,7 +48,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps) {
     onSuccess: onClose,
   });
 
-  /** Keeps the length of a range, since a feast moves as a whole. */
+  /** Shifts `endDate` with `date`, so that the holiday keeps its length. */
   function moveEndDate(date: string, previousDate: string) {
     const endDate = form.getValues('endDate');
     if (!endDate || !previousDate) return;

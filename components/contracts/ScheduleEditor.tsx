@@ -70,7 +70,7 @@ export function ScheduleEditor({ form, preview, termsKey, hasCheques }: Schedule
           <ListRow
             key={index}
             title={formatDate(dueDate)}
-            subtitle={chequeNumber && t('rent.chequeNumber', { number: chequeNumber })}
+            subtitle={chequeNumber && t('cheques.name', { number: chequeNumber })}
             trailing={<AmountText amount={totalAmount} hideCurrency />}
             onPress={() => setEditedIndex(index)}
           />

@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, FieldRow, FilterChips } from '@/components/ui';
+import { getEndDate } from '@/lib/dates';
 
 import type { ContractFormState } from './contractSchema';
-import { getEndDate } from './contractTerm';
 
 const PRESET_MONTH_COUNTS = [6, 12, 24, 36, 60] as const;
 

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 
 import { toUnitOption } from '@/components/properties/unitOption';
+import { getEndDate } from '@/lib/dates';
 import type { Formatter } from '@/lib/format';
 import type { ContractResponse } from '@/store/api';
 
 import type { ContractFormInput } from './contractSchema';
-import { getEndDate } from './contractTerm';
 
 const PLAN_DEFAULTS = {
   amountBasis: 'total',

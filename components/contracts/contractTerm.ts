@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { addCalendarDays, addCalendarMonths, countDaysBetween } from '@/lib/dates';
+import { countDaysBetween } from '@/lib/dates';
+import { formatSerialNumber } from '@/lib/format/serialNumber';
 import type { ContractSummary } from '@/store/api';
 
 const RENEWAL_WINDOW_DAYS = 60;
@@ -8,12 +9,7 @@ const RENEWAL_WINDOW_DAYS = 60;
 type Term = Pick<ContractSummary, 'status' | 'startDate' | 'endDate' | 'terminationDate'>;
 
 export function formatContractNumber(contractNumber: number): string {
-  return `C-${String(contractNumber).padStart(4, '0')}`;
-}
-
-/** Returns the last day of a term of `monthCount` months. */
-export function getEndDate(startDate: string, monthCount: number): string {
-  return addCalendarDays(addCalendarMonths(startDate, monthCount), -1);
+  return formatSerialNumber('C', contractNumber);
 }
 
 export function isEndingSoon(endDate: string, today: string): boolean {

@@ -6,12 +6,11 @@ import { BottomSheet, Button, SegmentedTabs, Text, useSnackbar } from '@/compone
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useDeviceServices } from '@/lib/device';
 import { useFormatter } from '@/lib/format';
-import { type Language, LANGUAGE_NAMES } from '@/lib/i18n/language';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/i18n/language';
 import { radii, spacing, useAppTheme } from '@/lib/theme';
 
 import { buildReminderMessage, type ReminderItem } from './reminderMessage';
 
-const LANGUAGES: Language[] = ['ar', 'en'];
 const DIRECTIONS = { ar: 'rtl', en: 'ltr' } as const;
 
 interface ReminderSheetProps {

@@ -3,7 +3,7 @@ import type { Formatter } from '@/lib/format';
 import type { Tone } from '@/lib/theme';
 import type { ActionItem } from '@/store/api';
 
-export type ActionKind = ActionItem['kind'];
+type ActionKind = ActionItem['kind'];
 
 /** The server stops counting here. */
 const MAX_COUNT = 100;

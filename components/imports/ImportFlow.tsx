@@ -69,7 +69,7 @@ export function ImportFlow({ options, selectedOption: { kind, path } }: ImportFl
 
   return (
     <StackScreen
-      title={t('imports.screenTitle')}
+      title={t('imports.title')}
       footer={
         <ScreenFooter actions={getActions()}>
           {!!errorMessage && <Notice tone="danger" message={errorMessage} />}

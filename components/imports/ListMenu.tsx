@@ -1,15 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { JobProgress } from '@/components/reports/JobProgress';
-import {
-  ActionSheet,
-  BottomSheet,
-  IconButton,
-  type OptionalAction,
-  useFileDownload,
-} from '@/components/ui';
+import { BottomSheet, type OptionalAction, useFileDownload } from '@/components/ui';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { spacing } from '@/lib/theme';
 
 import type { ImportKind } from './importKinds';
@@ -29,31 +23,22 @@ export function ListMenu({ title, kind, filter, actions = [] }: ListMenuProps) {
   const { t } = useTranslation();
   const importAction = useImportAction(kind);
   const { downloadFile, cancelDownload, progressPercent } = useFileDownload();
-  const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.actions.moreActions')}
-        isRaised
-        onPress={() => setIsOpen(true)}
+      <MenuButton
+        title={title}
+
+        actions={[
+          ...actions,
+          {
+            label: t('imports.exportAction'),
+            icon: 'share-outline',
+            onPress: () => downloadFile(`/exports/${kind}`, filter),
+          },
+          importAction && { ...importAction, icon: 'download-outline' },
+        ]}
       />
-      {isOpen && (
-        <ActionSheet
-          title={title}
-          onClose={() => setIsOpen(false)}
-          actions={[
-            ...actions,
-            {
-              label: t('imports.exportAction'),
-              icon: 'share-outline',
-              onPress: () => downloadFile(`/exports/${kind}`, filter),
-            },
-            importAction && { ...importAction, icon: 'download-outline' },
-          ]}
-        />
-      )}
       {progressPercent !== null && (
         <BottomSheet title={t('imports.exportAction')} onClose={cancelDownload}>
           <View style={styles.progress}>

@@ -18,7 +18,7 @@ export function useImportAction(kind: ImportKind): OptionalAction {
   const isPermitted = usePermittedImportKinds().some((option) => option.kind === kind);
   return (
     isPermitted && {
-      label: t('imports.action'),
+      label: t('imports.title'),
       onPress: () => router.push({ pathname: '/imports/new', params: { kind } }),
     }
   );

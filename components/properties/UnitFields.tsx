@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, RecordPickerField, TextField, type ZodForm } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 
+import { BUILDING_SOURCE } from './buildingSource';
 import { formatFloorLabel } from './floorLabel';
 import { UNIT_TYPES, type UnitFormInput, type UnitValues } from './propertySchemas';
 
@@ -27,15 +28,7 @@ export function UnitFields({ form, isBuildingFixed }: UnitFieldsProps) {
         label={t('properties.building.title')}
         isDisabled={isBuildingFixed}
         onSelect={() => form.setValue('floorId', null)}
-        source={{
-          endpointName: 'listBuildings',
-          icon: 'business-outline',
-          toOption: ({ id, name, address }) => ({
-            id,
-            label: name,
-            description: address ?? undefined,
-          }),
-        }}
+        source={BUILDING_SOURCE}
       />
       <RecordPickerField
         control={control}

@@ -36,7 +36,7 @@ export const unitSchema = z.object({
   type: z.enum(UNIT_TYPES),
 });
 
-export type FloorBatchFormInput = z.input<typeof floorBatchSchema>;
+type FloorBatchFormInput = z.input<typeof floorBatchSchema>;
 export type FloorBatchValues = z.output<typeof floorBatchSchema>;
 export type BuildingValues = z.output<typeof buildingSchema>;
 export type NewBuildingValues = z.output<typeof newBuildingSchema>;

@@ -34,7 +34,7 @@ export function LeaseChargeRow({ charge, onPress }: LeaseChargeRowProps) {
       titleColor={state === 'voided' ? 'muted' : undefined}
       subtitle={joinDetails(
         cheque
-          ? t('rent.chequeNumber', { number: cheque.number })
+          ? t('cheques.name', { number: cheque.number })
           : (charge.description ?? t(`rent.chargeKinds.${kind}`)),
         cheque && t(`cheques.statuses.in.${cheque.status}`),
         isPartlyPaid && t('rent.unpaidRest', { amount: unpaidAmount }),

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { formatContractNumber } from '@/components/contracts/contractTerm';
+import { formatContractLabel } from '@/components/contracts/contractLabel';
 import { ListRow, RowGroup } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
@@ -8,7 +8,7 @@ import { useGetContractQuery } from '@/store/api';
 
 /** Names the lease that a form acts on, for a user who may view contracts. */
 export function LeaseHeaderRow({ contractId }: { contractId: string }) {
-  const { formatIdentifier, joinDetails } = useFormatter();
+  const formatter = useFormatter();
   const { canView } = usePermission('contracts');
   const { currentData: contract } = useGetContractQuery(canView ? { id: contractId } : skipToken);
   if (!contract) return null;
@@ -18,11 +18,7 @@ export function LeaseHeaderRow({ contractId }: { contractId: string }) {
       <ListRow
         icon="document-text-outline"
         title={contract.tenantName}
-        subtitle={joinDetails(
-          formatIdentifier(formatContractNumber(contract.number)),
-          contract.buildingName,
-          contract.unitCode && formatIdentifier(contract.unitCode),
-        )}
+        subtitle={formatContractLabel(formatter, contract)}
       />
     </RowGroup>
   );

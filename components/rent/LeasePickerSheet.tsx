@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { formatContractNumber } from '@/components/contracts/contractTerm';
+import { formatContractLabel } from '@/components/contracts/contractLabel';
 import { RecordPickerSheet } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 
 /** Asks which lease a payment belongs to, then opens the receipt form. */
 export function LeasePickerSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { formatIdentifier, joinDetails } = useFormatter();
+  const formatter = useFormatter();
 
   return (
     <RecordPickerSheet
@@ -20,10 +20,8 @@ export function LeasePickerSheet({ onClose }: { onClose: () => void }) {
         toOption: (lease) => ({
           id: lease.id,
           label: lease.tenantName,
-          description: joinDetails(
-            formatIdentifier(formatContractNumber(lease.number)),
-            lease.buildingName,
-            lease.unitCode && formatIdentifier(lease.unitCode),
+          description: formatter.joinDetails(
+            formatContractLabel(formatter, lease),
             t(`contracts.statuses.${lease.status}`),
           ),
         }),

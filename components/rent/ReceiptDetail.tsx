@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useHistoryAction } from '@/components/audit/useHistoryAction';
-import { formatContractNumber } from '@/components/contracts/contractTerm';
+import { formatContractLabel } from '@/components/contracts/contractLabel';
 import {
   AmountText,
   Card,
@@ -35,7 +35,8 @@ interface ReceiptDetailProps {
 export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
   const { id, amount, chequeId, reference, voidedAt } = receipt;
   const { t } = useTranslation();
-  const { formatDate, formatIdentifier, formatTimestamp, joinDetails } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDate, formatIdentifier, formatTimestamp, joinDetails } = formatter;
   const { role } = useActiveCompany().membership;
   const canViewContract = usePermission('contracts').canView;
   const canViewCheque = usePermission('cheques').canView;
@@ -98,11 +99,7 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
         <ListRow
           icon="document-text-outline"
           title={receipt.tenantName}
-          subtitle={joinDetails(
-            formatIdentifier(formatContractNumber(receipt.contractNumber)),
-            receipt.buildingName,
-            formatIdentifier(receipt.unitCode),
-          )}
+          subtitle={formatContractLabel(formatter, { ...receipt, number: receipt.contractNumber })}
           onPress={
             canViewContract ? () => router.push(`/contracts/${receipt.contractId}`) : undefined
           }
@@ -110,7 +107,7 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
         {!!chequeId && (
           <ListRow
             icon="wallet-outline"
-            title={t('rent.chequeNumber', { number: reference })}
+            title={t('cheques.name', { number: reference })}
             onPress={canViewCheque ? () => router.push(`/cheques/${chequeId}`) : undefined}
           />
         )}

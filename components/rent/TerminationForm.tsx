@@ -114,7 +114,7 @@ export function TerminationForm({ contract, initialPreview }: TerminationFormPro
       {cheques.length > 0 && <SectionHeader title={t('rent.terminate.cheques')} />}
       <RowGroup>
         {cheques.map((cheque) => {
-          const title = t('rent.chequeNumber', { number: cheque.number });
+          const title = t('cheques.name', { number: cheque.number });
           return (
             <ListRow
               key={cheque.id}

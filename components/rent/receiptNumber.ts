@@ -1,3 +1,5 @@
+import { formatSerialNumber } from '@/lib/format/serialNumber';
+
 export function formatReceiptNumber(receiptNumber: number): string {
-  return `RV-${String(receiptNumber).padStart(4, '0')}`;
+  return formatSerialNumber('RV', receiptNumber);
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toContractOption } from '@/components/cheques/chequeSchema';
+import { formatContractLabel } from '@/components/contracts/contractLabel';
 import { usePartySource } from '@/components/parties/usePartySource';
 import { PickerBox, RecordPickerSheet } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
@@ -57,7 +57,7 @@ export function StatementSubjectPicker({ text, onSelect }: StatementSubjectPicke
             toOption: (contract) => ({
               id: contract.id,
               label: contract.tenantName,
-              description: toContractOption(formatter, contract).label,
+              description: formatContractLabel(formatter, contract),
             }),
           }}
           onSelect={({ id }) => selectSubject({ contractId: id, partyId: undefined })}

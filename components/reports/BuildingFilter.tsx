@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BUILDING_SOURCE } from '@/components/accounting/buildingSource';
+import { BUILDING_SOURCE } from '@/components/properties/buildingSource';
 import { PickerBox, RecordPickerSheet } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import type { RecordOption } from '@/lib/validation';

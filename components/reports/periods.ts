@@ -1,4 +1,4 @@
-import { addCalendarDays, addCalendarMonths } from '@/lib/dates';
+import { addCalendarMonths, getEndDate, getMonthStart } from '@/lib/dates';
 
 export const PERIOD_PRESETS = [
   'thisYear',
@@ -33,6 +33,6 @@ export function getPresetRange(
   const { monthCount, periodsBack } = PRESET_SPANS[preset];
   const fiscalMonthIndex = (Number(today.slice(5, 7)) - fiscalYearStartMonth + 12) % 12;
   const monthsBack = (fiscalMonthIndex % monthCount) + periodsBack * monthCount;
-  const dateFrom = addCalendarMonths(`${today.slice(0, 7)}-01`, -monthsBack);
-  return { dateFrom, dateTo: addCalendarDays(addCalendarMonths(dateFrom, monthCount), -1) };
+  const dateFrom = addCalendarMonths(getMonthStart(today), -monthsBack);
+  return { dateFrom, dateTo: getEndDate(dateFrom, monthCount) };
 }

@@ -1,10 +1,11 @@
 import type { IconName } from '@/components/ui';
 import type { Formatter } from '@/lib/format';
+import { formatSerialNumber } from '@/lib/format/serialNumber';
 import type { Tone } from '@/lib/theme';
 import type { RequestSummary } from '@/store/api';
 
 export type RequestStatus = RequestSummary['status'];
-export type RequestType = RequestSummary['type'];
+type RequestType = RequestSummary['type'];
 
 export interface LocationLabels {
   buildingName: string;
@@ -26,7 +27,7 @@ export const REQUEST_TYPE_ICONS: Record<RequestType, IconName> = {
 };
 
 export function formatRequestNumber(requestNumber: number): string {
-  return `R-${String(requestNumber).padStart(4, '0')}`;
+  return formatSerialNumber('R', requestNumber);
 }
 
 export function formatLocation(

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CaseStatusChip } from '@/components/cases/CaseStatusChip';
 import { ChequeStatusChip } from '@/components/cheques/ChequeStatusChip';
+import { formatContractLabel } from '@/components/contracts/contractLabel';
 import { ContractStatusChip } from '@/components/contracts/ContractStatusChip';
-import { formatContractNumber } from '@/components/contracts/contractTerm';
 import { PartyRow } from '@/components/parties/PartyRow';
 import { UnitRow } from '@/components/properties/UnitRow';
 import { AmountText, ListRow, RowGroup } from '@/components/ui';
@@ -21,7 +21,8 @@ interface SearchGroupRowsProps {
 
 export function SearchGroupRows({ group, results }: SearchGroupRowsProps) {
   const { t } = useTranslation();
-  const { formatDate, formatIdentifier, joinDetails } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDate, formatIdentifier, joinDetails } = formatter;
 
   function renderRows(): ReactNode[] {
     switch (group) {
@@ -43,11 +44,7 @@ export function SearchGroupRows({ group, results }: SearchGroupRowsProps) {
             key={contract.id}
             icon="document-text-outline"
             title={contract.tenantName}
-            subtitle={joinDetails(
-              formatIdentifier(formatContractNumber(contract.number)),
-              contract.buildingName,
-              contract.unitCode && formatIdentifier(contract.unitCode),
-            )}
+            subtitle={formatContractLabel(formatter, contract)}
             trailing={<ContractStatusChip status={contract.status} />}
             onPress={() => router.push(`/contracts/${contract.id}`)}
           />

@@ -7,7 +7,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
   EmptyState,
   FilterChips,
-  NoAccessState,
   Notice,
   QueryContent,
   ScrollContent,
@@ -15,6 +14,7 @@ import {
   SectionHeader,
   StackScreen,
 } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { spacing } from '@/lib/theme';
 import { type SearchResults, useSearchRecordsQuery } from '@/store/api';
 
@@ -60,11 +60,7 @@ export function SearchScreen() {
   }
 
   if (groups.length === 0) {
-    return (
-      <StackScreen title={t('search.title')}>
-        <NoAccessState />
-      </StackScreen>
-    );
+    return <NoAccessScreen title={t('search.title')} />;
   }
 
   return (

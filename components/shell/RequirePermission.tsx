@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NoAccessState, StackScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { usePermission } from '@/hooks/usePermission';
 import type { PermissionScreen, ScreenPermission } from '@/lib/permissions';
 
@@ -15,9 +15,5 @@ interface RequirePermissionProps {
 /** Guards a form's route, which a link can open although its button is hidden. */
 export function RequirePermission({ screen, action, title, children }: RequirePermissionProps) {
   if (usePermission(screen)[action]) return children;
-  return (
-    <StackScreen title={title}>
-      <NoAccessState />
-    </StackScreen>
-  );
+  return <NoAccessScreen title={title} />;
 }

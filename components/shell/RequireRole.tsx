@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NoAccessState, StackScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import type { OwnMembership } from '@/store/api';
 
@@ -14,9 +14,5 @@ interface RequireRoleProps {
 /** Guards a route that depends on the role and not on the permission matrix. */
 export function RequireRole({ roles, title, children }: RequireRoleProps) {
   if (roles.includes(useActiveCompany().membership.role)) return children;
-  return (
-    <StackScreen title={title}>
-      <NoAccessState />
-    </StackScreen>
-  );
+  return <NoAccessScreen title={title} />;
 }

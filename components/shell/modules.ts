@@ -48,7 +48,7 @@ const MODULES: AppModule[] = [
   { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart-outline', tone: 'success', group: 'work', screen: ['accounting', 'payments'] },
   { name: 'parties', labelKey: 'parties.title', icon: 'people-outline', tone: 'accent', group: 'work', screen: 'parties' },
 
-  { name: 'imports/new', labelKey: 'imports.screenTitle', icon: 'download-outline', tone: 'success', group: 'company', screen: ['contracts', 'properties', 'cheques', 'accounting'], action: 'canCreate' },
+  { name: 'imports/new', labelKey: 'imports.title', icon: 'download-outline', tone: 'success', group: 'company', screen: ['contracts', 'properties', 'cheques', 'accounting'], action: 'canCreate' },
   { name: 'team', labelKey: 'team.title', icon: 'people-circle-outline', tone: 'accent', group: 'company', roles: ['owner', 'admin'] },
   { name: 'company-settings', labelKey: 'companySettings.title', icon: 'options-outline', tone: 'info', group: 'company', roles: ['owner', 'admin'] },
   { name: 'audit-log', labelKey: 'audit.title', icon: 'time-outline', tone: 'neutral', group: 'company', screen: 'audit' },

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Tone } from '@/lib/theme';
 import type { MembershipResponse } from '@/store/api';
 
-export type MemberStatus = MembershipResponse['status'] | 'unverified';
+type MemberStatus = MembershipResponse['status'] | 'unverified';
 
 export const STATUS_TONES: Record<MemberStatus, Tone> = {
   active: 'success',

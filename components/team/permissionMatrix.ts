@@ -5,7 +5,7 @@ import type { ScreenPermission } from '@/store/api';
 
 export const ACTION_NAMES = ['canView', 'canCreate', 'canEdit', 'canDelete'] as const;
 
-export type ActionName = (typeof ACTION_NAMES)[number];
+type ActionName = (typeof ACTION_NAMES)[number];
 
 /** Nobody creates, edits or deletes audit events. */
 export function listActions({ screen }: ScreenPermission): readonly ActionName[] {

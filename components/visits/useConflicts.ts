@@ -25,7 +25,7 @@ export function useConflicts(visitId: string, start: string | undefined) {
       message: t('visits.conflict.message', {
         name,
         time,
-        place: formatLocation(formatter, conflict),
+        location: formatLocation(formatter, conflict),
       }),
     };
   };

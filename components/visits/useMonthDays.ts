@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useActiveCompany } from '@/hooks/useActiveCompany';
-import { addCalendarDays, addCalendarMonths, countDaysBetween, getWeekday } from '@/lib/dates';
+import { addCalendarDays, countDaysBetween, getEndDate, getWeekday } from '@/lib/dates';
 import { useFormatter } from '@/lib/format';
 import { useListHolidaysQuery } from '@/store/api';
 
@@ -17,7 +17,7 @@ export function useMonthDays(month: string) {
   const { getLocalizedName } = useFormatter();
   const { weekendDays } = useActiveCompany().company;
   const dateFrom = `${month}-01`;
-  const dateTo = addCalendarDays(addCalendarMonths(dateFrom, 1), -1);
+  const dateTo = getEndDate(dateFrom, 1);
   const holidayQuery = useListHolidaysQuery({ dateFrom, dateTo });
   const holidays = (holidayQuery.currentData?.items ?? []).map((holiday) => ({
     ...holiday,

@@ -60,7 +60,7 @@ export function useVisitActions(visit: VisitDetail) {
       runAction({
         confirmation: {
           title: t('visits.complete.title'),
-          message: t('visits.complete.message', { place: formatLocation(formatter, visit) }),
+          message: t('visits.complete.message', { location: formatLocation(formatter, visit) }),
           confirmLabel: t('visits.complete.action'),
         },
         request: () => completeVisit({ id }).unwrap(),

@@ -17,9 +17,23 @@ export interface ApiError {
   params: Record<string, unknown>;
 }
 
+export function createApiError(code: string, status = 0): ApiError {
+  return { status, code, fields: [], params: {} };
+}
+
+/** Reads the error in the text `body` of a response that did not come through axios. */
+export function parseApiError(status: number, body: string): ApiError {
+  try {
+    return { ...createApiError('server_error', status), ...JSON.parse(body) };
+  } catch {
+    // A proxy answers in HTML.
+    return createApiError(status === 413 ? 'payload_too_large' : 'server_error', status);
+  }
+}
+
 export function toApiError(error: unknown): ApiError {
   const response = isAxiosError<Partial<ApiError> | undefined>(error) ? error.response : undefined;
-  if (!response) return { status: 0, code: 'network_error', fields: [], params: {} };
+  if (!response) return createApiError('network_error');
 
   const { code = 'server_error', fields = [], params = {} } = response.data ?? {};
   return { status: response.status, code, fields, params };

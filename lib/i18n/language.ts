@@ -1,6 +1,8 @@
 import { getLocales } from 'expo-localization';
 
-export type Language = 'ar' | 'en';
+export const LANGUAGES = ['ar', 'en'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', en: 'English' };

@@ -27,7 +27,7 @@ function isCacheable({ method = 'GET', url, params, responseType }: ApiRequest):
   return method === 'GET' && !responseType && !params?.search && !UNCACHED_PATH.test(url);
 }
 
-/** Stores each response, and answers with it when the phone is offline or the server is silent. */
+/** Stores each response, and answers with it when the phone is offline or the server unreachable. */
 export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   request,
   queryApi,
@@ -45,10 +45,10 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
   };
 
   const hasData = () => getState().api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
-  const isServerSilent = () => getState().connectivity.savedAt !== null;
+  const isServerUnreachable = () => getState().connectivity.savedAt !== null;
 
   // With a signal too weak to carry data, each screen would otherwise wait for its own timeout.
-  const prefersCache = !getState().connectivity.isOnline || (isServerSilent() && !hasData());
+  const prefersCache = !getState().connectivity.isOnline || (isServerUnreachable() && !hasData());
   const cachedResult = prefersCache && (await readCachedResult());
   if (cachedResult) return cachedResult;
 
@@ -61,7 +61,7 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
     void deleteResponse(requestKey);
   } else if (UNREACHABLE_STATUSES.includes(result.error.status) && !queryApi.signal.aborted) {
     // A query that has the server's data keeps it, and its screen shows the retry banner.
-    if (!hasData() || isServerSilent()) return (await readCachedResult()) ?? result;
+    if (!hasData() || isServerUnreachable()) return (await readCachedResult()) ?? result;
   }
   return result;
 };

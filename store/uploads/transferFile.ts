@@ -1,4 +1,4 @@
-import type { ApiError } from '@/lib/http/apiError';
+import { createApiError, parseApiError } from '@/lib/http/apiError';
 import { getUploadName } from '@/lib/uploads/files';
 import { startIdleTimeout } from '@/lib/uploads/idleTimeout';
 import type { AppThunk } from '@/store';
@@ -18,19 +18,6 @@ import {
 const PROGRESS_STEP_COUNT = 50;
 /** An earlier attempt stored the file, with other bytes if the photo was resized again since. */
 const ALREADY_STORED_CODES = ['duplicate_record', 'idempotency_key_reused'];
-
-export function createError(code: string, status = 0): ApiError {
-  return { status, code, fields: [], params: {} };
-}
-
-export function parseError(status: number, body: string): ApiError {
-  try {
-    return { ...createError('server_error', status), ...JSON.parse(body) };
-  } catch {
-    // A proxy answers in HTML.
-    return createError(status === 413 ? 'payload_too_large' : 'server_error', status);
-  }
-}
 
 function buildFields(batch: UploadBatch, file: UploadFile): Record<string, string> {
   return {
@@ -84,13 +71,13 @@ export const transferFile =
       // Only 201 counts: a hotel's sign-in page also answers 200.
       if (status === 201) return dispatch(recordUpload(id, JSON.parse(body)));
 
-      const error = parseError(status, body);
+      const error = parseApiError(status, body);
       if (ALREADY_STORED_CODES.includes(error.code)) dispatch(recordUpload(id));
       else if (error.code === 'unauthenticated') dispatch(signedOut());
       else dispatch(fileChanged({ id, status: 'failed', error }));
     } catch {
       if (signal.aborted) return;
-      dispatch(fileChanged({ id, status: 'failed', error: createError('network_error') }));
+      dispatch(fileChanged({ id, status: 'failed', error: createApiError('network_error') }));
     } finally {
       idleTimeout.cancel();
       controller.abort();

@@ -2,9 +2,10 @@
 import type { Persistor } from 'redux-persist';
 
 import type { DeviceServices } from '@/lib/device';
+import { createApiError } from '@/lib/http/apiError';
 import type { AppStore, RootState } from '@/store';
 
-import { createError, transferFile } from './transferFile';
+import { transferFile } from './transferFile';
 import {
   fileChanged,
   finishedBatchesCleared,
@@ -63,7 +64,9 @@ export function startUploadQueue(
     isStoring = false;
     if (isStopped) return;
     if (!isStored) {
-      store.dispatch(fileChanged({ id, status: 'failed', error: createError('file_unreadable') }));
+      store.dispatch(
+        fileChanged({ id, status: 'failed', error: createApiError('file_unreadable') }),
+      );
       return;
     }
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addCalendarDays, addCalendarMonths, getWeekday } from '@/lib/dates';
+import { addCalendarDays, addCalendarMonths, getMonthStart, getWeekday } from '@/lib/dates';
 import { createFormatter } from '@/lib/format';
 import { press } from '@/tests/support/interactions';
 
@@ -11,7 +11,7 @@ import { createUnit } from './support/units';
 const { formatLongDate } = createFormatter({ language: 'en' });
 
 function getFirstMondayOfNextMonth(today: string): string {
-  const firstDate = addCalendarMonths(`${today.slice(0, 7)}-01`, 1);
+  const firstDate = addCalendarMonths(getMonthStart(today), 1);
   return addCalendarDays(firstDate, (8 - getWeekday(firstDate)) % 7);
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ImportFlow } from '@/components/imports/ImportFlow';
 import { usePermittedImportKinds } from '@/components/imports/useImportAction';
-import { NoAccessState, StackScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 
 export default function ImportScreen() {
   const { t } = useTranslation();
@@ -14,8 +14,6 @@ export default function ImportScreen() {
   return selectedOption ? (
     <ImportFlow options={options} selectedOption={selectedOption} />
   ) : (
-    <StackScreen title={t('imports.screenTitle')}>
-      <NoAccessState />
-    </StackScreen>
+    <NoAccessScreen title={t('imports.title')} />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { InitialTargetLoader } from '@/components/requests/InitialTargetLoader';
 import { RequestForm } from '@/components/requests/RequestForm';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
-import { NoAccessState, StackScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 
 export default function NewRequestScreen() {
   const { t } = useTranslation();
@@ -11,11 +11,7 @@ export default function NewRequestScreen() {
   const title = t('requests.new');
 
   if (!canCreateRequest) {
-    return (
-      <StackScreen title={title}>
-        <NoAccessState />
-      </StackScreen>
-    );
+    return <NoAccessScreen title={title} />;
   }
   return (
     <InitialTargetLoader title={title}>

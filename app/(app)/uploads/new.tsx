@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAttachmentAccess } from '@/components/attachments/useAttachmentAccess';
-import { NoAccessState, StackScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { UploadForm } from '@/components/uploads/UploadForm';
 import type { AttachmentParent } from '@/store/uploads/uploadsSlice';
 
@@ -14,8 +14,6 @@ export default function NewUploadScreen() {
   return canUpload ? (
     <UploadForm parentType={parentType} parentId={parentId} />
   ) : (
-    <StackScreen title={t('attachments.upload.title')}>
-      <NoAccessState />
-    </StackScreen>
+    <NoAccessScreen title={t('attachments.upload.title')} />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InitialTargetLoader } from '@/components/requests/InitialTargetLoader';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
-import { NoAccessState, StackScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { RequestVisitForm } from '@/components/visits/RequestVisitForm';
 import { VisitForm } from '@/components/visits/VisitForm';
 
@@ -14,11 +14,7 @@ export default function NewVisitScreen() {
   const title = t('visits.new');
 
   if (!canBookVisit) {
-    return (
-      <StackScreen title={title}>
-        <NoAccessState />
-      </StackScreen>
-    );
+    return <NoAccessScreen title={title} />;
   }
   if (requestId) return <RequestVisitForm requestId={requestId} />;
   return (

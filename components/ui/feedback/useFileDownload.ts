@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 
 import { useJobProgress } from '@/hooks/useJobProgress';
 import { useDeviceServices } from '@/lib/device';
 import { getErrorMessage, isApiError } from '@/lib/http/apiError';
 import { requestFile } from '@/lib/http/fileRequest';
-import type { RootState } from '@/store';
 import { getRequestHeaders } from '@/store/api/baseQuery';
+import { useAppStore } from '@/store/hooks';
 
 import { useSnackbar } from './SnackbarProvider';
 
@@ -17,7 +16,7 @@ const JOB_FILE_TIMEOUT_MS = 120_000;
 /** Downloads a file from the API, waiting for its job if it has one, and opens the share sheet. */
 export function useFileDownload() {
   const { t } = useTranslation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const services = useDeviceServices();
   const { showError } = useSnackbar();
   const { waitForJob, stopWaiting, progressPercent } = useJobProgress();

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { getEndDate } from '@/components/contracts/contractTerm';
-import { addCalendarDays, addCalendarMonths, getToday, toTimestamp } from '@/lib/dates';
+import { addCalendarDays, addCalendarMonths, getEndDate, getToday, toTimestamp } from '@/lib/dates';
 import type { Language } from '@/lib/i18n/language';
 
 const KUWAIT_OFFSET_MINUTES = 180;

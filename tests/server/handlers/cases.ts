@@ -36,7 +36,7 @@ export const hearings = createCollection<HearingResponse>(() => ({
   version: 1,
 }));
 
-export const timelineItems = createCollection<CaseTimelineItem>(() => ({
+const timelineItems = createCollection<CaseTimelineItem>(() => ({
   kind: 'note',
   at: CREATED_AT,
   status: null,

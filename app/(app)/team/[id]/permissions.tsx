@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PermissionsForm } from '@/components/team/PermissionsForm';
-import { NoAccessState, QueryScreen, StackScreen } from '@/components/ui';
+import { QueryScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { useGetMembershipQuery, useGetPermissionMatrixQuery } from '@/store/api';
 
 export default function PermissionsScreen() {
@@ -20,9 +21,7 @@ export default function PermissionsScreen() {
             {({ items }) => <PermissionsForm member={member} matrix={items} />}
           </QueryScreen>
         ) : (
-          <StackScreen title={title}>
-            <NoAccessState />
-          </StackScreen>
+          <NoAccessScreen title={title} />
         )
       }
     </QueryScreen>

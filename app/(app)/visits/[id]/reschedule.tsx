@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
-import { NoAccessState, QueryScreen, StackScreen } from '@/components/ui';
+import { QueryScreen } from '@/components/ui';
+import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { RescheduleForm } from '@/components/visits/RescheduleForm';
 import { useGetVisitQuery } from '@/store/api';
 
@@ -14,11 +15,7 @@ export default function RescheduleVisitScreen() {
   const title = t('visits.reschedule.title');
 
   if (!canSupervise) {
-    return (
-      <StackScreen title={title}>
-        <NoAccessState />
-      </StackScreen>
-    );
+    return <NoAccessScreen title={title} />;
   }
   return (
     <QueryScreen title={title} query={query}>
