@@ -30,7 +30,7 @@ export function BatchClearingSheet({
 
   async function submitClearing({ date }: z.output<typeof schema>) {
     await clearCheques({ batchClearingInput: { chequeIds, date } }).unwrap();
-    showSuccess(t('cheques.batchClearing.success'));
+    showSuccess(t(`cheques.batchClearing.success.${direction}`));
     onClose();
     goBack();
   }
@@ -43,7 +43,7 @@ export function BatchClearingSheet({
       onSubmit={submitClearing}
       onClose={onClose}
     >
-      <Notice message={t('cheques.batchClearing.message', { cheques, amount })} />
+      <Notice message={t(`cheques.batchClearing.message.${direction}`, { cheques, amount })} />
       <DateField
         control={form.control}
         name="date"

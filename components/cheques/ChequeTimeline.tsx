@@ -44,6 +44,7 @@ export function ChequeTimeline({ cheque }: { cheque: ChequeResponse }) {
   const { formatDate, formatName } = useFormatter();
   const { company } = useActiveCompany();
   const createdDate = splitTimestamp(cheque.createdAt, company.utcOffsetMinutes).date;
+  const clearedKey = cheque.direction === 'out' ? 'clearedOutward' : 'cleared';
   const isOpen = cheque.status === 'pending' || cheque.status === 'deposited';
   const steps = listSteps(cheque, createdDate).filter(
     ({ status, date }) => date || (isOpen && (status === 'deposited' || status === 'cleared')),
@@ -57,7 +58,7 @@ export function ChequeTimeline({ cheque }: { cheque: ChequeResponse }) {
             key={status}
             icon={date ? icon : 'ellipse-outline'}
             tone={date ? CHEQUE_STATUS_TONES[status] : 'neutral'}
-            title={t(`cheques.timeline.${status}`)}
+            title={t(`cheques.timeline.${status === 'cleared' ? clearedKey : status}`)}
             caption={date ? formatDate(date) : t('cheques.timeline.notYet')}
             isLast={index === steps.length - 1}
           >

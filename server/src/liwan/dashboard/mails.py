@@ -20,8 +20,8 @@ BALANCE_OWED = Text("Owes {amount}", "عليه {amount}")
 BALANCE_IN_CREDIT = Text("In credit {amount}", "له {amount}")
 GROUP_TITLES: dict[ActionKind, Text] = {
     "bounced_cheque": Text("Bounced cheques ({count})", "شيكات مرتجعة ({count})"),
-    "cheque_to_deposit": Text("Cheques to deposit ({count})", "شيكات للإيداع ({count})"),
-    "hearing": Text("Coming hearings ({count})", "جلسات قادمة ({count})"),
+    "cheque_to_deposit": Text("Cheques to deposit ({count})", "شيكات بانتظار الإيداع ({count})"),
+    "hearing": Text("Upcoming hearings ({count})", "جلسات قادمة ({count})"),
     "visit_to_confirm": Text("Visits to confirm ({count})", "زيارات بانتظار التأكيد ({count})"),
     "arrears": Text("Overdue rent ({count})", "إيجارات متأخرة ({count})"),
     "ending_lease": Text("Leases ending soon ({count})", "عقود تنتهي قريبًا ({count})"),

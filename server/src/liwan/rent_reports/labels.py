@@ -6,7 +6,7 @@ AGEING = Text("Ageing of arrears", "أعمار الذمم المتأخرة")
 RENT_ROLL = Text("Rent roll", "كشف الإيجارات")
 TENANT_STATEMENT = Text("Tenant statement", "كشف حساب مستأجر")
 CHEQUES_ON_HAND = {
-    "in": Text("Cheques on hand", "الشيكات في الحافظة"),
+    "in": Text("Cheques on hand", "الشيكات في الخزينة"),
     "out": Text("Outstanding outward cheques", "الشيكات الصادرة غير المقدّمة"),
 }
 
@@ -42,14 +42,14 @@ EVENT_KINDS: dict[EventKind, Text] = {
     "rent": Text("Rent due", "إيجار مستحق"),
     "fee": Text("Fee", "رسوم"),
     "adjustment": Text("Termination adjustment", "تسوية الفسخ"),
-    "rent_receipt": Text("Payment", "دفعة"),
-    "deposit_receipt": Text("Deposit received", "استلام التأمين"),
-    "deposit_applied": Text("Deposit applied", "خصم من التأمين"),
+    "rent_receipt": Text("Payment", "دفعة مسددة"),
+    "deposit_receipt": Text("Deposit received", "قبض تأمين"),
+    "deposit_applied": Text("Deposit applied", "تسوية التأمين"),
     "deposit_moved_out": Text("Deposit moved to the renewal", "نقل التأمين إلى عقد التجديد"),
     "deposit_moved_in": Text("Deposit from the previous lease", "تأمين منقول من العقد السابق"),
-    "refund": Text("Refund", "مبلغ مسترد"),
+    "refund": Text("Refund", "مبلغ مردود"),
     "write_off": Text("Debt written off", "شطب دين"),
-    "write_off_reversal": Text("Write-off reversed", "عكس شطب الدين"),
+    "write_off_reversal": Text("Write-off reversed", "عكس شطب دين"),
 }
 PAYMENT_METHODS: dict[PaymentMethod, Text] = {
     "cash": Text("cash", "نقدًا"),
