@@ -37,7 +37,7 @@ export function CaseLinks({ legalCase }: { legalCase: CaseResponse }) {
       {chequeNumber !== null && (
         <ListRow
           icon="wallet-outline"
-          title={t('cases.chequePrefill.title', { number: chequeNumber })}
+          title={t('cheques.name', { number: chequeNumber })}
           onPress={canViewCheque ? () => router.push(`/cheques/${legalCase.chequeId}`) : undefined}
         />
       )}

@@ -47,7 +47,10 @@ export function useImport(kind: ImportKind) {
   }
 
   async function chooseFile() {
-    const [file] = await mediaPicker.pickSpreadsheet();
+    const [file] = await mediaPicker.pickSpreadsheet().catch(() => {
+      setErrorMessage(t('reports.export.openFailed'));
+      return [];
+    });
     if (!file) return;
     setCheckedFile(undefined);
     if (file.size > MAX_FILE_MEGABYTES * MEGABYTE) {

@@ -99,6 +99,14 @@ describe('case form', () => {
     ]);
   });
 
+  it('prefills an Arabic title without direction marks', async () => {
+    const cheque = cheques.add({ number: '004127' });
+
+    await renderScreen(`/cases/new?chequeId=${cheque.id}`, { language: 'ar' });
+
+    expect(await screen.findByDisplayValue('شيك رقم 004127')).toBeVisible();
+  });
+
   it('prefills no link that the user cannot view', async () => {
     setMemberAccess({ cases: 'edit', cheques: 'view' });
     await renderScreen(`/cases/new?chequeId=${cheques.add(BOUNCED_CHEQUE).id}`);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { failNextRequest, recordRequests } from '@/tests/server';
+import { failNextRequest, getLastParams, recordRequests } from '@/tests/server';
 import { cheques, dueGroupTotals } from '@/tests/server/handlers/cheques';
 import { setMemberAccess } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
@@ -21,9 +21,6 @@ const BOUNCED_RENT = {
   contractNumber: 42,
   unitCode: '504',
 } as const;
-
-const getLastQuery = (requests: Request[]) =>
-  Object.fromEntries(new URL(requests.at(-1).url).searchParams);
 
 describe('cheque list', () => {
   it('offers to create the first cheque', async () => {
@@ -66,7 +63,7 @@ describe('cheque list', () => {
     await renderScreen('/cheques?state=needs_action');
 
     await screen.findByRole('button', { name: 'Needs action' });
-    await waitFor(() => expect(getLastQuery(requests)).toMatchObject({ state: 'needs_action' }));
+    await waitFor(() => expect(getLastParams(requests)).toMatchObject({ state: 'needs_action' }));
   });
 
   it('replaces the filter of a link with the chosen status and bank', async () => {
@@ -79,8 +76,8 @@ describe('cheque list', () => {
     await pressChip('Burgan');
     await press('Show cheques');
 
-    const expectedQuery = { direction: 'in', status: 'cleared', bank: 'Burgan', order: 'desc' };
-    await waitFor(() => expect(getLastQuery(requests)).toEqual(expectedQuery));
+    const expectedParams = { direction: 'in', status: 'cleared', bank: 'Burgan', order: 'desc' };
+    await waitFor(() => expect(getLastParams(requests)).toEqual(expectedParams));
   });
 });
 

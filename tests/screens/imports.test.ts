@@ -85,6 +85,18 @@ describe('import', () => {
     expect(await screen.findByText(/larger than 10 MB/)).toBeVisible();
   });
 
+  it('reports a file that the picker cannot open', async () => {
+    const mediaPicker = {
+      ...createFakeMediaPicker(),
+      pickSpreadsheet: () => Promise.reject(new Error('EIO')),
+    };
+    await renderScreen('/imports/new', { services: { mediaPicker } });
+
+    await press('Choose file');
+
+    expect(await screen.findByText(/The file could not be opened/)).toBeVisible();
+  });
+
   it('shows no access to a member who can create nothing', async () => {
     setMemberAccess({ contracts: 'view' });
 

@@ -97,13 +97,29 @@ it('reconnects after the connection drops', async () => {
   await waitFor(() => expect(sockets).toHaveLength(2));
 });
 
-it('disconnects in the background, and refetches in the foreground', async () => {
+it('disconnects in the background', async () => {
+  const [socket] = await openPartyList();
+
+  await setAppState('background');
+
+  expect(socket.isClosed).toBe(true);
+});
+
+it('reconnects in the foreground', async () => {
   const sockets = await openPartyList();
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+it('refetches in the foreground', async () => {
+  await openPartyList();
   await setAppState('background');
   parties.add({ name: 'Noor Clinic' });
 
   await setAppState('active');
 
   expect(await screen.findByText('Noor Clinic')).toBeVisible();
-  expect(sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
 });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
-import { failNextRequest, recordRequests, server } from '@/tests/server';
+import { failNextRequest, getLastParams, recordRequests, server } from '@/tests/server';
 import { jobs } from '@/tests/server/handlers/jobs';
 import { accounts } from '@/tests/server/handlers/ledger';
 import { buildings } from '@/tests/server/handlers/properties';
@@ -11,10 +11,6 @@ import { renderScreen } from '@/tests/server/renderScreen';
 import { pickDateTime, pickRecord, press, pressChip } from '@/tests/support/interactions';
 
 const MARCH = 'dateFrom=2026-03-01&dateTo=2026-03-31';
-
-function getLastParams(requests: Request[]) {
-  return Object.fromEntries(new URL(requests.at(-1).url).searchParams);
-}
 
 describe('reports', () => {
   it('hides the accounting reports from a member without that permission', async () => {

@@ -80,11 +80,19 @@ it('sends three files at a time', async () => {
   expect(screen.getAllByRole('button', { name: /, uploading$/ })).toHaveLength(3);
 });
 
-it('finishes the other files when one fails, and retries that one alone', async () => {
+it('finishes the other files when one fails', async () => {
+  failNextRequest('post', '/attachments', 500, 'internal_error');
+
+  await uploadPhotos(4);
+
+  await screen.findByText('3 of 4 uploaded');
+  expect(screen.getByText('1 failed')).toBeVisible();
+});
+
+it('retries only the failed file', async () => {
   failNextRequest('post', '/attachments', 500, 'internal_error');
   await uploadPhotos(4);
   await screen.findByText('3 of 4 uploaded');
-  expect(screen.getByText('1 failed')).toBeVisible();
 
   await press('Retry failed file');
 

@@ -44,3 +44,7 @@ export function recordRequests(method: Method, route: string): Request[] {
   );
   return requests;
 }
+
+export function getLastParams(requests: Request[]) {
+  return Object.fromEntries(new URL(requests.at(-1).url).searchParams);
+}

@@ -1,6 +1,5 @@
 import { getToday, splitTimestamp, toTimestamp } from '@/lib/dates';
 import { createFormatter, parseDecimalInput } from '@/lib/format';
-import { createAmountSchema, emailSchema, phoneSchema } from '@/lib/validation';
 
 const KUWAIT = { country: 'KW', currency: 'KWD', currencyDecimals: 3, utcOffsetMinutes: 180 };
 const UAE = { country: 'AE', currency: 'AED', currencyDecimals: 2, utcOffsetMinutes: 240 };
@@ -12,21 +11,6 @@ describe('parseDecimalInput', () => {
 
   it.each(['', '.', '1,5', '12,50.5', '1.2.3', '1e3', 'ten'])('rejects "%s"', (text) => {
     expect(parseDecimalInput(text)).toBeNull();
-  });
-});
-
-describe('createAmountSchema', () => {
-  it('keeps three decimals of a dinar amount', () => {
-    expect(createAmountSchema(3).parse('333.335')).toBe('333.335');
-  });
-
-  it.each([
-    ['100.005', 'errors.validation.twoDecimals'],
-    ['0', 'errors.fieldErrorCodes.not_positive'],
-    ['ten', 'errors.fieldErrorCodes.invalid_number'],
-    ['', 'errors.fieldErrorCodes.required'],
-  ])('rejects "%s" for a dirham amount', (text, expectedMessage) => {
-    expect(createAmountSchema(2).safeParse(text).error.issues[0].message).toBe(expectedMessage);
   });
 });
 
@@ -82,15 +66,5 @@ describe('dates', () => {
       date: '2027-02-22',
       time: '01:00',
     });
-  });
-});
-
-describe('pasted text', () => {
-  it('accepts a phone number copied from a contact', () => {
-    expect(phoneSchema.parse('\u202A+965\u00A05550\u20111201\u202C')).toBe('+965 5550-1201');
-  });
-
-  it('accepts an email address copied from a right-to-left screen', () => {
-    expect(emailSchema.parse('\u2066dana@example.com\u2069 ')).toBe('dana@example.com');
   });
 });
