@@ -1,5 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
 import time_machine
 
 from tests.support.actor import get_error, get_field_errors
@@ -62,10 +63,11 @@ def test_session_ends_after_thirty_idle_days(owner):
         assert get_error(owner.get("/me")) == (401, "unauthenticated")
 
 
-def test_use_extends_the_session(owner):
+@pytest.mark.parametrize("path", ["/me", "/parties"])
+def test_use_extends_the_session(owner, path):
     now = datetime.now(UTC)
     with time_machine.travel(now + timedelta(days=20)):
-        owner.read("/me")
+        owner.read(path)
 
     with time_machine.travel(now + timedelta(days=40)):
         assert owner.get("/me").status_code == 200

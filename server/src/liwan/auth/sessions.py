@@ -1,7 +1,7 @@
 """Revocable sessions. A token is the signed id of a session row."""
 
 import uuid
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 import jwt
@@ -65,10 +65,20 @@ def decode_session_id(settings: Settings, token: str | None) -> uuid.UUID:
 
 
 async def authenticate_token(
+    session: AsyncSession, settings: Settings, token: str | None
+) -> Row[*tuple[Any, ...]]:
+    """Return the `SELECT_SESSION` row of a live session, and extend the session."""
+    row = await fetch_live_session(session, settings, token, SELECT_SESSION)
+    if is_extension_due(row.last_used_at):
+        await extend_session(session, row.session_id)
+    return row
+
+
+async def fetch_live_session(
     session: AsyncSession,
     settings: Settings,
     token: str | None,
-    statement: Select[*tuple[Any, ...]] = SELECT_SESSION,
+    statement: Select[*tuple[Any, ...]],
     **parameters: object,
 ) -> Row[*tuple[Any, ...]]:
     """Return the row of `statement`, which is or extends `SELECT_SESSION`, for a live session."""
@@ -76,15 +86,21 @@ async def authenticate_token(
     connection = await session.connection()
     result = await connection.execute(statement, {"session_id": session_id, **parameters})
     row = result.one_or_none()
-    now = get_current_time()
-    if row is None or now - row.last_used_at > SESSION_IDLE_TIMEOUT:
+    if row is None or get_current_time() - row.last_used_at > SESSION_IDLE_TIMEOUT:
         raise ApiError("unauthenticated", "the session has ended")
-    if now - row.last_used_at > LAST_USED_RESOLUTION:
-        # SKIP LOCKED keeps parallel requests of one session from waiting for each other.
-        unlocked_id = (
-            select(UserSession.id).filter_by(id=session_id).with_for_update(skip_locked=True)
-        )
-        await connection.execute(
-            update(UserSession).where(UserSession.id.in_(unlocked_id)).values(last_used_at=now)
-        )
     return row
+
+
+def is_extension_due(last_used_at: datetime) -> bool:
+    return get_current_time() - last_used_at > LAST_USED_RESOLUTION
+
+
+async def extend_session(session: AsyncSession, session_id: uuid.UUID) -> None:
+    # SKIP LOCKED keeps parallel requests of one session from waiting for each other.
+    unlocked_id = select(UserSession.id).filter_by(id=session_id).with_for_update(skip_locked=True)
+    connection = await session.connection()
+    await connection.execute(
+        update(UserSession)
+        .where(UserSession.id.in_(unlocked_id))
+        .values(last_used_at=get_current_time())
+    )

@@ -6,16 +6,21 @@ from contextlib import asynccontextmanager
 from dataclasses import fields
 from typing import Any
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Text, bindparam, cast, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.auth.models import User
-from liwan.auth.sessions import SELECT_SESSION, authenticate_token
+from liwan.auth.sessions import SELECT_SESSION, extend_session, fetch_live_session, is_extension_due
 from liwan.companies.members import GRANTED_ACTIONS, REQUIRES_EMAIL_VERIFICATION, build_member
 from liwan.companies.models import Company, Membership
 from liwan.core.context import CompanyContext, CompanyProfile
 from liwan.core.countries import Locale
-from liwan.core.database import Source
+from liwan.core.database import (
+    APPLICATION_ROLE,
+    Source,
+    build_transaction_settings,
+    configure_transaction,
+)
 from liwan.core.errors import ApiError
 from liwan.core.permissions import Member
 from liwan.core.runtime import Runtime
@@ -38,9 +43,17 @@ IS_ACTIVE_MEMBERSHIP = (
     & (Membership.status == "active")
 )
 
-# One query authenticates and authorizes a request.
+# Without an active membership the company is unset, and row-level security admits no row.
+MEMBERSHIP_SETTINGS = build_transaction_settings(
+    role=literal(APPLICATION_ROLE),
+    company_id=cast(Membership.company_id, Text),
+    user_id=cast(User.id, Text),
+    source=bindparam("source"),
+)
+
+# One query authenticates a request, authorizes it and restricts its transaction to the company.
 SELECT_SESSION_ACCESS = (
-    SELECT_SESSION.add_columns(*ACCESS_COLUMNS)
+    SELECT_SESSION.add_columns(*ACCESS_COLUMNS, MEMBERSHIP_SETTINGS)
     .outerjoin(Membership, IS_ACTIVE_MEMBERSHIP)
     .outerjoin(Company, Company.id == Membership.company_id)
 )
@@ -73,14 +86,24 @@ async def load_token_context(
     source: Source,
     locale: Locale | None = None,
 ) -> CompanyContext:
-    row = await authenticate_token(
-        session, runtime.settings, token, SELECT_SESSION_ACCESS, company_id=company_id
+    row = await fetch_live_session(
+        session,
+        runtime.settings,
+        token,
+        SELECT_SESSION_ACCESS,
+        company_id=company_id,
+        source=source,
     )
     company, member = authorize_member(company_id, row)
     context = CompanyContext(
         runtime, session, company, row.user_id, member, source, locale or row.locale
     )
-    await context.activate()
+    context.activate_currency()
+    if is_extension_due(row.last_used_at):
+        # Only the login role may write sessions.
+        await configure_transaction(session, company_id=None, user_id=row.user_id, source=source)
+        await extend_session(session, row.session_id)
+        await context.activate()
     return context
 
 

@@ -53,10 +53,13 @@ class CompanyContext:
 
     async def activate(self) -> None:
         """Restrict the transaction to the company, and use its currency for amounts."""
-        currency_decimals.set(DECIMALS_BY_CURRENCY[self.company.currency])
+        self.activate_currency()
         await configure_transaction(
             self.session, company_id=self.company.id, user_id=self.user_id, source=self.source
         )
+
+    def activate_currency(self) -> None:
+        currency_decimals.set(DECIMALS_BY_CURRENCY[self.company.currency])
 
     @property
     def is_customer(self) -> bool:

@@ -1,9 +1,9 @@
 """The database engine, and the transaction settings that policies and triggers read."""
 
 import uuid
-from typing import Literal
+from typing import Any, Literal
 
-from sqlalchemy import URL, make_url, text
+from sqlalchemy import URL, ColumnElement, bindparam, func, literal_column, make_url, select, true
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from liwan.core.settings import Settings
@@ -15,9 +15,34 @@ APPLICATION_ROLE = "liwan_app"
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 
-CONFIGURE_TRANSACTION = text(
-    "SELECT set_config('role', :role, true), set_config('liwan.company_id', :company_id, true), "
-    "set_config('liwan.user_id', :user_id, true), set_config('liwan.source', :source, true)"
+
+def build_transaction_settings(
+    *, role: Any, company_id: Any, user_id: Any, source: Any
+) -> ColumnElement[str]:
+    """Build a column that applies the arguments, all SQL text, until the transaction ends.
+
+    The role restricts the later statements, and not the one that selects the column.
+    """
+    values_by_name = {
+        "role": role,
+        "liwan.company_id": company_id,
+        "liwan.user_id": user_id,
+        "liwan.source": source,
+    }
+    calls = (
+        func.set_config(literal_column(f"'{name}'"), value, true())
+        for name, value in values_by_name.items()
+    )
+    return func.concat(*calls).label("transaction_settings")
+
+
+CONFIGURE_TRANSACTION = select(
+    build_transaction_settings(
+        role=bindparam("role"),
+        company_id=bindparam("company_id"),
+        user_id=bindparam("user_id"),
+        source=bindparam("source"),
+    )
 )
 
 
