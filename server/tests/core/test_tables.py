@@ -12,12 +12,15 @@ from tests.support.factories import create_party
 UNAUDITED_TABLES = {
     "account_totals",
     "audit_events",
+    "cheque_totals",
     "counters",
     "daily_task_runs",
     "jobs",
     "late_payments",
     "lease_balances",
+    "lease_totals",
     "monthly_collections",
+    "unit_totals",
     "unpaid_items",
 }
 

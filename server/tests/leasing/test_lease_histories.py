@@ -27,6 +27,7 @@ from tests.support.rent import (
     read_account,
     read_ledger_balances,
 )
+from tests.support.summaries import read_summaries, recompute_summaries
 
 AMOUNTS = st.decimals("0.01", "9000", places=2).map(str)
 INDEXES = st.integers(0, 11)
@@ -219,6 +220,11 @@ class LeaseMachine(RuleBasedStateMachine):
             figures = [Decimal(account[n]) for n in ("balance", "overdueAmount", "depositHeld")]
             assert stored_figures[lease["id"]] == figures
             assert Decimal(account["depositHeld"]) >= 0
+
+    @invariant()
+    def check_summaries(self):
+        arguments = (self.server.database, self.owner.company_id)
+        assert read_summaries(*arguments) == recompute_summaries(*arguments)
 
     @invariant()
     def check_past_ageing(self):

@@ -41,3 +41,22 @@ def test_totals_count_the_leased_units_and_their_rent(owner, lease):
 
     assert (totals["unitCount"], totals["leasedUnitCount"]) == (3, 2)
     assert totals["monthlyRent"] == "650.000"
+
+
+def test_totals_of_a_building_leave_out_the_other_buildings(owner, lease):
+    create_lease(owner, amount="600", startDate="2027-04-01", endDate="2027-06-30")
+
+    totals = owner.read("/reports/rent-roll/totals", buildingId=lease["buildingId"])
+
+    assert (totals["unitCount"], totals["leasedUnitCount"]) == (1, 1)
+    assert totals["monthlyRent"] == "450.000"
+
+
+def test_totals_count_a_lease_until_the_day_before_its_termination(owner, lease):
+    owner.create(f"/contracts/{lease['id']}/terminate", {"terminationDate": "2027-04-10"})
+
+    totals = [
+        owner.read("/reports/rent-roll/totals", dateTo=day) for day in ("2027-04-09", "2027-04-10")
+    ]
+
+    assert [total["monthlyRent"] for total in totals] == ["450.000", "0.000"]

@@ -3,7 +3,7 @@ from datetime import date
 from decimal import Decimal
 from typing import Literal
 
-from sqlalchemy import CheckConstraint, FetchedValue, Index, Text, text
+from sqlalchemy import CheckConstraint, FetchedValue, Index, Numeric, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.models import (
@@ -14,6 +14,7 @@ from liwan.core.models import (
     build_reference,
     build_search_index,
 )
+from liwan.core.summaries import SummaryRow
 
 ChequeDirection = Literal["in", "out"]
 ChequeStatus = Literal["pending", "deposited", "cleared", "bounced", "cancelled"]
@@ -80,6 +81,12 @@ class Cheque(Versioned, CompanyRecord):
             "contract_id",
             postgresql_where=text(IS_UNRESOLVED_BOUNCE),
         ),
+        Index(
+            "cheques_unresolved_bounces_by_date_index",
+            "company_id",
+            *LIST_ORDER,
+            postgresql_where=text(IS_UNRESOLVED_BOUNCE),
+        ),
         Index(None, "company_id", "number"),
         Index(None, "company_id", "bank"),
         build_reference_index("contract_id"),
@@ -119,6 +126,17 @@ class Cheque(Versioned, CompanyRecord):
     notes: Mapped[str | None]
     # Triggers write it from the number and the party's name.
     search_text: Mapped[str] = mapped_column(Text(collation="C"), FetchedValue(), deferred=True)
+
+
+class ChequeTotal(SummaryRow):
+    __tablename__ = "cheque_totals"
+
+    direction: Mapped[ChequeDirection] = mapped_column(primary_key=True)
+    status: Mapped[ChequeStatus] = mapped_column(primary_key=True)
+    due_date: Mapped[date] = mapped_column(primary_key=True)
+    purpose: Mapped[ChequePurpose] = mapped_column(primary_key=True)
+    cheque_count: Mapped[int]
+    amount: Mapped[Decimal] = mapped_column(Numeric(24, 3))
 
 
 class DepositBatch(CompanyRecord):

@@ -2,7 +2,6 @@
 
 import uuid
 from datetime import date, timedelta
-from itertools import groupby
 from typing import Any
 
 from sqlalchemy import (
@@ -20,12 +19,11 @@ from liwan.bank_accounts.models import BankAccount
 from liwan.bank_accounts.service import select_account_labels
 from liwan.cheques import conditions
 from liwan.cheques.models import Cheque, DepositBatch
-from liwan.cheques.schemas import ChequeFilter, ChequeQuery, ChequeState, DuplicateQuery
+from liwan.cheques.schemas import ChequeFilter, ChequeQuery, DuplicateQuery
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.errors import NotFoundError
 from liwan.core.models import join_on, select_label
-from liwan.core.money import ZERO
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
@@ -35,7 +33,7 @@ MAX_DUPLICATE_COUNT = 10
 MAX_BANK_COUNT = 200
 
 LIST_ORDER = [Cheque.due_date, Cheque.number, Cheque.id]
-EQUALITY_FILTERS = {"direction", "status", "contract_id", "party_id", "deposit_batch_id"}
+REFERENCE_FILTERS = {"contract_id", "party_id", "deposit_batch_id"}
 
 
 def select_contract_label(column: Any, reference: Any) -> Any:
@@ -99,34 +97,40 @@ SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
 ).where(Cheque.company_id == bindparam("company_id"), Cheque.id == bindparam("cheque_id"))
 
 
-def build_state_condition(state: ChequeState, today: date) -> ColumnElement[bool]:
-    match state:
-        case "open":
-            return conditions.IS_OUTSTANDING
-        case "due_soon":
-            return conditions.build_due_soon_condition(today)
-        case "to_deposit":
-            return conditions.build_to_deposit_condition(today)
-        case "needs_action":
-            return conditions.NEEDS_ACTION
+def list_key_conditions(
+    context: CompanyContext, query: ChequeFilter, source: conditions.ChequeSource
+) -> list[ColumnElement[bool]]:
+    """List the conditions of `query` on the columns that `Cheque` shares with its totals."""
+    filters = [source.company_id == context.company.id]
+    if query.direction:
+        filters.append(source.direction == query.direction)
+    if query.status:
+        filters.append(source.status == query.status)
+    if query.state == "due_soon":
+        filters.append(conditions.build_due_soon_condition(context.today, source))
+    if query.state == "to_deposit":
+        filters.append(conditions.build_to_deposit_condition(context.today, source))
+    if query.due_from:
+        filters.append(source.due_date >= query.due_from)
+    if query.due_to:
+        filters.append(source.due_date <= query.due_to)
+    return filters
 
 
 async def list_filter_conditions(
     context: CompanyContext, query: ChequeFilter
 ) -> list[ColumnElement[bool]]:
-    values = query.model_dump(include=EQUALITY_FILTERS, exclude_none=True)
-    filters = [Cheque.company_id == context.company.id]
-    filters += [getattr(Cheque, name) == value for name, value in values.items()]
+    references = query.model_dump(include=REFERENCE_FILTERS, exclude_none=True)
+    filters = list_key_conditions(context, query, Cheque)
+    filters += [getattr(Cheque, name) == value for name, value in references.items()]
     if query.search:
         filters.append(await resolve_search_condition(context, Cheque, query.search))
-    if query.state:
-        filters.append(build_state_condition(query.state, context.today))
+    if query.state == "open":
+        filters.append(conditions.IS_OUTSTANDING)
+    if query.state == "needs_action":
+        filters.append(conditions.NEEDS_ACTION)
     if query.bank:
         filters.append(Cheque.bank.in_(list_bank_aliases(context.company.country, query.bank)))
-    if query.due_from:
-        filters.append(Cheque.due_date >= query.due_from)
-    if query.due_to:
-        filters.append(Cheque.due_date <= query.due_to)
     return filters
 
 
@@ -158,30 +162,6 @@ async def list_cheques(context: CompanyContext, query: ChequeQuery) -> RowPage:
     for row in page.items:
         row["due_group"] = get_due_group(row["due_date"], context.today, query)
     return page
-
-
-def sum_totals(totals: list[dict[str, Any]]) -> dict[str, Any]:
-    return {
-        "cheque_count": sum(total["cheque_count"] for total in totals),
-        "amount": sum((total["amount"] for total in totals), ZERO),
-    }
-
-
-async def get_cheque_totals(context: CompanyContext, query: ChequeFilter) -> dict[str, Any]:
-    days = await fetch_rows(
-        context.session,
-        select(
-            Cheque.due_date,
-            func.count().label("cheque_count"),
-            func.sum(Cheque.amount).label("amount"),
-        )
-        .where(*await list_filter_conditions(context, query))
-        .group_by(Cheque.due_date)
-        .order_by(Cheque.due_date),
-    )
-    days_by_group = groupby(days, lambda day: get_due_group(day["due_date"], context.today, query))
-    groups = [{"due_group": name, **sum_totals(list(days))} for name, days in days_by_group]
-    return {**sum_totals(groups), "groups": groups}
 
 
 async def get_cheque(context: CompanyContext, cheque_id: uuid.UUID) -> dict[str, Any]:

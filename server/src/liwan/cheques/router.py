@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import Query, Response
 
-from liwan.cheques import bounces, clearing, deposit_batches, queries, service, transitions
+from liwan.cheques import bounces, clearing, deposit_batches, queries, service, totals, transitions
 from liwan.cheques.deposit_slip import DEPOSIT_SLIP, DepositSlipQuery
 from liwan.cheques.schemas import (
     BatchClearingInput,
@@ -49,7 +49,7 @@ async def create_cheque(context: CanCreate, body: ChequeInput) -> object:
 
 @router.get("/totals", response_model=ChequeTotals)
 async def get_cheque_totals(context: CanView, query: Annotated[ChequeFilter, Query()]) -> object:
-    return await queries.get_cheque_totals(context, query)
+    return await totals.get_cheque_totals(context, query)
 
 
 @router.get("/banks", response_model=list[str])

@@ -27,6 +27,7 @@ from liwan.core.models import (
     build_reference,
     build_search_index,
 )
+from liwan.core.summaries import SummaryRow
 
 ContractStatus = Literal["draft", "active", "expired", "terminated"]
 
@@ -82,6 +83,14 @@ class Contract(Versioned, CompanyRecord):
             "building_id",
             "end_date",
             postgresql_include=["start_date"],
+            postgresql_where=text("status = 'active'"),
+        ),
+        Index(
+            "contracts_active_by_unit_index",
+            "company_id",
+            "unit_id",
+            "end_date",
+            postgresql_include=["start_date", "id", "tenant_party_id"],
             postgresql_where=text("status = 'active'"),
         ),
         build_search_index("contracts"),
@@ -148,3 +157,16 @@ class ContractParty(CompanyRecord):
     party_id: Mapped[uuid.UUID]
     # The index in `partyIds`.
     sort_index: Mapped[int]
+
+
+class LeaseTotal(SummaryRow):
+    """The leases that hold their units over the same days. Drafts are left out."""
+
+    __tablename__ = "lease_totals"
+
+    # As `Contract.last_occupied_date`. For an active lease it is the end date.
+    last_date: Mapped[date] = mapped_column(primary_key=True)
+    start_date: Mapped[date] = mapped_column(primary_key=True)
+    is_active: Mapped[bool] = mapped_column(primary_key=True)
+    lease_count: Mapped[int]
+    monthly_rent: Mapped[Decimal] = mapped_column(Numeric(24, 3))

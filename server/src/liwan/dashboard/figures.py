@@ -6,11 +6,12 @@ from sqlalchemy import func, select
 
 from liwan.cases.models import IS_NOT_CLOSED, Case, Hearing
 from liwan.cheques.conditions import build_due_between_condition
-from liwan.cheques.models import Cheque
+from liwan.cheques.models import Cheque, ChequeTotal
 from liwan.companies.models import Company, Membership
 from liwan.contracts.models import Contract
 from liwan.core.json_rows import limit_rows, select_json_rows
 from liwan.core.permissions import Screen
+from liwan.core.summaries import sum_column
 from liwan.dashboard.action_sources import ARREARS, SELECT_HEARINGS
 from liwan.dashboard.parameters import FIRST_MONTH, LAST_DUE_DATE
 from liwan.ledger.models import Account
@@ -20,8 +21,12 @@ from liwan.properties.models import Unit
 from liwan.rent.models import MonthlyCollection
 
 SELECT_DUE_CHEQUE_COUNTS = select(
-    func.count().label("total"), func.count().filter(Cheque.direction == "out").label("outward")
-).where(Cheque.company_id == COMPANY_ID, build_due_between_condition(TODAY, LAST_DUE_DATE))
+    sum_column(ChequeTotal.cheque_count).label("total"),
+    sum_column(ChequeTotal.cheque_count, ChequeTotal.direction == "out").label("outward"),
+).where(
+    ChequeTotal.company_id == COMPANY_ID,
+    build_due_between_condition(TODAY, LAST_DUE_DATE, ChequeTotal),
+)
 SELECT_OPEN_CASE_COUNT = select(func.count()).where(Case.company_id == COMPANY_ID, IS_NOT_CLOSED)
 SELECT_NEXT_HEARING = limit_rows(
     SELECT_HEARINGS.with_only_columns(Hearing.date_time).order_by(Hearing.date_time), 1

@@ -3,34 +3,34 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select, true
+from sqlalchemy import Select, bindparam, func, select, true
 
-from liwan.contracts.models import Contract
+from liwan.contracts.models import Contract, LeaseTotal
 from liwan.core.context import CompanyContext
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
 from liwan.core.search_index import resolve_search_condition
+from liwan.core.summaries import sum_column
 from liwan.occupancy.schemas import BuildingQuery, UnitCounts
-from liwan.occupancy.status import IS_CURRENT, IS_ENDING_SOON, build_date_parameters
-from liwan.properties.models import Building, Unit
+from liwan.occupancy.status import (
+    IS_CURRENT,
+    IS_ENDING_SOON,
+    LAST_RENEWAL_DATE,
+    TODAY,
+    build_date_parameters,
+)
+from liwan.properties.models import Building, Unit, UnitTotal
 
 
 def select_unit_counts(
-    unit_condition: ColumnElement[bool], lease_condition: ColumnElement[bool]
+    unit_total: Select[*tuple[Any, ...]], lease_totals: Select[*tuple[Any, ...]]
 ) -> Select[*tuple[Any, ...]]:
-    """Count units and current leases apart. Leases never overlap, so each is one occupied unit."""
-    units = (
-        select(func.count().label("total"))
-        .where(unit_condition)
-        .correlate(Building)
-        .lateral("unit_totals")
-    )
-    leases = (
-        select(func.count().label("total"), func.count().filter(IS_ENDING_SOON).label("ending"))
-        .where(lease_condition, IS_CURRENT)
-        .correlate(Building)
-        .lateral("lease_totals")
-    )
+    """Combine the `total` of units with the `total` and `ending` of current leases.
+
+    Leases never overlap, so each is one occupied unit.
+    """
+    units = unit_total.correlate(Building).lateral("unit_counts")
+    leases = lease_totals.correlate(Building).lateral("lease_counts")
     return select(
         units.c.total.label("unit_count"),
         (units.c.total - leases.c.total).label("vacant_unit_count"),
@@ -40,8 +40,12 @@ def select_unit_counts(
 
 
 BUILDING_COUNTS = select_unit_counts(
-    (Unit.company_id == Building.company_id) & (Unit.building_id == Building.id),
-    (Contract.company_id == Building.company_id) & (Contract.building_id == Building.id),
+    select(func.count().label("total")).where(
+        Unit.company_id == Building.company_id, Unit.building_id == Building.id
+    ),
+    select(func.count().label("total"), func.count().filter(IS_ENDING_SOON).label("ending")).where(
+        Contract.company_id == Building.company_id, Contract.building_id == Building.id, IS_CURRENT
+    ),
 ).lateral("building_counts")
 
 SELECT_BUILDINGS = select(
@@ -55,8 +59,20 @@ SELECT_BUILDINGS = select(
 
 COMPANY_ID = bindparam("company_id", type_=Unit.company_id.type)
 SELECT_COMPANY_COUNTS = select_unit_counts(
-    Unit.company_id == COMPANY_ID,
-    (Contract.company_id == COMPANY_ID) & Contract.unit_id.is_not(None),
+    select(sum_column(UnitTotal.unit_count).label("total")).where(
+        UnitTotal.company_id == COMPANY_ID
+    ),
+    select(
+        sum_column(LeaseTotal.lease_count).label("total"),
+        sum_column(LeaseTotal.lease_count, LeaseTotal.last_date <= LAST_RENEWAL_DATE).label(
+            "ending"
+        ),
+    ).where(
+        LeaseTotal.company_id == COMPANY_ID,
+        LeaseTotal.is_active,
+        LeaseTotal.start_date <= TODAY,
+        LeaseTotal.last_date >= TODAY,
+    ),
 )
 
 

@@ -14,6 +14,7 @@ from liwan.core.models import (
     build_search_index,
     build_sort_column,
 )
+from liwan.core.summaries import SummaryRow
 
 UnitType = Literal["flat", "villa", "office", "shop", "warehouse", "other"]
 
@@ -83,3 +84,9 @@ class Unit(Versioned, CompanyRecord):
     # holds the order of the tree: building name, top floor first, then code.
     sort_key: Mapped[str] = mapped_column(Text(collation="C"), FetchedValue(), deferred=True)
     search_text: Mapped[str] = mapped_column(Text(collation="C"), FetchedValue(), deferred=True)
+
+
+class UnitTotal(SummaryRow):
+    __tablename__ = "unit_totals"
+
+    unit_count: Mapped[int]

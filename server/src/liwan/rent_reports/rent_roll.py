@@ -1,23 +1,25 @@
 """Every unit with the lease that holds it on a date."""
 
 from datetime import date
-from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, func, select, true
+from sqlalchemy import ColumnElement, Numeric, Select, and_, func, select, true
 
-from liwan.contracts.models import Contract
+from liwan.contracts.models import Contract, LeaseTotal
 from liwan.core.context import CompanyContext
 from liwan.core.models import select_label
 from liwan.core.money import ZERO
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
+from liwan.core.summaries import sum_column
 from liwan.parties.models import Party
-from liwan.properties.models import Building, Unit
+from liwan.properties.models import Building, Unit, UnitTotal
 from liwan.rent.figures import select_statement_lines
-from liwan.rent.schedule import count_months, multiply_amount
 from liwan.rent_reports.schemas import PortfolioFilter, PortfolioQuery
 
 UNIT_ORDER = [Unit.sort_key, Unit.id]
+MONTHLY_RENT = func.calculate_monthly_rent(
+    Contract.amount, Contract.start_date, Contract.end_date, Contract.currency, type_=Numeric()
+)
 
 
 def build_occupancy_condition(report_date: date) -> ColumnElement[bool]:
@@ -33,10 +35,6 @@ def get_scope(context: CompanyContext, query: PortfolioFilter) -> dict[str, Any]
     """Return the column values that the report's units and leases share."""
     building = {"building_id": query.building_id} if query.building_id else {}
     return {"company_id": context.company.id, **building}
-
-
-def calculate_monthly_rent(amount: Decimal, start_date: date, end_date: date) -> Decimal:
-    return multiply_amount(amount, 1 / count_months(start_date, end_date))
 
 
 def select_rent_roll(context: CompanyContext, query: PortfolioFilter) -> Select[*tuple[Any, ...]]:
@@ -56,7 +54,7 @@ def select_rent_roll(context: CompanyContext, query: PortfolioFilter) -> Select[
             Contract.id.label("contract_id"),
             Contract.number.label("contract_number"),
             select_label(Party.name, Contract.tenant_party_id).label("tenant_name"),
-            Contract.amount,
+            MONTHLY_RENT.label("monthly_rent"),
             Contract.start_date,
             Contract.end_date,
             figures,
@@ -83,48 +81,50 @@ def select_rent_roll(context: CompanyContext, query: PortfolioFilter) -> Select[
     )
 
 
-def add_monthly_rents(rows: list[dict[str, Any]]) -> None:
-    for row in rows:
-        terms = (row["amount"], row["start_date"], row["end_date"])
-        row["monthly_rent"] = calculate_monthly_rent(*terms) if row["contract_id"] else None
-
-
 async def list_rent_roll(context: CompanyContext, query: PortfolioQuery) -> RowPage:
     statement = select_rent_roll(context, query)
-    page = await fetch_page(context.session, statement, query, order_by=UNIT_ORDER)
-    add_monthly_rents(page.items)
-    return page
+    return await fetch_page(context.session, statement, query, order_by=UNIT_ORDER)
 
 
 async def list_all_rent_roll(
     context: CompanyContext, query: PortfolioFilter
 ) -> list[dict[str, Any]]:
-    rows = await fetch_rows(context.session, select_rent_roll(context, query).order_by(*UNIT_ORDER))
-    add_monthly_rents(rows)
-    return rows
+    return await fetch_rows(context.session, select_rent_roll(context, query).order_by(*UNIT_ORDER))
+
+
+def select_unit_count(context: CompanyContext, query: PortfolioFilter) -> Select[int]:
+    count = func.count(Unit.id) if query.building_id else sum_column(UnitTotal.unit_count)
+    return select(count).filter_by(**get_scope(context, query))
 
 
 async def count_units(context: CompanyContext, query: PortfolioFilter) -> int:
-    statement = select(func.count(Unit.id)).filter_by(**get_scope(context, query))
-    return await context.session.scalar(statement) or 0
+    return await context.session.scalar(select_unit_count(context, query)) or 0
+
+
+def select_lease_totals(
+    context: CompanyContext, query: PortfolioFilter
+) -> Select[*tuple[Any, ...]]:
+    """A building has no stored totals, so its leases are summed."""
+    report_date = query.get_report_date(context.today)
+    if query.building_id:
+        return (
+            select(func.count(Contract.id).label("leased_unit_count"))
+            .filter_by(**get_scope(context, query))
+            .add_columns(sum_column(MONTHLY_RENT).label("monthly_rent"))
+            .where(build_occupancy_condition(report_date))
+        )
+    return select(
+        sum_column(LeaseTotal.lease_count).label("leased_unit_count"),
+        sum_column(LeaseTotal.monthly_rent).label("monthly_rent"),
+    ).where(
+        LeaseTotal.company_id == context.company.id,
+        LeaseTotal.start_date <= report_date,
+        LeaseTotal.last_date >= report_date,
+    )
 
 
 async def get_rent_roll_totals(context: CompanyContext, query: PortfolioFilter) -> dict[str, Any]:
-    report_date = query.get_report_date(context.today)
-    terms = (Contract.amount, Contract.start_date, Contract.end_date)
-    result = await context.session.execute(
-        select(*terms, func.count().label("lease_count"))
-        .filter_by(**get_scope(context, query))
-        .where(Contract.unit_id.is_not(None), build_occupancy_condition(report_date))
-        .group_by(*terms)
-    )
-    groups = result.all()
-    monthly_rents = (
-        calculate_monthly_rent(g.amount, g.start_date, g.end_date) * g.lease_count for g in groups
-    )
-    return {
-        "date": report_date,
-        "unit_count": await count_units(context, query),
-        "leased_unit_count": sum(group.lease_count for group in groups),
-        "monthly_rent": sum(monthly_rents, ZERO),
-    }
+    unit_count = select_unit_count(context, query).label("unit_count")
+    statement = select_lease_totals(context, query).add_columns(unit_count)
+    [totals] = await fetch_rows(context.session, statement)
+    return {**totals, "date": query.get_report_date(context.today)}

@@ -1,0 +1,67 @@
+"""The count and amount of the cheques that a filter matches, for each section of the list."""
+
+from itertools import groupby
+from typing import Any
+
+from sqlalchemy import ColumnElement, CompoundSelect, Select, func, literal_column, select
+
+from liwan.cheques.conditions import NEEDS_ACTION
+from liwan.cheques.models import Cheque, ChequeTotal
+from liwan.cheques.queries import get_due_group, list_filter_conditions, list_key_conditions
+from liwan.cheques.schemas import ChequeFilter
+from liwan.core.context import CompanyContext
+from liwan.core.money import ZERO
+from liwan.core.paging import fetch_rows
+
+Addends = Select[*tuple[Any, ...]] | CompoundSelect[*tuple[Any, ...]]
+
+# The fields of `ChequeFilter` that `ChequeTotal` can answer.
+KEY_FILTER_NAMES = {"direction", "status", "state", "due_from", "due_to"}
+
+SELECT_STORED_ADDENDS = select(ChequeTotal.due_date, ChequeTotal.cheque_count, ChequeTotal.amount)
+SELECT_CHEQUE_ADDENDS = select(
+    Cheque.due_date, literal_column("1").label("cheque_count"), Cheque.amount
+)
+IS_UNPAID: ColumnElement[bool] = ChequeTotal.status.in_(
+    [literal_column("'pending'"), literal_column("'deposited'")]
+)
+
+
+async def select_addends(context: CompanyContext, query: ChequeFilter) -> Addends:
+    """Select from the stored totals where possible. Whether a bounce needs action is not stored."""
+    filter_names = query.model_dump(exclude_none=True).keys()
+    if query.state == "needs_action" or not filter_names <= KEY_FILTER_NAMES:
+        return SELECT_CHEQUE_ADDENDS.where(*await list_filter_conditions(context, query))
+    stored = SELECT_STORED_ADDENDS.where(*list_key_conditions(context, query, ChequeTotal))
+    if query.state != "open":
+        return stored
+    bounces = SELECT_CHEQUE_ADDENDS.where(
+        *list_key_conditions(context, query, Cheque), NEEDS_ACTION
+    )
+    return stored.where(IS_UNPAID).union_all(bounces)
+
+
+def sum_totals(totals: list[dict[str, Any]]) -> dict[str, Any]:
+    return {
+        "cheque_count": sum(total["cheque_count"] for total in totals),
+        "amount": sum((total["amount"] for total in totals), ZERO),
+    }
+
+
+async def get_cheque_totals(context: CompanyContext, query: ChequeFilter) -> dict[str, Any]:
+    addends = (await select_addends(context, query)).subquery().c
+    cheque_count = func.sum(addends.cheque_count)
+    days = await fetch_rows(
+        context.session,
+        select(
+            addends.due_date,
+            cheque_count.label("cheque_count"),
+            func.sum(addends.amount).label("amount"),
+        )
+        .group_by(addends.due_date)
+        .having(cheque_count > 0)
+        .order_by(addends.due_date),
+    )
+    days_by_group = groupby(days, lambda day: get_due_group(day["due_date"], context.today, query))
+    groups = [{"due_group": name, **sum_totals(list(days))} for name, days in days_by_group]
+    return {**sum_totals(groups), "groups": groups}
