@@ -28,7 +28,7 @@ const settingsSchema = z.object({
 
 export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsResponse }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatter();
+  const { formatLongMonth } = useFormatter();
   const { today } = useActiveCompany();
   const { showSuccess } = useSnackbar();
   const [updateSettings] = useUpdateLedgerSettingsMutation();
@@ -43,7 +43,7 @@ export function LedgerSettingsForm({ settings }: { settings: LedgerSettingsRespo
   const lastMonthEnd = addCalendarDays(getMonthStart(today), -1);
   const monthOptions = Array.from({ length: 12 }, (_, index) => ({
     value: index + 1,
-    label: formatMonth(addCalendarMonths(`${today.slice(0, 4)}-01-01`, index)),
+    label: formatLongMonth(addCalendarMonths(`${today.slice(0, 4)}-01-01`, index)),
   }));
 
   async function saveSettings(values: z.output<typeof settingsSchema>) {

@@ -13,8 +13,8 @@ export function usePortfolioFilter() {
 
   const filters = (
     <>
-      <BuildingFilter building={building} onChange={setBuilding} />
       <AsOfChips date={dateTo} onChange={(date) => setDateTo(date < today ? date : today)} />
+      <BuildingFilter building={building} onChange={setBuilding} />
     </>
   );
 

@@ -143,6 +143,7 @@ export function createFormatter({
     formatDayMonth: (date: string) => formatPattern(date, `d ${monthPattern}`),
     formatLongDate: (date: string) => formatPattern(date, `EEEE${comma} d MMMM`),
     formatMonth: (date: string) => formatPattern(date, monthPattern),
+    formatLongMonth: (date: string) => formatPattern(date, 'MMMM'),
     formatMonthYear: (date: string) => formatPattern(date, 'MMMM yyyy'),
     formatWeekday: (isoWeekday: number, width: 'long' | 'short' = 'long') =>
       formatPattern(
