@@ -19,14 +19,22 @@ DECLARE
     max_match_count CONSTANT integer := 1000;
     active_company_id uuid := nullif(current_setting('liwan.company_id', true), '');
     words text[] := ARRAY(SELECT normalize_text(word) FROM unnest(search_words) AS word);
-    hashes bigint[] := hash_ngrams(active_company_id, array_to_string(words, ' '), 3);
+    sample text[] := ARRAY(
+        SELECT search_text FROM {table_name} WHERE company_id = active_company_id
+        ORDER BY id LIMIT sample_size
+    );
+    sample_text text := array_to_string(sample, ' ');
+    rare_words text;
+    hashes bigint[];
     ids uuid[];
 BEGIN
-    IF cardinality(hashes) = 0 OR EXISTS (
-        SELECT FROM (
-            SELECT search_text FROM {table_name} WHERE company_id = active_company_id
-            ORDER BY id LIMIT sample_size
-        ) AS sample
+    -- The index entries of a common word are long, so only the rare words are looked up, if any.
+    SELECT string_agg(word, ' ') INTO rare_words FROM unnest(words) AS word
+    WHERE strpos(sample_text, word) = 0;
+    hashes := hash_ngrams(active_company_id, coalesce(rare_words, array_to_string(words, ' ')), 3);
+
+    IF cardinality(hashes) = 0 OR rare_words IS NULL AND EXISTS (
+        SELECT FROM unnest(sample) AS search_text
         WHERE 0 < ALL (SELECT strpos(search_text, word) FROM unnest(words) AS word)
         OFFSET max_sample_match_count
     ) THEN

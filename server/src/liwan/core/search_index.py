@@ -5,6 +5,7 @@ its matches. For a common search it returns NULL, and a scan in list order soon 
 statement keeps its own company and visibility conditions in both cases.
 """
 
+import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
@@ -25,9 +26,9 @@ from sqlalchemy import (
     select,
     true,
 )
+from sqlalchemy.orm import QueryableAttribute
 
 from liwan.core.context import CompanyContext
-from liwan.core.models import select_label
 from liwan.core.text import build_search_condition, split_search_words
 
 ID_ARRAY = ARRAY(Uuid)
@@ -39,17 +40,21 @@ class Matches:
     """The rows of `model` that contain every word of `search`."""
 
     model: Any
+    company_id: uuid.UUID
     search: str
     # A uuid[] as text, which is returned to PostgreSQL unparsed. None for a common search.
     ids: str | None
 
-    def build_condition(self, reference: Any = None) -> ColumnElement[bool]:
+    def build_condition(
+        self, reference: QueryableAttribute[Any] | None = None
+    ) -> ColumnElement[bool]:
         """Match these rows, or the rows whose column `reference` points at one of them."""
         if self.ids is None:
-            search_text = self.model.search_text
-            if reference is not None:
-                search_text = select_label(search_text, reference)
-            return build_search_condition(search_text, self.search)
+            has_words = build_search_condition(self.model.search_text, self.search)
+            if reference is None:
+                return has_words
+            rows = select(self.model.id).where(self.model.company_id == self.company_id, has_words)
+            return reference.in_(rows)
         if self.ids == EMPTY_ARRAY:
             return false()
         ids = select(cast(literal(self.ids, Text), ID_ARRAY))
@@ -84,7 +89,10 @@ async def find_matches(
     await context.session.flush()
     connection = await context.session.connection()
     row = (await connection.execute(select_matching_ids(tuple(models)), parameters)).one()
-    return [Matches(model, search, ids) for model, ids in zip(models, row, strict=True)]
+    return [
+        Matches(model, context.company.id, search, ids)
+        for model, ids in zip(models, row, strict=True)
+    ]
 
 
 async def resolve_search_condition(
