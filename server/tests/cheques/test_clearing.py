@@ -1,6 +1,9 @@
+import asyncio
+
 import pytest
 
 from liwan.cheques.entries import backfill_cheque_entries
+from liwan.cheques.transitions import lock_cheques
 from tests.support.actor import get_error, get_field_errors
 from tests.support.cheques import (
     build_cheque_body,
@@ -48,6 +51,18 @@ def test_two_concurrent_clearings_make_one_receipt(owner):
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert len(list_receipts(owner, lease)) == 1
+
+
+def test_cheque_deposited_between_the_two_locks_is_not_cleared(owner, monkeypatch):
+    cheque = create_cheque(owner, contractId=create_lease(owner)["id"])
+
+    async def deposit_then_lock(context, cheque_ids):
+        await asyncio.to_thread(owner.create, f"/cheques/{cheque['id']}/deposit")
+        return await lock_cheques(context, cheque_ids)
+
+    monkeypatch.setattr("liwan.cheques.clearing.lock_cheques", deposit_then_lock)
+
+    assert get_error(owner.post(f"/cheques/{cheque['id']}/clear")) == (409, "invalid_transition")
 
 
 def test_batch_clears_the_cheques_of_several_leases(owner):

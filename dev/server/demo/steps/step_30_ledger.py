@@ -6,9 +6,9 @@ from dateutil.rrule import MONTHLY, rrule
 from sqlalchemy import select
 
 from liwan.core.context import CompanyContext
-from liwan.ledger.automatic import load_chart
 from liwan.ledger.chart import initialize_ledger
 from liwan.ledger.entries import create_entry, reverse_entry
+from liwan.ledger.models import Account
 from liwan.ledger.schemas import JournalEntryInput, JournalLineInput
 from liwan.properties.models import Building
 
@@ -26,7 +26,7 @@ async def add_demo_data(context: CompanyContext) -> None:
     today = context.today
     start_date = date(today.year - 1, 1, 1)
     await initialize_ledger(context, start_date)
-    account_ids = (await load_chart(context)).ids_by_code
+    account_ids = {a.code: a.id for a in await context.session.scalars(select(Account))}
     building_ids = list(await context.session.scalars(select(Building.id).order_by(Building.name)))
 
     async def add_entry(

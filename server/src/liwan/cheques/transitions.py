@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
 
 from liwan.bank_accounts.models import BankAccount
 from liwan.cheques.bounces import reopen_unreplaced_bounces
@@ -20,28 +20,40 @@ PREVIOUS_STATUS: dict[ChequeStatus, ChequeStatus] = {
     "cancelled": "pending",
 }
 
-SELECT_CHEQUES = (
-    select(Cheque)
-    .where(
-        Cheque.company_id == bindparam("company_id"),
-        Cheque.id == any_(bindparam("cheque_ids", type_=ARRAY(Uuid))),
-    )
-    .execution_options(populate_existing=True)
+IS_REQUESTED_CHEQUE = and_(
+    Cheque.company_id == bindparam("company_id"),
+    Cheque.id == any_(bindparam("cheque_ids", type_=ARRAY(Uuid))),
 )
 # Locking in id order keeps overlapping batches from deadlocking.
-LOCK_CHEQUES = SELECT_CHEQUES.order_by(Cheque.id).with_for_update(key_share=True)
+LOCK_CHEQUES = (
+    select(Cheque)
+    .where(IS_REQUESTED_CHEQUE)
+    .order_by(Cheque.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
-async def load_cheques(
-    context: CompanyContext, cheque_ids: Sequence[uuid.UUID], *, for_update: bool = False
-) -> list[Cheque]:
+async def lock_cheques(context: CompanyContext, cheque_ids: Sequence[uuid.UUID]) -> list[Cheque]:
     parameters = {"company_id": context.company.id, "cheque_ids": list(cheque_ids)}
-    statement = LOCK_CHEQUES if for_update else SELECT_CHEQUES
-    cheques = await context.session.scalars(statement, parameters)
+    cheques = await context.session.scalars(LOCK_CHEQUES, parameters)
     cheques_by_id = {cheque.id: cheque for cheque in cheques}
     if missing_ids := set(cheque_ids) - cheques_by_id.keys():
         raise NotFoundError("cheque", min(missing_ids))
     return [cheques_by_id[cheque_id] for cheque_id in cheque_ids]
+
+
+def build_transition_error(cheque: Cheque, status: ChequeStatus) -> ApiError:
+    return ApiError(
+        "invalid_transition",
+        f"cheque {cheque.id} cannot change from status={cheque.status} to {status}",
+        params={
+            "entity": "cheque",
+            "status": cheque.status,
+            "number": cheque.number,
+            "reason": "cheque_status_changed",
+        },
+    )
 
 
 def validate_transition(
@@ -49,16 +61,7 @@ def validate_transition(
 ) -> None:
     for cheque in cheques:
         if cheque.status != PREVIOUS_STATUS[status]:
-            raise ApiError(
-                "invalid_transition",
-                f"cheque {cheque.id} cannot change from status={cheque.status} to {status}",
-                params={
-                    "entity": "cheque",
-                    "status": cheque.status,
-                    "number": cheque.number,
-                    "reason": "cheque_status_changed",
-                },
-            )
+            raise build_transition_error(cheque, status)
         if cheque.deposit_date is not None and step_date < cheque.deposit_date:
             raise InvalidFieldError(
                 "date",
@@ -83,7 +86,7 @@ async def deposit_cheques(
     deposit_batch_id: uuid.UUID | None = None,
 ) -> list[Cheque]:
     """Without `body.bank_account_id`, use the cheque's own or the company's only bank account."""
-    cheques = await load_cheques(context, cheque_ids, for_update=True)
+    cheques = await lock_cheques(context, cheque_ids)
     deposit_date = body.date or context.today
     validate_transition(context, cheques, "deposited", deposit_date)
     default_id = None if body.bank_account_id else await find_only_bank_account_id(context)
@@ -99,7 +102,7 @@ async def deposit_cheques(
 async def bounce_cheque(
     context: CompanyContext, cheque_id: uuid.UUID, body: TransitionInput
 ) -> None:
-    [cheque] = await load_cheques(context, [cheque_id], for_update=True)
+    [cheque] = await lock_cheques(context, [cheque_id])
     bounce_date = body.date or context.today
     validate_transition(context, [cheque], "bounced", bounce_date)
     cheque.status = "bounced"
@@ -111,7 +114,7 @@ async def bounce_cheque(
 async def cancel_cheques(
     context: CompanyContext, cheque_ids: Sequence[uuid.UUID], body: TransitionInput
 ) -> None:
-    cheques = await load_cheques(context, cheque_ids, for_update=True)
+    cheques = await lock_cheques(context, cheque_ids)
     cancellation_date = body.date or context.today
     validate_transition(context, cheques, "cancelled", cancellation_date)
     for cheque in cheques:

@@ -15,13 +15,24 @@ from liwan.core.context import CompanyContext
 from liwan.core.counters import allocate_numbers
 from liwan.core.money import ZERO
 from liwan.ledger.chart import BANK, CASH, INPUT_VAT, OPENING_BALANCES, OUTPUT_VAT, SystemCode
-from liwan.ledger.models import RESULT_ACCOUNT_TYPES, Account
-from liwan.ledger.periods import ENTRY_COUNTER_NAME, load_ledger_periods, lock_ledger
+from liwan.ledger.models import RESULT_ACCOUNT_TYPES, Account, LedgerSettings
+from liwan.ledger.periods import ENTRY_COUNTER_NAME, PERIOD_COLUMNS, LedgerPeriods, lock_ledger
 from liwan.ledger.reversals import build_reversals
 from liwan.ledger.writer import NewEntry, NewLine, insert_entries
 
+# One row for each account of an initialized ledger.
+SELECT_LEDGER = (
+    select(Account.id, Account.code, Account.type, *PERIOD_COLUMNS)
+    .join_from(LedgerSettings, Account, Account.company_id == LedgerSettings.company_id)
+    .where(
+        LedgerSettings.company_id == bindparam("company_id"),
+        LedgerSettings.ledger_start_date.is_not(None),
+    )
+)
+
 # OFFSET 0 keeps each subquery one index lookup, and keeps the company filter out of it: for a
 # company that is newer than the table's statistics, the planner would scan all of its entries.
+# The subquery hides the length of `group_ids`, so that PostgreSQL reuses the prepared plan.
 SELECT_STORED_ENTRIES = text("""
     SELECT entry.*, (
         SELECT id FROM journal_entries WHERE reversed_entry_id = entry.id
@@ -32,7 +43,8 @@ SELECT_STORED_ENTRIES = text("""
             WHERE source_key = requested.key OFFSET 0
         ) by_key
         UNION
-        SELECT by_group.* FROM unnest(CAST(:group_ids AS uuid[])) AS requested (id), LATERAL (
+        SELECT by_group.*
+        FROM unnest((SELECT CAST(:group_ids AS uuid[]))) AS requested (id), LATERAL (
             SELECT company_id, id, source_key, source_revision, source_hash FROM journal_entries
             WHERE group_id = requested.id OFFSET 0
         ) by_group
@@ -75,16 +87,53 @@ class AutomaticEntry:
 
 
 @dataclass(frozen=True, slots=True)
-class Chart:
-    ids_by_code: dict[str, uuid.UUID]
+class LockedLedger:
+    """The settings and accounts of a ledger, which no other transaction can change."""
+
+    periods: LedgerPeriods
+    account_ids_by_code: dict[str, uuid.UUID]
     # The cash, bank, income, expense and VAT accounts.
-    ids_replaced_in_opening: set[uuid.UUID]
+    account_ids_replaced_in_opening: set[uuid.UUID]
+
+
+async def lock_initialized_ledger(context: CompanyContext) -> LockedLedger | None:
+    """Take the ledger's lock, and return None if the ledger is not initialized."""
+    await lock_ledger(context)
+    result = await context.session.execute(SELECT_LEDGER, {"company_id": context.company.id})
+    rows = result.all()
+    if not rows:
+        return None
+    return LockedLedger(
+        periods=LedgerPeriods(*rows[0][-len(PERIOD_COLUMNS) :]),
+        account_ids_by_code={code: account_id for account_id, code, *_ in rows},
+        account_ids_replaced_in_opening={
+            account_id
+            for account_id, code, account_type, *_ in rows
+            if account_type in RESULT_ACCOUNT_TYPES or code in (CASH, BANK, INPUT_VAT, OUTPUT_VAT)
+        },
+    )
 
 
 async def post_automatic_entries(
     context: CompanyContext,
     entries: Sequence[AutomaticEntry],
     *,
+    replaced_group_ids: Collection[uuid.UUID] = (),
+    reversed_source_keys: Collection[str] = (),
+) -> int:
+    """Lock the ledger and call `write_automatic_entries`, unless it is not initialized."""
+    ledger = await lock_initialized_ledger(context)
+    if ledger is None:
+        return 0
+    return await write_automatic_entries(
+        context, ledger, entries, replaced_group_ids, reversed_source_keys
+    )
+
+
+async def write_automatic_entries(
+    context: CompanyContext,
+    ledger: LockedLedger,
+    entries: Sequence[AutomaticEntry],
     replaced_group_ids: Collection[uuid.UUID] = (),
     reversed_source_keys: Collection[str] = (),
 ) -> int:
@@ -95,13 +144,8 @@ async def post_automatic_entries(
     `replaced_group_ids` and `reversed_source_keys` that `entries` lacks are reversed.
 
     A reversal takes the date of its original. Anything dated in a locked period moves to the
-    first open day. Before the ledger is initialized, nothing is written.
+    first open day.
     """
-    await lock_ledger(context)
-    periods = await load_ledger_periods(context)
-    if periods.ledger_start_date is None:
-        return 0
-    chart = await load_chart(context)
     source_keys = [*(entry.source_key for entry in entries), *reversed_source_keys]
     stored_entries = await load_stored_entries(context, source_keys, replaced_group_ids)
     obsolete_ids = {key: row.id for key, row in stored_entries.items() if not row.is_reversed}
@@ -109,8 +153,8 @@ async def post_automatic_entries(
     new_entries = []
     for entry in sorted(entries, key=lambda entry: entry.date):
         stored = stored_entries.get(entry.source_key)
-        is_opening = entry.is_opening or entry.date < periods.ledger_start_date
-        lines = build_lines(chart, entry, is_opening=is_opening)
+        is_opening = entry.is_opening or ledger.periods.is_before_start(entry.date)
+        lines = build_lines(ledger, entry, is_opening=is_opening)
         source_hash = hash_entry(entry.date, lines)
         if stored and not stored.is_reversed and stored.source_hash == source_hash:
             del obsolete_ids[entry.source_key]
@@ -123,24 +167,9 @@ async def post_automatic_entries(
         numbers = await allocate_numbers(context, ENTRY_COUNTER_NAME, len(postings))
         for posting, number in zip(postings, numbers, strict=True):
             posting.number = number
-            posting.date = periods.get_open_date(posting.date)
+            posting.date = ledger.periods.get_open_date(posting.date)
         await insert_entries(context, postings)
     return len(postings)
-
-
-async def load_chart(context: CompanyContext) -> Chart:
-    statement = select(Account.id, Account.code, Account.type)
-    result = await context.session.execute(statement.filter_by(company_id=context.company.id))
-    accounts = result.all()
-    return Chart(
-        ids_by_code={account.code: account.id for account in accounts},
-        ids_replaced_in_opening={
-            account.id
-            for account in accounts
-            if account.type in RESULT_ACCOUNT_TYPES
-            or account.code in (CASH, BANK, INPUT_VAT, OUTPUT_VAT)
-        },
-    )
 
 
 async def load_stored_entries(
@@ -156,17 +185,18 @@ async def load_stored_entries(
     return {row.source_key: row for row in rows}
 
 
-def build_lines(chart: Chart, entry: AutomaticEntry, *, is_opening: bool) -> list[NewLine]:
+def build_lines(ledger: LockedLedger, entry: AutomaticEntry, *, is_opening: bool) -> list[NewLine]:
     """Return the lines to post, or none if the entry changes no balance."""
-    opening_account_id = chart.ids_by_code[OPENING_BALANCES]
+    ids_by_code = ledger.account_ids_by_code
+    opening_account_id = ids_by_code[OPENING_BALANCES]
     lines = []
     for line in entry.lines:
         amount = line.debit - line.credit
         if amount == 0:
             continue
         account = line.account
-        account_id = account if isinstance(account, uuid.UUID) else chart.ids_by_code[account]
-        if is_opening and (line.is_cash or account_id in chart.ids_replaced_in_opening):
+        account_id = account if isinstance(account, uuid.UUID) else ids_by_code[account]
+        if is_opening and (line.is_cash or account_id in ledger.account_ids_replaced_in_opening):
             account_id = opening_account_id
         lines.append(
             NewLine(

@@ -12,12 +12,14 @@ from liwan.ledger.models import LedgerSettings
 
 ENTRY_COUNTER_NAME = "journal_entry"
 
-SELECT_PERIODS = select(
+# The fields of `LedgerPeriods`.
+PERIOD_COLUMNS = [
     LedgerSettings.ledger_start_date,
     LedgerSettings.lock_date,
     LedgerSettings.fiscal_year_start_month,
     LedgerSettings.version,
-).where(LedgerSettings.company_id == bindparam("company_id"))
+]
+SELECT_PERIODS = select(*PERIOD_COLUMNS).where(LedgerSettings.company_id == bindparam("company_id"))
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,6 +33,9 @@ class LedgerPeriods:
     @property
     def is_initialized(self) -> bool:
         return self.ledger_start_date is not None
+
+    def is_before_start(self, day: date) -> bool:
+        return self.ledger_start_date is not None and day < self.ledger_start_date
 
     def get_open_date(self, day: date) -> date:
         """Return `day`, or the first open day if it is locked."""

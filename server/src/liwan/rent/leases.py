@@ -6,7 +6,7 @@ from datetime import date
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import any_, select, text
+from sqlalchemy import ColumnElement, Select, any_, select, text
 
 from liwan.contracts.models import Contract
 from liwan.core.bulk import insert_rows
@@ -27,13 +27,19 @@ from liwan.rent.posting import post_lease_entries
 
 BATCH_SIZE = 500
 
-LOCK_CONTRACTS = (
-    select(Contract)
-    .where(Contract.company_id == COMPANY_ID, Contract.id == any_(CONTRACT_IDS))
-    .order_by(Contract.number)
-    .with_for_update(key_share=True)
-    .execution_options(populate_existing=True)
-)
+
+def select_locked_contracts(contract_ids: ColumnElement[Any]) -> Select[Contract]:
+    """Build a statement that locks the contracts of the array `contract_ids` in number order."""
+    return (
+        select(Contract)
+        .where(Contract.company_id == COMPANY_ID, Contract.id == any_(contract_ids))
+        .order_by(Contract.number)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
+LOCK_CONTRACTS = select_locked_contracts(CONTRACT_IDS)
 
 SAVE_TOTALS = text("""
     WITH items AS (

@@ -9,6 +9,7 @@ from decimal import Decimal
 
 from sqlalchemy import text
 
+from liwan.contracts.models import Contract
 from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.counters import allocate_numbers
@@ -49,13 +50,18 @@ async def record_receipts(
     if not receipts:
         return []
     leases = await lock_referenced_leases(context, {receipt.contract_id for receipt in receipts})
+    return await record_receipts_of_locked_leases(context, list(leases.values()), receipts)
+
+
+async def record_receipts_of_locked_leases(
+    context: CompanyContext, leases: Sequence[Contract], receipts: Sequence[NewReceipt]
+) -> list[uuid.UUID]:
     deposit_lease_ids = {r.contract_id for r in receipts if r.purpose == "deposit"}
     await lock_successors(context, deposit_lease_ids)
     receipt_ids = await insert_receipts(context, receipts)
-    contracts = list(leases.values())
     if deposit_lease_ids:
-        contracts = await plan_deposit_moves(context, contracts)
-    await synchronize_leases(context, contracts, max(receipt.date for receipt in receipts))
+        leases = await plan_deposit_moves(context, leases)
+    await synchronize_leases(context, leases, max(receipt.date for receipt in receipts))
     return receipt_ids
 
 
