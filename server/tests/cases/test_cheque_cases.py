@@ -53,3 +53,19 @@ def test_deleting_the_case_of_a_replaced_cheque_keeps_it_replaced(owner, cheque)
     owner.delete(f"/cases/{create_case(owner, chequeId=cheque['id'])['id']}")
 
     assert get_resolution(owner, cheque) == "replaced"
+
+
+def test_cancelling_the_replacement_keeps_a_bounce_with_a_case_resolved(owner, cheque):
+    create_case(owner, chequeId=cheque["id"])
+
+    create_cheque(owner, "cancelled", replacedChequeId=cheque["id"])
+
+    assert get_resolution(owner, cheque) == "case_opened"
+
+
+def test_deleting_the_replacement_keeps_a_bounce_with_a_case_resolved(owner, cheque):
+    create_case(owner, chequeId=cheque["id"])
+
+    owner.delete(f"/cheques/{create_cheque(owner, replacedChequeId=cheque['id'])['id']}")
+
+    assert get_resolution(owner, cheque) == "case_opened"

@@ -4,12 +4,11 @@ import uuid
 from typing import Any, Literal
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import exists, select
 
 from liwan.cases.mails import notify_assignee
 from liwan.cases.models import Case, CaseEvent, CaseStatus
 from liwan.cases.schemas import CaseInput, CaseUpdate
-from liwan.cheques.bounces import reopen_bounce, resolve_bounce
+from liwan.cheques.bounces import resolve_bounce, withdraw_resolution
 from liwan.cheques.models import Cheque
 from liwan.companies.staff import get_assignee
 from liwan.contracts.models import Contract
@@ -117,10 +116,5 @@ async def check_references(context: CompanyContext, values: dict[str, Any]) -> N
 
 async def release_cheque(context: CompanyContext, cheque_id: uuid.UUID | None) -> None:
     """Make a bounce need action again once no case links its cheque."""
-    if cheque_id is None:
-        return
-    # The lock orders concurrent changes to the cases of one cheque.
-    await get_record(context, Cheque, cheque_id, for_update=True)
-    has_case = exists().where(Case.company_id == context.company.id, Case.cheque_id == cheque_id)
-    if not await context.session.scalar(select(has_case)):
-        await reopen_bounce(context, cheque_id, "case_opened")
+    if cheque_id is not None:
+        await withdraw_resolution(context, [cheque_id], "case_opened")

@@ -1,9 +1,9 @@
 """Whether a bounced cheque still needs action."""
 
 import uuid
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
-from sqlalchemy import Update, exists, select, update
+from sqlalchemy import Update, case, column, exists, select, table, update
 from sqlalchemy.orm import aliased
 
 from liwan.cheques.conditions import IS_PAID_OTHERWISE
@@ -18,6 +18,10 @@ HAS_REPLACEMENT = exists().where(
     REPLACEMENT.replaced_cheque_id == Cheque.id,
     REPLACEMENT.status != "cancelled",
 )
+# The package `cases` is in a higher layer, so its model cannot be imported.
+CASES = table("cases", column("company_id"), column("cheque_id"))
+HAS_CASE = exists().where(CASES.c.company_id == Cheque.company_id, CASES.c.cheque_id == Cheque.id)
+REMAINING_RESOLUTION = case((HAS_CASE, "case_opened"), (HAS_REPLACEMENT, "replaced"))
 
 
 async def resolve_bounce(
@@ -30,19 +34,26 @@ async def resolve_bounce(
         await context.session.flush()
 
 
-async def reopen_bounce(
-    context: CompanyContext, cheque_id: uuid.UUID, resolution: BounceResolution
+async def withdraw_resolution(
+    context: CompanyContext, cheque_ids: Collection[uuid.UUID], resolution: BounceResolution
 ) -> None:
-    """Undo `resolve_bounce`, unless the bounce has another resolution by now."""
-    cheque = await get_record(context, Cheque, cheque_id, for_update=True)
-    if cheque.bounce_resolution == resolution:
-        is_replaced = await context.session.scalar(
-            select(HAS_REPLACEMENT)
-            .select_from(Cheque)
-            .where(Cheque.company_id == context.company.id, Cheque.id == cheque_id)
-        )
-        cheque.bounce_resolution = "replaced" if is_replaced else None
-        await context.session.flush()
+    """Derive the stored `resolution` again, after a case or a replacement was withdrawn.
+
+    A bounce needs action again only if neither a case nor a replacement remains.
+    """
+    if not cheque_ids:
+        return
+    is_selected = (Cheque.company_id == context.company.id) & Cheque.id.in_(cheque_ids)
+    # Locking in a statement of its own lets the update see a concurrent withdrawal.
+    await context.session.execute(
+        select(Cheque.id).where(is_selected).order_by(Cheque.id).with_for_update(key_share=True)
+    )
+    await context.session.execute(
+        update(Cheque)
+        .where(is_selected, Cheque.bounce_resolution == resolution)
+        .where(~(HAS_REPLACEMENT if resolution == "replaced" else HAS_CASE))
+        .values(bounce_resolution=REMAINING_RESOLUTION, version=Cheque.version + 1)
+    )
 
 
 async def dismiss_bounce(context: CompanyContext, cheque_id: uuid.UUID) -> None:
@@ -56,16 +67,9 @@ async def dismiss_bounce(context: CompanyContext, cheque_id: uuid.UUID) -> None:
 async def reopen_unreplaced_bounces(
     context: CompanyContext, withdrawn_cheques: Sequence[Cheque]
 ) -> None:
-    """Reopen each bounce whose last replacement is among the cancelled or deleted cheques."""
+    """Withdraw the resolution that each of the cancelled or deleted cheques gave to a bounce."""
     bounced_ids = {c.replaced_cheque_id for c in withdrawn_cheques if c.replaced_cheque_id}
-    if not bounced_ids:
-        return
-    await context.session.execute(
-        update(Cheque)
-        .filter_by(company_id=context.company.id, bounce_resolution="replaced")
-        .where(Cheque.id.in_(bounced_ids), ~HAS_REPLACEMENT)
-        .values(bounce_resolution=None, version=Cheque.version + 1)
-    )
+    await withdraw_resolution(context, bounced_ids, "replaced")
 
 
 def build_resolution_update(context: CompanyContext, resolution: BounceResolution | None) -> Update:

@@ -50,7 +50,11 @@ class Membership(Versioned, CompanyRecord):
         build_reference("party_id", "parties"),
         build_choice_check("role", Role),
         build_choice_check("status", MembershipStatus),
-        CheckConstraint("(role = 'customer') = (party_id IS NOT NULL)", name="customer_party"),
+        CheckConstraint(
+            "(role = 'customer') = (party_id IS NOT NULL) "
+            "OR (status = 'removed' AND party_id IS NULL)",
+            name="customer_party",
+        ),
         UniqueConstraint("user_id", "company_id", info={"column": "email"}),
         Index(None, "company_id", "party_id"),
         Index(None, "company_id", "sort_key", "id"),
@@ -73,6 +77,7 @@ class Membership(Versioned, CompanyRecord):
     status: Mapped[MembershipStatus]
     is_supervisor: Mapped[bool] = mapped_column(default=False)
     is_technician: Mapped[bool] = mapped_column(default=False)
+    # Only a customer has one. A removed customer loses it when the party is deleted.
     party_id: Mapped[uuid.UUID | None]
     # Triggers write both columns from the user's name and email, or from the invited address.
     sort_key: Mapped[str] = mapped_column(Text(collation="C"), server_default="", deferred=True)

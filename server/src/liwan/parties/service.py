@@ -1,7 +1,8 @@
 import uuid
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
+from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import delete_record, get_record, insert_record, update_record
@@ -43,4 +44,11 @@ async def update_party(context: CompanyContext, party_id: uuid.UUID, body: Party
 
 
 async def delete_party(context: CompanyContext, party_id: uuid.UUID) -> None:
-    await delete_record(context, await get_record(context, Party, party_id, for_update=True))
+    party = await get_record(context, Party, party_id, for_update=True)
+    # A removed membership is kept as history, which must not keep its party.
+    await context.session.execute(
+        update(Membership)
+        .filter_by(company_id=context.company.id, party_id=party.id, status="removed")
+        .values(party_id=None, version=Membership.version + 1)
+    )
+    await delete_record(context, party)

@@ -61,6 +61,7 @@ class Receipt(CompanyRecord):
         CheckConstraint("amount > 0", name="amount"),
         Index(None, "company_id", "number", unique=True),
         Index(None, "company_id", "contract_id", "number"),
+        Index(None, "company_id", "date", "number"),
         *(
             Index(None, "company_id", name, postgresql_where=text(f"{name} IS NOT NULL"))
             for name in ("bank_account_id", "account_id")

@@ -63,7 +63,9 @@ async def find_membership(
 ) -> Membership | None:
     keys = {"user_id": user_id} if user_id else {"user_id": None, "invite_email": email}
     return await context.session.scalar(
-        select(Membership).filter_by(company_id=context.company.id, **keys)
+        select(Membership)
+        .filter_by(company_id=context.company.id, **keys)
+        .with_for_update(key_share=True)
     )
 
 
