@@ -34,3 +34,15 @@ def test_removal_keeps_the_technician_of_a_past_visit(owner, technician, visit_p
     owner.delete(f"/memberships/{technician.membership_id}")
 
     assert read_assignment(owner, visit_path) == ("confirmed", technician.membership_id)
+
+
+def test_clearing_the_flag_returns_a_future_visit_to_requested(owner, technician, visit_path):
+    owner.patch(f"/memberships/{technician.membership_id}", {"isTechnician": False})
+
+    assert read_assignment(owner, visit_path) == ("requested", None)
+
+
+def test_other_change_of_a_technician_keeps_the_visit(owner, technician, visit_path):
+    owner.patch(f"/memberships/{technician.membership_id}", {"isSupervisor": True})
+
+    assert read_assignment(owner, visit_path) == ("confirmed", technician.membership_id)

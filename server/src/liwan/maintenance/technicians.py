@@ -9,7 +9,7 @@ from liwan.maintenance.models import BOOKED_VISIT_STATUSES, Visit
 
 
 async def unassign_future_visits(session: AsyncSession, membership: Membership) -> None:
-    """Return the booked visits of a removed `membership` to the supervisors' list to confirm."""
+    """Return the booked visits of a former technician to the supervisors' list to confirm."""
     await session.execute(
         update(Visit)
         .filter_by(company_id=membership.company_id, technician_id=membership.id)

@@ -45,9 +45,9 @@ async def list_memberships(context: CompanyContext, query: MembershipQuery) -> R
     if query.role:
         statement = statement.where(Membership.role == query.role)
     if query.group == "staff":
-        statement = statement.where(Membership.party_id.is_(None))
+        statement = statement.where(Membership.party_id.is_(None), Membership.role != "customer")
     if query.group == "customers":
-        statement = statement.where(Membership.party_id.is_not(None))
+        statement = statement.where(Membership.role == "customer")
     if query.party_id:
         statement = statement.where(Membership.party_id == query.party_id)
     return await fetch_page(
@@ -74,8 +74,11 @@ async def update_membership(
     if is_role_changed:
         await check_not_last_owner(context.session, membership)
         membership.party_id = None
+    was_technician = membership.is_technician
     apply_changes(membership, body.get_changes())
     check_role_fields(membership)
+    if was_technician and not membership.is_technician:
+        await unassign_future_visits(context.session, membership)
     if is_role_changed:
         await reset_matrix(context, membership)
     return await get_membership(context, membership.id)
