@@ -11,7 +11,13 @@ import { useFormatter } from '@/lib/format';
 import type { SchedulePreview } from '@/store/api';
 
 import { type ContractFormState, optionalVatRateSchema, type ScheduleRow } from './contractSchema';
-import { addChequeNumbers, addVat, getScheduleRows, sumAmounts } from './rentTerms';
+import {
+  addChequeNumbers,
+  addVat,
+  getNextChequeNumber,
+  getScheduleRows,
+  sumAmounts,
+} from './rentTerms';
 import { ScheduleRowSheet } from './ScheduleRowSheet';
 
 interface ScheduleEditorProps {
@@ -43,7 +49,7 @@ export function ScheduleEditor({ form, preview, termsKey, hasCheques }: Schedule
   const newRow: ScheduleRow = {
     dueDate: rows.at(-1)?.dueDate ?? endDate,
     amount: shortfall.gt(0) ? shortfall.toFixed(currencyDecimals) : '',
-    chequeNumber: preview.installments[rows.length]?.chequeNumber,
+    chequeNumber: getNextChequeNumber(displayedRows, preview),
   };
   const editedRow = isAdding ? newRow : displayedRows[editedIndex];
 

@@ -34,12 +34,31 @@ export function getScheduleRows(
   return preview.installments.map(({ dueDate, amount }) => ({ dueDate, amount }));
 }
 
+/** Counts up by one, keeping the prefix and the leading zeros. */
+function incrementChequeNumber(chequeNumber: string): string | undefined {
+  const [, prefix, digits] = /^(.*?)(\d+)$/.exec(chequeNumber) ?? [];
+  return digits && prefix + Big(digits).plus(1).toFixed().padStart(digits.length, '0');
+}
+
+/** Returns the number of the row after `numberedRows`. Past the preview, it follows their last. */
+export function getNextChequeNumber(
+  numberedRows: ScheduleRow[],
+  { installments }: SchedulePreview,
+): string | null | undefined {
+  const installment = installments[numberedRows.length];
+  if (installment) return installment.chequeNumber;
+  const hasSeries = Boolean(installments[0]?.chequeNumber);
+  const lastNumber = numberedRows.filter((row) => row.chequeNumber).at(-1)?.chequeNumber;
+  return hasSeries && lastNumber ? incrementChequeNumber(lastNumber) : undefined;
+}
+
 /** Gives each row that has no number of its own the next one of the previewed series. */
 export function addChequeNumbers(rows: ScheduleRow[], preview: SchedulePreview): ScheduleRow[] {
-  return rows.map((row, index) => ({
-    chequeNumber: preview.installments[index]?.chequeNumber,
-    ...row,
-  }));
+  const numberedRows: ScheduleRow[] = [];
+  for (const row of rows) {
+    numberedRows.push({ chequeNumber: getNextChequeNumber(numberedRows, preview), ...row });
+  }
+  return numberedRows;
 }
 
 export function addVat(amount: string, vatRate: string, decimals: number): string {

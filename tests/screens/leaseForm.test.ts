@@ -102,6 +102,32 @@ it('adds a row for the amount that is short', async () => {
   expect(body.schedule.map(({ amount }) => amount)).toEqual(['2000.000', '2700.000', '700.000']);
 });
 
+it('continues the cheque series in an added row', async () => {
+  await openLeaseForm();
+  await enterCheques();
+  await press(/1 Jul 2027/);
+  await fillField('Amount before VAT', '2000');
+  await press('Done');
+  await press('Add a payment');
+  await press('Done');
+
+  const { schedule } = await saveAndReadBody('post', '/contracts');
+
+  expect(schedule.map(({ chequeNumber }) => chequeNumber)).toEqual(['000417', '000418', '000419']);
+});
+
+it('suggests the number after a renumbered last row for an added row', async () => {
+  await openLeaseForm();
+  await enterCheques();
+  await press(/Cheque 000418/);
+  await fillField('Cheque number', 'B-0999');
+  await press('Done');
+
+  await press('Add a payment');
+
+  expect(await screen.findByLabelText('Cheque number')).toHaveDisplayValue('B-1000');
+});
+
 it('drops edited rows when the terms change', async () => {
   await openLeaseForm();
   await press(/1 Jul 2027/);

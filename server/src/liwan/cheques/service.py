@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, update
 
 from liwan.bank_accounts.service import validate_posting_account
 from liwan.cheques.bounces import reopen_unreplaced_bounces, resolve_bounce
@@ -107,6 +107,18 @@ async def update_cheque(context: CompanyContext, cheque_id: uuid.UUID, body: Che
         changes["charge_due_date"] = None
     apply_changes(cheque, changes)
     await context.session.flush()
+
+
+async def transfer_pending_cheques(
+    context: CompanyContext, contract: Contract, previous_tenant_id: uuid.UUID
+) -> None:
+    """Give the pending cheques that name `previous_tenant_id` to the tenant of `contract`."""
+    await context.session.execute(
+        update(Cheque)
+        .filter_by(company_id=context.company.id, contract_id=contract.id)
+        .filter_by(party_id=previous_tenant_id, status="pending")
+        .values(party_id=contract.tenant_party_id, version=Cheque.version + 1)
+    )
 
 
 async def delete_cheque(context: CompanyContext, cheque_id: uuid.UUID) -> None:

@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import exists, or_, select
 
+from liwan.cheques.service import transfer_pending_cheques
 from liwan.contracts import service as contracts
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
@@ -59,8 +60,11 @@ async def update_lease(context: CompanyContext, contract_id: uuid.UUID, body: Le
     await check_tenant_and_unit(context, contract, body)
     was_lease = contract.is_lease
     old_terms = get_schedule_terms(contract)
+    old_tenant_id = contract.tenant_party_id
     await contracts.update_contract(context, contract, body)
     check_renewal_order(contract, previous)
+    if contract.tenant_party_id != old_tenant_id:
+        await transfer_pending_cheques(context, contract, old_tenant_id)
     if body.schedule is None and get_schedule_terms(contract) == old_terms:
         charges = await list_rent_charges(context, contract)
         schedule = [Installment(charge.due_date, charge.amount) for charge in charges]
