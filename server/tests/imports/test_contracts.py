@@ -23,6 +23,11 @@ ARABIC_PAID_HEADER = [
 ARABIC_DIGITS = str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩")
 
 
+def read_opening_balances(actor):
+    rows = actor.read("/reports/trial-balance", dateFrom="2027-01-01", dateTo="2027-01-10")["rows"]
+    return {row["code"]: row["openingBalance"] for row in rows}
+
+
 def read_balances(actor):
     rows = actor.read("/reports/trial-balance", dateFrom="2027-01-01", dateTo="2027-01-10")["rows"]
     return {
@@ -155,8 +160,17 @@ def test_books_open_without_the_rent_that_was_already_paid(owner):
 
     import_file(owner, "contracts", [PAID_HEADER, [*LEASE, "Monthly", "450", "4500"]])
 
-    rows = owner.read("/reports/trial-balance", dateFrom="2027-01-01", dateTo="2027-01-10")["rows"]
-    opening_balances = {row["code"]: row["openingBalance"] for row in rows}
+    opening_balances = read_opening_balances(owner)
+    assert (opening_balances["1200"], opening_balances["2200"]) == ("0.000", "-450.000")
+
+
+def test_books_set_up_later_from_january_open_without_the_paid_rent(owner, travel_to):
+    travel_to("2027-03-10")
+    import_file(owner, "contracts", [PAID_HEADER, [*LEASE, "Monthly", "450", "5400"]])
+
+    owner.create("/ledger/initialize", {"ledgerStartDate": "2027-01-01"})
+
+    opening_balances = read_opening_balances(owner)
     assert (opening_balances["1200"], opening_balances["2200"]) == ("0.000", "-450.000")
 
 
