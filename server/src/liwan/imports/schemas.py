@@ -28,6 +28,7 @@ RowErrorCode = Literal[
     "invalid",
     "too_long",
     "formula_error",
+    "formula_without_value",
     "scientific_notation",
     "converted_to_date",
     "invalid_number",

@@ -4,10 +4,11 @@ import csv
 import io
 import re
 import zipfile
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from functools import cache
 from pathlib import Path
 from typing import Any
 
@@ -24,6 +25,8 @@ MAX_SHEET_COUNT = 50
 # Spreadsheets keep formatted but empty rows, sometimes down to this last row of the sheet.
 MAX_SHEET_ROW_COUNT = 1_048_576
 ZERO_PADDED_FORMAT_PATTERN = re.compile(r"0+")
+# The text of a formula cell that was never calculated. No real cell can hold a NUL.
+UNCALCULATED_FORMULA = "\x00"
 
 
 @dataclass(frozen=True)
@@ -83,7 +86,7 @@ def open_xlsx(content: bytes) -> list[Sheet]:
         members = zipfile.ZipFile(io.BytesIO(content)).infolist()
         is_too_large = sum(member.file_size for member in members) > MAX_UNPACKED_BYTES
         if not is_too_large:
-            workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+            workbook = load_workbook(io.BytesIO(content), read_only=True)
     except Exception as error:
         # openpyxl has no exception type of its own for a damaged workbook.
         raise UnreadableFileError from error
@@ -93,21 +96,43 @@ def open_xlsx(content: bytes) -> list[Sheet]:
             f"the workbook unpacks to more than {MAX_UNPACKED_BYTES} bytes",
             params={"reason": "unpacked_too_large"},
         )
+    # openpyxl gives either formulas or their saved values, so a file with formulas is read twice.
+    open_saved_values = cache(
+        lambda: load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+    )
     worksheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
     return [
-        Sheet(sheet.title, limit_rows(read_xlsx_rows(sheet)), is_csv=False)
+        Sheet(sheet.title, limit_rows(read_xlsx_rows(sheet, open_saved_values)), is_csv=False)
         for sheet in worksheets[:MAX_SHEET_COUNT]
     ]
 
 
-def read_xlsx_rows(worksheet: Any) -> Iterator[list[str]]:
-    # Some programs declare a smaller sheet than they write.
-    worksheet.reset_dimensions()
+def read_xlsx_rows(worksheet: Any, open_saved_values: Callable[[], Any]) -> Iterator[list[str]]:
+    saved_rows = None
     try:
-        for cells in worksheet.iter_rows():
-            yield [format_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
+        for row_index, cells in enumerate(iterate_cells(worksheet)):
+            if all(cell.data_type != "f" for cell in cells):
+                yield [format_cell(cell) for cell in cells]
+                continue
+            if saved_rows is None:
+                saved_rows = enumerate(iterate_cells(open_saved_values()[worksheet.title]))
+            saved_cells = next(row for index, row in saved_rows if index == row_index)
+            yield list(map(format_saved_cell, cells, saved_cells))
     except Exception as error:
         raise UnreadableFileError from error
+
+
+def iterate_cells(worksheet: Any) -> Iterator[tuple[Any, ...]]:
+    # Some programs declare a smaller sheet than they write.
+    worksheet.reset_dimensions()
+    return (cells[:MAX_COLUMN_COUNT] for cells in worksheet.iter_rows())
+
+
+def format_saved_cell(cell: Any, saved_cell: Any) -> str:
+    # A formula whose result is empty text has no value either, but it has the type "str".
+    if cell.data_type == "f" and saved_cell.value is None and saved_cell.data_type != "str":
+        return UNCALCULATED_FORMULA
+    return format_cell(saved_cell)
 
 
 def format_cell(cell: Any) -> str:

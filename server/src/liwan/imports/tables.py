@@ -11,7 +11,7 @@ from liwan.core.countries import Currency, Locale
 from liwan.core.money import parse_decimal
 from liwan.imports.fields import FIELDS, REQUIRED_FIELDS
 from liwan.imports.schemas import MAX_ROW_COUNT, ImportKind, RowError, RowErrorCode
-from liwan.imports.sheets import Sheet, TooManyRowsError, open_sheets
+from liwan.imports.sheets import UNCALCULATED_FORMULA, Sheet, TooManyRowsError, open_sheets
 from liwan.imports.text import fold_label, fold_text
 from liwan.imports.values import CellError, remove_currency
 
@@ -114,7 +114,7 @@ def read_rows(sheet: Sheet, header: Header) -> Table:
             )
         elif key:
             table.headings[key] = heading
-        elif heading:
+        elif heading and heading != UNCALCULATED_FORMULA:
             table.ignored_columns.append(heading[:MAX_CELL_LENGTH])
 
     for row_number, cells in enumerate(sheet.rows, start=header.row_number + 1):
@@ -127,6 +127,16 @@ def read_rows(sheet: Sheet, header: Header) -> Table:
             continue
         if sheet.is_csv and (code := find_csv_error(cells, header, values)):
             table.errors.append(RowError(row_number=row_number, column_name=None, code=code))
+        elif UNCALCULATED_FORMULA in values.values():
+            table.errors += [
+                RowError(
+                    row_number=row_number,
+                    column_name=table.headings[key],
+                    code="formula_without_value",
+                )
+                for key, text in values.items()
+                if text == UNCALCULATED_FORMULA
+            ]
         else:
             table.rows.append((row_number, values))
         if len(table.rows) + len(table.errors) > MAX_ROW_COUNT:
