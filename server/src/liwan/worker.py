@@ -6,6 +6,7 @@ import tempfile
 from collections.abc import Callable
 from pathlib import Path
 
+import structlog
 from celery import Celery
 
 from liwan.core.broker import CELERY_TASK_NAME, CeleryNotifier, create_celery_app
@@ -15,6 +16,8 @@ from liwan.core.runtime import Runtime
 from liwan.core.settings import Settings
 from liwan.core.task_registry import PeriodicTask, list_tasks, run_periodic_task
 from liwan.mail.smtp import SmtpMailer, SmtpSettings
+
+logger = structlog.get_logger()
 
 
 def create_worker(settings: Settings, create_runtime: Callable[[], Runtime]) -> Celery:
@@ -26,6 +29,9 @@ def create_worker(settings: Settings, create_runtime: Callable[[], Runtime]) -> 
         runtime = create_runtime()
         try:
             await run_periodic_task(runtime, task_name)
+        except Exception:
+            # Celery would print the message, which can quote a stored row.
+            logger.exception("periodic_task_failed", task_name=task_name)
         finally:
             await runtime.engine.dispose()
 

@@ -3,6 +3,7 @@ import time_machine
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
+from liwan.core.client_address import get_client_address
 from liwan.core.request_rate import RequestRateMiddleware
 from tests.support.actor import get_error
 
@@ -42,3 +43,28 @@ def test_changing_the_token_does_not_escape_the_limit_of_the_address(exhausted_c
         response = exhausted_client.get("/", headers={"Authorization": f"Bearer {index}"})
 
     assert response.status_code == 429
+
+
+def test_refused_requests_of_one_session_do_not_exhaust_its_address(exhausted_client):
+    for _ in range(20):
+        exhausted_client.get("/")
+
+    assert exhausted_client.get("/", headers={"Authorization": "Bearer second"}).status_code == 200
+
+
+def test_refusal_has_a_retry_after_header(exhausted_client, clock):
+    clock.shift(45)
+
+    assert exhausted_client.get("/").headers["Retry-After"] == "15"
+
+
+@pytest.mark.parametrize(
+    ("host", "expected_address"),
+    [
+        ("2001:db8:0:1:aaaa::5", "2001:db8:0:1::/64"),
+        ("::ffff:192.0.2.7", "192.0.2.7"),
+        ("192.0.2.7", "192.0.2.7"),
+    ],
+)
+def test_ipv6_client_counts_as_its_network(host, expected_address):
+    assert get_client_address({"client": (host, 1)}) == expected_address

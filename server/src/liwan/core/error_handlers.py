@@ -50,6 +50,8 @@ async def handle_exception(request: Request, error: Exception) -> JSONResponse:
     if api_error.status_code >= 500:
         logger.error("request_failed", exc_info=error)
     headers = error.headers if isinstance(error, HTTPException) else None
+    if api_error.body.code == "rate_limited":
+        headers = {"Retry-After": str(api_error.body.params["retryAfterSeconds"])}
     return JSONResponse(api_error.body.model_dump(), api_error.status_code, headers)
 
 

@@ -4,6 +4,8 @@ import sys
 import time
 import traceback
 import uuid
+from collections.abc import Iterator
+from itertools import islice
 
 import structlog
 from starlette.requests import Request
@@ -14,17 +16,35 @@ from liwan.core.error_handlers import handle_exception
 
 logger = structlog.get_logger()
 
+MAX_LOGGED_CAUSE_COUNT = 5
+
 
 def describe_exception(logger: object, method_name: str, event: EventDict) -> EventDict:
     """Log an exception's type and stack. Its message stays out, as it can quote a stored row."""
     error = event.pop("exc_info", None)
     error = sys.exception() if error is True else error
     if isinstance(error, BaseException):
-        cause = getattr(error, "orig", error)
-        event["error"] = type(cause).__name__
-        event["constraint"] = getattr(getattr(cause, "diag", None), "constraint_name", None)
-        event["stack"] = "".join(traceback.format_tb(error.__traceback__))
+        event |= summarize_exception(error)
+        causes = islice(iterate_causes(error), MAX_LOGGED_CAUSE_COUNT)
+        event["causes"] = [summarize_exception(cause) for cause in causes]
     return event
+
+
+def summarize_exception(error: BaseException) -> dict[str, str | None]:
+    driver_error = getattr(error, "orig", error)
+    return {
+        "error": type(driver_error).__name__,
+        "constraint": getattr(getattr(driver_error, "diag", None), "constraint_name", None),
+        "stack": "".join(traceback.format_tb(error.__traceback__)),
+    }
+
+
+def iterate_causes(error: BaseException) -> Iterator[BaseException]:
+    """Yield the members of an exception group or the explicit cause, each followed by its own."""
+    causes = error.exceptions if isinstance(error, BaseExceptionGroup) else [error.__cause__]
+    for cause in filter(None, causes):
+        yield cause
+        yield from iterate_causes(cause)
 
 
 def configure_logging() -> None:
@@ -46,10 +66,21 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
+        if scope["type"] == "http":
+            await self.serve_request(scope, receive, send)
+        elif scope["type"] == "websocket":
+            await self.serve_websocket(scope, receive, send)
+        else:
             await self.app(scope, receive, send)
-            return
 
+    async def serve_websocket(self, scope: Scope, receive: Receive, send: Send) -> None:
+        try:
+            await self.app(scope, receive, send)
+        except Exception:
+            # Uvicorn would print the message. It closes the socket when this returns.
+            logger.exception("websocket_failed")
+
+    async def serve_request(self, scope: Scope, receive: Receive, send: Send) -> None:
         request_id = uuid.uuid4().hex
         structlog.contextvars.bind_contextvars(request_id=request_id)
         start_time = time.perf_counter()

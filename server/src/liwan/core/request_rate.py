@@ -3,10 +3,12 @@
 import time
 from collections import Counter
 
-from fastapi.responses import JSONResponse
 from starlette.datastructures import Headers
+from starlette.requests import Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from liwan.core.client_address import get_client_address
+from liwan.core.error_handlers import handle_exception
 from liwan.core.errors import ApiError
 
 WINDOW_SECONDS = 60
@@ -29,22 +31,29 @@ class RequestRateMiddleware:
             return
         error = ApiError(
             "rate_limited",
-            f"the client exceeded {self.max_request_count} requests a minute",
+            f"a session may send {self.max_request_count} requests a minute, "
+            f"and an address {SESSIONS_PER_ADDRESS} times as many",
             params={"retryAfterSeconds": WINDOW_SECONDS - int(time.time()) % WINDOW_SECONDS},
         )
-        await JSONResponse(error.body.model_dump(), error.status_code)(scope, receive, send)
+        response = await handle_exception(Request(scope), error)
+        await response(scope, receive, send)
 
     def admit_request(self, scope: Scope) -> bool:
+        """Count only admitted requests, so that one session cannot exhaust its address."""
         window_index = int(time.time()) // WINDOW_SECONDS
         if window_index != self.window_index:
             self.window_index = window_index
             self.request_counts.clear()
-        client_address = scope["client"][0] if scope.get("client") else ""
-        if self.count_request(client_address) > self.max_request_count * SESSIONS_PER_ADDRESS:
+        client_address = get_client_address(scope)
+        token = Headers(scope=scope).get("Authorization")
+        # Hashes keep the tokens out of memory.
+        address_key = hash(("address", client_address))
+        session_key = hash(("session", token) if token else ("anonymous", client_address))
+        if (
+            self.request_counts[session_key] >= self.max_request_count
+            or self.request_counts[address_key] >= self.max_request_count * SESSIONS_PER_ADDRESS
+        ):
             return False
-        session_key = Headers(scope=scope).get("Authorization") or f"anonymous {client_address}"
-        return self.count_request(f"session {session_key}") <= self.max_request_count
-
-    def count_request(self, key: str) -> int:
-        self.request_counts[hash(key)] += 1
-        return self.request_counts[hash(key)]
+        self.request_counts[session_key] += 1
+        self.request_counts[address_key] += 1
+        return True

@@ -4,6 +4,7 @@ from fastapi import Query, Request
 
 from liwan.auth.access import DetachedUser, SignedInUser, get_client_source
 from liwan.auth.sessions import end_session
+from liwan.core.client_address import get_client_address
 from liwan.core.routing import ProcessRuntime, create_router
 from liwan.users import credentials, service, verification
 from liwan.users.schemas import (
@@ -27,13 +28,11 @@ me_router = create_router("/me", "Me")
 ROUTERS = [auth_router, me_router]
 
 
-def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else ""
-
-
 @auth_router.post("/signup", status_code=201)
 async def create_user(request: Request, runtime: ProcessRuntime, body: SignUpInput) -> SessionToken:
-    token = await sign_up(runtime, body, get_client_address(request), get_client_source(request))
+    token = await sign_up(
+        runtime, body, get_client_address(request.scope), get_client_source(request)
+    )
     return SessionToken(token=token)
 
 
@@ -41,7 +40,7 @@ async def create_user(request: Request, runtime: ProcessRuntime, body: SignUpInp
 async def create_session(
     request: Request, runtime: ProcessRuntime, body: SignInInput
 ) -> SessionToken:
-    return SessionToken(token=await sign_in(runtime, body, get_client_address(request)))
+    return SessionToken(token=await sign_in(runtime, body, get_client_address(request.scope)))
 
 
 @auth_router.post("/logout", status_code=204)
@@ -66,14 +65,18 @@ async def request_password_reset(
     request: Request, runtime: ProcessRuntime, body: PasswordResetInput
 ) -> None:
     """Answers alike whether or not the address has an account."""
-    await verification.request_password_reset(runtime, body.email, get_client_address(request))
+    await verification.request_password_reset(
+        runtime, body.email, get_client_address(request.scope)
+    )
 
 
 @auth_router.post("/password-resets/confirm")
 async def confirm_password_reset(
     request: Request, runtime: ProcessRuntime, body: PasswordResetConfirmation
 ) -> SessionToken:
-    token = await verification.confirm_password_reset(runtime, body, get_client_address(request))
+    token = await verification.confirm_password_reset(
+        runtime, body, get_client_address(request.scope)
+    )
     return SessionToken(token=token)
 
 
