@@ -12,6 +12,7 @@ import type { DeviceServices } from '@/lib/device';
 import { api } from './api';
 import { connectivitySlice } from './connectivitySlice';
 import { createCacheOwnerMiddleware } from './offline/cacheOwner';
+import { pendingQueryMiddleware } from './offline/pendingQueryMiddleware';
 import { preferencesSlice } from './preferencesSlice';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { sessionSlice } from './sessionSlice';
@@ -54,6 +55,7 @@ export function createAppStore(services: DeviceServices) {
         api.middleware,
         createSessionMiddleware(services),
         createCacheOwnerMiddleware(services),
+        pendingQueryMiddleware,
       ),
   });
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));

@@ -1,4 +1,5 @@
-import type { BaseQueryFn } from '@reduxjs/toolkit/query';
+import { createAction } from '@reduxjs/toolkit';
+import type { BaseQueryApi, BaseQueryFn } from '@reduxjs/toolkit/query';
 
 import type { ApiError } from '@/lib/http/apiError';
 import { type ApiRequest, sendRequest } from '@/store/api/baseQuery';
@@ -15,6 +16,11 @@ import { deleteResponse, readResponse, writeResponse } from './responseCache';
 const UNCACHED_PATH = /^\/(me|jobs|health)(\/|$)/;
 /** No response at all, or a reverse proxy's answer for a server that is down. */
 const UNREACHABLE_STATUSES = [0, 502, 503, 504];
+const SLOW_RESPONSE_DELAY_MS = 2000;
+
+export const cachedResponseLoaded = createAction<{ queryCacheKey: string; data: unknown }>(
+  'offline/cachedResponseLoaded',
+);
 
 interface CacheState {
   session: SessionState;
@@ -25,6 +31,33 @@ interface CacheState {
 /** A search is left out, because its keystrokes would evict the lists. */
 function isCacheable({ method = 'GET', url, params, responseType }: ApiRequest): boolean {
   return method === 'GET' && !responseType && !params?.search && !UNCACHED_PATH.test(url);
+}
+
+/**
+ * Shows the stored response while a query without data is pending: at once unless the server is
+ * known to answer, and under the banner once it is slow. Returns a function that cancels this.
+ */
+function showCachedResponseWhilePending(
+  { dispatch, getState, queryCacheKey = '' }: BaseQueryApi,
+  owner: string,
+  requestKey: string,
+): () => void {
+  let isPending = true;
+
+  async function showResponse({ hasBanner }: { hasBanner: boolean }) {
+    const response = await readResponse(owner, requestKey);
+    if (!response || !isPending || selectCacheOwner(getState() as CacheState) !== owner) return;
+    dispatch(cachedResponseLoaded({ queryCacheKey, data: response.data }));
+    if (hasBanner) dispatch(cachedResponseServed(response.savedAt));
+  }
+
+  const { hasServerResponded } = (getState() as CacheState).connectivity;
+  if (!hasServerResponded) void showResponse({ hasBanner: false });
+  const timer = setTimeout(() => void showResponse({ hasBanner: true }), SLOW_RESPONSE_DELAY_MS);
+  return () => {
+    isPending = false;
+    clearTimeout(timer);
+  };
 }
 
 /** Stores each response, and answers with it when the phone is offline or the server unreachable. */
@@ -44,15 +77,16 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
     return response && { data: response.data };
   };
 
-  const hasData = () => getState().api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
-  const isServerUnreachable = () => getState().connectivity.savedAt !== null;
-
-  // With a signal too weak to carry data, each screen would otherwise wait for its own timeout.
-  const prefersCache = !getState().connectivity.isOnline || (isServerUnreachable() && !hasData());
-  const cachedResult = prefersCache && (await readCachedResult());
+  const cachedResult = !getState().connectivity.isOnline && (await readCachedResult());
   if (cachedResult) return cachedResult;
 
+  const hasData = getState().api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
+  const stopShowingCache = hasData
+    ? undefined
+    : showCachedResponseWhilePending(queryApi, owner, requestKey);
   const result = await sendRequest(request, queryApi, extraOptions);
+  stopShowingCache?.();
+
   if (!result.error) {
     // This comes first, because it assigns the cache to `owner` after a company switch.
     queryApi.dispatch(serverResponded());
@@ -61,7 +95,8 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
     void deleteResponse(requestKey);
   } else if (UNREACHABLE_STATUSES.includes(result.error.status) && !queryApi.signal.aborted) {
     // A query that has the server's data keeps it, and its screen shows the retry banner.
-    if (!hasData() || isServerUnreachable()) return (await readCachedResult()) ?? result;
+    const isServerUnreachable = getState().connectivity.savedAt !== null;
+    if (!hasData || isServerUnreachable) return (await readCachedResult()) ?? result;
   }
   return result;
 };

@@ -84,6 +84,40 @@ describe('cold start', () => {
     expect(screen.queryByText(/Showing what was saved on/)).toBeNull();
   });
 
+  it('shows the stored list at once while requests hang', async () => {
+    await openPartyList();
+    server.use(http.all('*', () => delay('infinite')));
+
+    await restartApp('/parties');
+
+    expect(await screen.findByText(NAME)).toBeVisible();
+    expect(screen.queryByText(/Showing what was saved on/)).toBeNull();
+  });
+
+  it('dates the stored list before its hanging request times out', async () => {
+    await openPartyList();
+    server.use(http.all('*', () => delay('infinite')));
+
+    await restartApp('/parties');
+
+    const banner = await screen.findByText(/Showing what was saved on/, {}, { timeout: 10_000 });
+    expect(banner).toBeVisible();
+  });
+
+  it('replaces the stored list with a late response', async () => {
+    await openPartyList();
+    parties.add({ name: 'Noor Clinic' });
+    let releaseResponse: () => void;
+    const release = new Promise<void>((resolve) => (releaseResponse = resolve));
+    server.use(http.get(`${API_URL}/parties`, () => release));
+    await restartApp('/parties');
+    await screen.findByText(NAME);
+
+    releaseResponse();
+
+    expect(await screen.findByText('Noor Clinic')).toBeVisible();
+  });
+
   it('shows the stored list when a proxy answers for a stopped server', async () => {
     await openPartyList();
     server.use(http.all('*', () => new HttpResponse('Bad Gateway', { status: 502 })));
