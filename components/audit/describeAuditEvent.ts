@@ -2,7 +2,7 @@
  * Tells an audit event in sentences. A feature makes its records readable with these sections of
  * its locale files: `auditEntities.<entity>`, `auditFields.<entity>.<field>`, and optionally
  * `auditValues.<entity>.<field>` (gets `value`) and `auditSentences.<entity>.<action>` (gets `label`
- * and `parentLabel`).
+ * and `parentLabel`). `auditValues.<entity>.<field>_<variant>` overrides a value for one variant.
  */
 import type { TFunction } from 'i18next';
 
@@ -60,18 +60,19 @@ function formatValue(
 function describeChange(
   t: TFunction,
   formatter: Formatter,
-  entity: string,
+  { entity, variant }: AuditEventResponse,
   change: AuditChange,
 ): string | undefined {
   const field = translateCode(t, `auditFields.${entity}.${change.field}`);
   if (!field) return undefined;
 
-  const [oldValue, newValue] = [change.oldValue, change.newValue].map(
-    (value) =>
-      value &&
-      (translateCode(t, `auditValues.${entity}.${change.field}`, { value }) ??
-        formatValue(t, formatter, change, value)),
-  );
+  const valuePath = `auditValues.${entity}.${change.field}`;
+  const describeValue = (value: string) =>
+    (variant ? translateCode(t, `${valuePath}_${variant}`, { value }) : undefined) ??
+    translateCode(t, valuePath, { value }) ??
+    formatValue(t, formatter, change, value);
+  const oldValue = change.oldValue && describeValue(change.oldValue);
+  const newValue = change.newValue && describeValue(change.newValue);
   if (oldValue && newValue) return t('activity.changed', { field, oldValue, newValue });
   if (newValue) return t('activity.set', { field, newValue });
   return oldValue ? t('activity.cleared', { field, oldValue }) : undefined;
@@ -80,9 +81,9 @@ function describeChange(
 export function describeChanges(
   t: TFunction,
   formatter: Formatter,
-  { entity, changes }: AuditEventResponse,
+  event: AuditEventResponse,
 ): string[] {
-  return changes.flatMap((change) => describeChange(t, formatter, entity, change) ?? []);
+  return event.changes.flatMap((change) => describeChange(t, formatter, event, change) ?? []);
 }
 
 function describeRecord(

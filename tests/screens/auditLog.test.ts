@@ -38,6 +38,22 @@ describe('audit log', () => {
     expect(await screen.findByText('Test Owner · 4 Jan 2027, 12:30 am · Mobile')).toBeVisible();
   });
 
+  it.each([
+    ['in', 'محصّل'],
+    ['out', 'مصروف'],
+  ])('words the clearing of a cheque with direction=%s as %s', async (variant, expectedText) => {
+    const change = {
+      field: 'status',
+      valueType: 'enum',
+      oldValue: 'deposited',
+      newValue: 'cleared',
+    };
+    auditEvents.add({ entity: 'cheque', variant, action: 'update', changes: [change] });
+    await renderScreen('/audit-log', { language: 'ar' });
+
+    expect(await screen.findByText(new RegExp(expectedText))).toBeVisible();
+  });
+
   it('tells a permission change by member and screen', async () => {
     auditEvents.add(PERMISSION_EVENT);
     await renderScreen('/audit-log');

@@ -1,3 +1,4 @@
+from tests.support.cheques import create_cheque
 from tests.support.factories import create_party, get_relative_date
 from tests.support.server import generate_email
 from tests.support.team import invite
@@ -64,3 +65,11 @@ def test_member_is_offered_no_entity_of_a_screen_without_permission(server, owne
     assert {"party", "contract", "membership"} & set(
         member.list_items("/audit-events/entities")
     ) == {"party"}
+
+
+def test_cheque_event_carries_the_direction_as_its_variant(owner):
+    cheque = create_cheque(owner, "cleared", direction="out")
+
+    events = owner.list_items("/audit-events", entityId=cheque["id"])
+
+    assert {event["variant"] for event in events} == {"out"}

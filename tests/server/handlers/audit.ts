@@ -12,6 +12,7 @@ export const auditEvents = createCollection<AuditEventResponse & { recordId?: st
   parentEntity: null,
   parentLabel: null,
   label: 'Dana Trading',
+  variant: null,
   action: 'create',
   at: '2027-01-03T21:30:00Z',
   source: 'mobile',

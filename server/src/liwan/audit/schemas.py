@@ -42,6 +42,9 @@ class AuditEventResponse(Schema):
     parent_entity: str | None
     parent_label: str | None
     label: str | None = Field(description="The record's name, code or number.")
+    variant: str | None = Field(
+        description="What the wording of the record's values depends on: a cheque's direction."
+    )
     action: AuditAction
     at: datetime
     source: Source

@@ -9,6 +9,7 @@ from liwan.audit.labels import EVENT_LABEL
 from liwan.audit.models import AuditEvent
 from liwan.audit.schemas import AuditQuery
 from liwan.auth.models import User
+from liwan.cheques.models import Cheque
 from liwan.contracts.models import Contract, ContractParty
 from liwan.core.context import CompanyContext
 from liwan.core.models import list_models
@@ -29,6 +30,11 @@ PARENT_ENTITY = (
 )
 # The entity whose screen shows the event. For an attachment, that is its parent.
 GOVERNING_ENTITY = case((AuditEvent.entity == "attachment", PARENT_ENTITY), else_=AuditEvent.entity)
+CHEQUE_DIRECTION = (
+    select(Cheque.direction)
+    .where(Cheque.company_id == AuditEvent.company_id, Cheque.id == AuditEvent.entity_id)
+    .scalar_subquery()
+)
 
 SELECT_EVENTS = select(
     AuditEvent.id,
@@ -37,6 +43,7 @@ SELECT_EVENTS = select(
     AuditEvent.parent_id,
     PARENT_ENTITY.label("parent_entity"),
     EVENT_LABEL.label("label"),
+    case((AuditEvent.entity == "cheque", CHEQUE_DIRECTION)).label("variant"),
     AuditEvent.action,
     AuditEvent.at,
     AuditEvent.sequence_number,
