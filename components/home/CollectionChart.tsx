@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { AmountText, Row, Text, Touchable } from '@/components/ui';
+import { AmountText, Icon, Row, Text, Touchable } from '@/components/ui';
+import { getPresetRange } from '@/components/reports/periods';
 import { useFormatter } from '@/lib/format';
 import { chartColors, spacing, useAppTheme } from '@/lib/theme';
 import type { MonthlyAmount } from '@/store/api';
@@ -12,6 +14,11 @@ const BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 const LABEL_HEIGHT = 26;
 const BAR_WIDTH_FRACTION = 0.7;
+
+function openReceipts(month: string): void {
+  const params = { ...getPresetRange('thisMonth', month, 1), state: 'collected' };
+  router.navigate({ pathname: '/receipts', params });
+}
 
 /** Rent collected by month. Pressing a bar shows its amount; the last month starts selected. */
 export function CollectionChart({ months }: { months: MonthlyAmount[] }) {
@@ -36,19 +43,22 @@ export function CollectionChart({ months }: { months: MonthlyAmount[] }) {
 
   return (
     <View style={styles.container}>
-      <Row style={styles.header}>
-        <View style={styles.titles}>
-          <Text variant="heading" role="heading">
-            {t('home.rent.collected')}
-          </Text>
-          <Text variant="caption" color="muted">
-            {selectedMonth && formatMonthYear(selectedMonth.month)}
-          </Text>
-        </View>
-        {selectedMonth && (
-          <AmountText amount={selectedMonth.amount} variant="heading" style={styles.amount} />
-        )}
-      </Row>
+      {selectedMonth && (
+        <Touchable onPress={() => openReceipts(selectedMonth.month)}>
+          <Row style={styles.header}>
+            <View style={styles.titles}>
+              <Text variant="heading">{t('home.rent.collected')}</Text>
+              <Text variant="caption" color="muted">
+                {formatMonthYear(selectedMonth.month)}
+              </Text>
+            </View>
+            <Row style={styles.figure}>
+              <AmountText amount={selectedMonth.amount} variant="heading" style={styles.amount} />
+              <Icon name="chevron-forward" size={18} />
+            </Row>
+          </Row>
+        </Touchable>
+      )}
       <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
           // BarChart has physical margins, so it is laid out left to right and mirrored by its data.
@@ -105,6 +115,7 @@ const styles = StyleSheet.create({
   container: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
   header: { alignItems: 'flex-start' },
   titles: { flexShrink: 1 },
+  figure: { flexShrink: 1, gap: spacing.xs },
   amount: { flexShrink: 1 },
   chart: { height: BAR_HEIGHT + LABEL_HEIGHT, marginHorizontal: -spacing.sm, overflow: 'hidden' },
   columns: { flexDirection: 'row' },

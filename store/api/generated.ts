@@ -803,6 +803,9 @@ const injectedRtkApi = api
             search: queryArg.search,
             contractId: queryArg.contractId,
             chequeId: queryArg.chequeId,
+            dateFrom: queryArg.dateFrom,
+            dateTo: queryArg.dateTo,
+            state: queryArg.state,
           },
         }),
         providesTags: ['Receipt'],
@@ -2153,6 +2156,10 @@ export type ListReceiptsApiArg = {
   search?: string | null;
   contractId?: string | null;
   chequeId?: string | null;
+  dateFrom?: string | null;
+  dateTo?: string | null;
+  /** Selects the rent receipts that are neither voided nor opening. */
+  state?: 'collected' | null;
 };
 export type VoidReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
 export type VoidReceiptApiArg = {
@@ -2791,6 +2798,8 @@ export type AuditEventResponse = {
   parentLabel: string | null;
   /** The record's name, code or number. */
   label: string | null;
+  /** What the wording of the record's values depends on: a cheque's direction. */
+  variant: string | null;
   action: 'create' | 'update' | 'delete';
   at: string;
   source: 'mobile' | 'web' | 'system';
@@ -3445,6 +3454,7 @@ export type RowError = {
     | 'invalid'
     | 'too_long'
     | 'formula_error'
+    | 'formula_without_value'
     | 'scientific_notation'
     | 'converted_to_date'
     | 'invalid_number'

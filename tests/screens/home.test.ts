@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addCalendarDays, getToday } from '@/lib/dates';
-import { failNextRequest } from '@/tests/server';
+import { failNextRequest, recordRequests } from '@/tests/server';
 import { cases } from '@/tests/server/handlers/cases';
 import { actionItems, dashboardFigures, notificationSettings } from '@/tests/server/handlers/home';
 import { setMemberAccess, user } from '@/tests/server/handlers/session';
@@ -91,6 +91,26 @@ describe('Home', () => {
     await press(/December 2026/);
 
     expect(screen.getByText('KWD 9,200.250')).toBeVisible();
+  });
+
+  it('opens the receipts behind the rent collected in the selected month', async () => {
+    const monthlyCollections = [
+      { month: '2026-12-01', amount: '9200.250' },
+      { month: '2027-01-01', amount: '450.000' },
+    ];
+    dashboardFigures.add({ monthlyCollections });
+    const requests = recordRequests('get', '/receipts');
+    await renderScreen('/');
+    await press(/December 2026/);
+
+    await press(/Rent collected/);
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+    expect(Object.fromEntries(new URL(requests[0].url).searchParams)).toEqual({
+      dateFrom: '2026-12-01',
+      dateTo: '2026-12-31',
+      state: 'collected',
+    });
   });
 
   it('prompts an unverified user to verify the address', async () => {

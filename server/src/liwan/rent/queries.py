@@ -56,6 +56,12 @@ SELECT_RECEIPTS = select(
     .where(join_on(TenantContract, Receipt, Receipt.contract_id))
     .label("tenant_name"),
 )
+# The receipts that `MonthlyCollection` sums.
+IS_COLLECTED_RENT = (
+    (Receipt.purpose == "rent")
+    & (Receipt.payment_method != "opening")
+    & Receipt.voided_at.is_(None)
+)
 SELECT_RECEIPT_DETAIL = SELECT_RECEIPTS.join(
     Contract, join_on(Contract, Receipt, Receipt.contract_id)
 ).add_columns(
@@ -164,9 +170,15 @@ async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage
         statement = statement.where(await resolve_receipt_search_condition(context, query.search))
     if query.cheque_id:
         statement = statement.where(Receipt.cheque_id == query.cheque_id)
-    return await fetch_page(
-        context.session, statement, query, order_by=[Receipt.number], descending=True
-    )
+    if query.state == "collected":
+        statement = statement.where(IS_COLLECTED_RENT)
+    if query.date_from:
+        statement = statement.where(Receipt.date >= query.date_from)
+    if query.date_to:
+        statement = statement.where(Receipt.date <= query.date_to)
+    has_period = query.date_from or query.date_to
+    order_by = [Receipt.date, Receipt.number] if has_period else [Receipt.number]
+    return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
 
 
 async def get_receipt(context: CompanyContext, receipt_id: uuid.UUID) -> dict[str, Any]:

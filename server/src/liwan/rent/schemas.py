@@ -50,6 +50,11 @@ class ChargeQuery(PageQuery):
 class ReceiptQuery(SearchQuery):
     contract_id: uuid.UUID | None = None
     cheque_id: uuid.UUID | None = None
+    date_from: CalendarDate | None = None
+    date_to: CalendarDate | None = None
+    state: Literal["collected"] | None = Field(
+        default=None, description="Selects the rent receipts that are neither voided nor opening."
+    )
 
 
 class ChargeResponse(Schema):
