@@ -2,8 +2,8 @@
 
 from alembic import op
 
-revision = "0019"
-down_revision = "0018"
+revision = "0020"
+down_revision = "0019"
 
 # Cancelling a replacement cheque used to clear the resolution of a bounce that had a case too.
 RESOLVE_BOUNCES_WITH_CASES = """
