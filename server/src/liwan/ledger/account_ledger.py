@@ -13,9 +13,17 @@ from liwan.core.errors import InvalidFieldError, NotFoundError
 from liwan.core.paging import PageQuery, decode_cursor, encode_cursor
 from liwan.ledger.models import JournalLine
 from liwan.ledger.periods import load_ledger_periods
-from liwan.ledger.totals import BUILDING_TOTALS, AccountActivity, list_account_activity
+from liwan.ledger.totals import AccountActivity, list_account_activity
 
 CURSOR_COLUMNS = [JournalLine.entry_date, JournalLine.entry_number, JournalLine.line_index]
+
+# A building has no stored totals, so each of its lines takes the shape of a day's and a month's.
+BUILDING_TOTALS = """(
+    SELECT company_id, account_id, period, debit, credit,
+        date_trunc(period, entry_date::timestamp)::date AS start_date
+    FROM journal_lines, (VALUES ('day'), ('month')) AS periods (period)
+    WHERE building_id = :building_id
+) AS building_totals"""
 
 # The balance at the cursor is computed for each page, so that it includes entries that were
 # posted since the previous page: earlier months, then earlier days, then that day's earlier lines.

@@ -19,7 +19,7 @@ from liwan.core.models import (
 )
 
 AccountType = Literal["asset", "liability", "equity", "income", "expense"]
-TotalPeriod = Literal["day", "month"]
+TotalPeriod = Literal["day", "month", "year"]
 
 # Accounts of these types open each fiscal year at zero.
 RESULT_ACCOUNT_TYPES: tuple[AccountType, ...] = ("income", "expense")
@@ -172,7 +172,7 @@ class JournalLine(CompanyRecord):
 
 
 class AccountTotal(Base):
-    """The sums of an account's posted lines in one day or month. Only a trigger writes them."""
+    """The sums of an account's posted lines in a day, month or calendar year, by a trigger."""
 
     __tablename__ = "account_totals"
     __table_args__ = (

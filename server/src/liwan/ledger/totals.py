@@ -1,4 +1,4 @@
-"""Balances from the daily and monthly totals, so that their cost does not grow with the lines."""
+"""Balances from the stored totals, so that their cost does not grow with the lines."""
 
 import uuid
 from dataclasses import dataclass
@@ -12,16 +12,20 @@ from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
 from liwan.ledger.models import RESULT_ACCOUNT_TYPES, Account, AccountTotal, AccountType
 
-# A building has no stored totals, so each of its lines takes the shape of a day's and a month's.
-BUILDING_TOTALS = """(
-    SELECT company_id, account_id, period, debit, credit, 1 AS line_count,
-        date_trunc(period, entry_date::timestamp)::date AS start_date
-    FROM journal_lines, (VALUES ('day'), ('month')) AS periods (period)
+STORED_TOTALS = """
+    SELECT account_id, debit, credit, line_count FROM account_totals
+    WHERE period = part.period AND start_date >= part.start_date AND start_date < part.end_date
+"""
+# A building has no stored totals, so its lines are summed.
+BUILDING_LINES = """
+    SELECT account_id, debit, credit, 1 AS line_count FROM journal_lines
     WHERE building_id = :building_id
-) AS building_totals"""
+        AND entry_date >= part.start_date AND entry_date < part.end_date
+"""
 
-# The sums before a date are those of the earlier months plus those of its month's earlier days.
-# `end_date` is the day after the range.
+# The sums before a boundary have three parts: the earlier years, its year's earlier months and its
+# month's earlier days. `end_date` is the day after the range. OFFSET 0 keeps each part one index
+# range.
 ACCOUNT_SUMS_TEMPLATE = """
     SELECT account.id, account.code, account.type,
         CASE WHEN :is_arabic THEN coalesce(name_ar, name) ELSE name END AS name,
@@ -30,24 +34,24 @@ ACCOUNT_SUMS_TEMPLATE = """
         coalesce(end_count, 0) - coalesce(start_count, 0)
     FROM accounts account LEFT JOIN (
         SELECT account_id,
-            sum(debit - credit) FILTER (WHERE start_date < :year_start) AS earlier_years,
-            sum(debit) FILTER (WHERE is_before_start) AS start_debit,
-            sum(credit) FILTER (WHERE is_before_start) AS start_credit,
-            sum(line_count) FILTER (WHERE is_before_start) AS start_count,
-            sum(debit) FILTER (WHERE is_before_end) AS end_debit,
-            sum(credit) FILTER (WHERE is_before_end) AS end_credit,
-            sum(line_count) FILTER (WHERE is_before_end) AS end_count
+            sum(debit - credit) FILTER (WHERE boundary = 'fiscal_year') AS earlier_years,
+            sum(debit) FILTER (WHERE boundary = 'start') AS start_debit,
+            sum(credit) FILTER (WHERE boundary = 'start') AS start_credit,
+            sum(line_count) FILTER (WHERE boundary = 'start') AS start_count,
+            sum(debit) FILTER (WHERE boundary = 'end') AS end_debit,
+            sum(credit) FILTER (WHERE boundary = 'end') AS end_credit,
+            sum(line_count) FILTER (WHERE boundary = 'end') AS end_count
         FROM (
-            SELECT *, start_date < :start_month AS is_before_start, true AS is_before_end
-            FROM {totals} WHERE period = 'month' AND start_date < :end_month
-            UNION ALL
-            SELECT *, true, false FROM {totals}
-            WHERE period = 'day' AND start_date >= :start_month AND start_date < :start_date
-            UNION ALL
-            SELECT *, false, true FROM {totals}
-            WHERE period = 'day' AND start_date >= :end_month AND start_date < :end_date
+            VALUES ('fiscal_year', :fiscal_year_start), ('start', :start_date), ('end', :end_date)
+        ) boundaries (boundary, day), LATERAL (
+            SELECT date_trunc('year', day::timestamp)::date AS year_start,
+                date_trunc('month', day::timestamp)::date AS month_start
+        ) period_starts, LATERAL (
+            VALUES ('year', date '-infinity', year_start), ('month', year_start, month_start),
+                ('day', month_start, day)
+        ) part (period, start_date, end_date), LATERAL (
+            {totals} AND company_id = :company_id {total_filter} OFFSET 0
         ) total
-        WHERE company_id = :company_id {total_filter}
         GROUP BY account_id
     ) sums ON sums.account_id = account.id
     WHERE account.company_id = :company_id {account_filter}
@@ -81,7 +85,7 @@ class AccountActivity:
 def select_account_sums(has_account: bool, has_building: bool) -> TextClause:
     return text(
         ACCOUNT_SUMS_TEMPLATE.format(
-            totals=BUILDING_TOTALS if has_building else "account_totals",
+            totals=BUILDING_LINES if has_building else STORED_TOTALS,
             total_filter="AND account_id = :account_id" if has_account else "",
             account_filter="AND account.id = :account_id" if has_account else "",
         )
@@ -98,17 +102,14 @@ async def list_account_activity(
     building_id: uuid.UUID | None = None,
 ) -> list[AccountActivity]:
     """Return every account, or the one with `account_id`, in the order of their codes."""
-    end_date = date_to + timedelta(days=1)
     parameters = {
         "company_id": context.company.id,
         "account_id": account_id,
         "building_id": building_id,
         "is_arabic": context.locale == "ar",
-        "year_start": fiscal_year_start,
-        "start_month": date_from.replace(day=1),
+        "fiscal_year_start": fiscal_year_start,
         "start_date": date_from,
-        "end_month": end_date.replace(day=1),
-        "end_date": end_date,
+        "end_date": date_to + timedelta(days=1),
     }
     statement = select_account_sums(account_id is not None, building_id is not None)
     rows = await context.session.execute(statement, parameters)
