@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Literal
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import Computed, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.countries import Locale
@@ -21,6 +21,10 @@ class User(Record):
     # Deferred, because the application role may not read it.
     password_hash: Mapped[str | None] = mapped_column(deferred=True, deferred_raiseload=True)
     display_name: Mapped[str]
+    # Orders and searches the lists of people.
+    normalized_name: Mapped[str] = mapped_column(
+        Computed("normalize_text(display_name)", persisted=True), deferred=True
+    )
     locale: Mapped[Locale]
     email_verified_at: Mapped[datetime | None]
 

@@ -3,7 +3,7 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import ColumnElement, ScalarSelect, Text, exists, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, exists, select
 
 from liwan.auth.models import User
 from liwan.companies.models import Membership, Permission
@@ -16,8 +16,6 @@ from liwan.core.permissions import Screen
 from liwan.core.records import get_referenced_record
 from liwan.core.search_index import resolve_search_condition
 from liwan.core.text import build_search_condition
-
-NORMALIZED_NAME = func.normalize_text(User.display_name, type_=Text).label("normalized_name")
 
 
 def build_viewer_condition(screen: Screen) -> ColumnElement[bool]:
@@ -36,7 +34,7 @@ async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
             Membership.is_supervisor,
             Membership.is_technician,
             User.display_name,
-            NORMALIZED_NAME,
+            User.normalized_name,
         )
         .join_from(Membership, User)
         .where(
@@ -45,14 +43,14 @@ async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
             Membership.party_id.is_(None),
             # The indexed text also holds the email, which this list must not reveal.
             await resolve_search_condition(context, Membership, query.search),
-            build_search_condition(NORMALIZED_NAME, query.search),
+            build_search_condition(User.normalized_name, query.search),
         )
     )
     if query.is_technician is not None:
         statement = statement.where(Membership.is_technician == query.is_technician)
     if query.screen:
         statement = statement.where(build_viewer_condition(query.screen))
-    order_by = [NORMALIZED_NAME, Membership.id]
+    order_by = [User.normalized_name, Membership.id]
     return await fetch_page(context.session, statement, query, order_by=order_by)
 
 
