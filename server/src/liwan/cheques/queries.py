@@ -24,7 +24,7 @@ from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.errors import NotFoundError
 from liwan.core.models import join_on, select_label
-from liwan.core.paging import RowPage, fetch_page, fetch_rows
+from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_rows
 from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
@@ -152,12 +152,15 @@ def get_due_group(due_date: date, today: date, query: ChequeFilter) -> str:
 
 
 async def list_cheques(context: CompanyContext, query: ChequeQuery) -> RowPage:
+    statement = await select_cheques(context, query)
+    descending = query.order == "desc"
+    if query.search:
+        is_on_page = build_page_condition(
+            statement, query, Cheque.id, order_by=LIST_ORDER, descending=descending
+        )
+        statement = SELECT_SUMMARIES.where(Cheque.company_id == context.company.id, is_on_page)
     page = await fetch_page(
-        context.session,
-        await select_cheques(context, query),
-        query,
-        order_by=LIST_ORDER,
-        descending=query.order == "desc",
+        context.session, statement, query, order_by=LIST_ORDER, descending=descending
     )
     for row in page.items:
         row["due_group"] = get_due_group(row["due_date"], context.today, query)

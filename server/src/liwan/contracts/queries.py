@@ -3,14 +3,14 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import Select, any_, func, null, select
+from sqlalchemy import Select, null, select
 from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract, ContractParty, build_successor_condition
 from liwan.contracts.schemas import ContractFilter, ContractQuery
 from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
-from liwan.core.paging import RowPage, apply_page, fetch_page, fetch_rows
+from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
 from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
@@ -85,14 +85,10 @@ async def select_contracts(
 async def list_contracts(context: CompanyContext, query: ContractQuery) -> RowPage:
     statement = await select_contracts(context, query)
     if query.search:
-        # Finding the numbers first reads only the index, however few contracts match.
-        numbers = apply_page(
-            statement.with_only_columns(Contract.number), query, [Contract.number], descending=True
+        is_on_page = build_page_condition(
+            statement, query, Contract.number, order_by=[Contract.number], descending=True
         )
-        statement = SELECT_SUMMARIES.where(
-            Contract.company_id == context.company.id,
-            Contract.number == any_(func.array(numbers.correlate(None).scalar_subquery())),
-        )
+        statement = SELECT_SUMMARIES.where(Contract.company_id == context.company.id, is_on_page)
     return await fetch_page(
         context.session, statement, query, order_by=[Contract.number], descending=True
     )

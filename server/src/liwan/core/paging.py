@@ -8,7 +8,17 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import BigInteger, Integer, Select, literal, literal_column, tuple_
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Integer,
+    Select,
+    any_,
+    func,
+    literal,
+    literal_column,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.core.errors import InvalidFieldError
@@ -60,6 +70,23 @@ async def fetch_page(
         return RowPage(rows, None)
     rows.pop()
     return RowPage(rows, encode_cursor([rows[-1][column.key] for column in order_by]))
+
+
+def build_page_condition(
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    key: Any,
+    *,
+    order_by: Sequence[Any],
+    descending: bool,
+) -> ColumnElement[bool]:
+    """Match the unique column `key` of the rows on the page of `statement`.
+
+    Selecting only `key` lets a search pass over rows in a covering index, without table reads.
+    """
+    keys = apply_page(statement.with_only_columns(key), query, order_by, descending=descending)
+    condition: ColumnElement[bool] = key == any_(func.array(keys.correlate(None).scalar_subquery()))
+    return condition
 
 
 def apply_page(

@@ -12,7 +12,7 @@ from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.errors import NotFoundError
 from liwan.core.models import join_on, select_label
-from liwan.core.paging import RowPage, fetch_page, fetch_rows
+from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
 from liwan.core.schemas import normalize_identifier
 from liwan.core.search_index import find_matches
@@ -166,10 +166,14 @@ async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage
     statement = restrict_to_caller(context, SELECT_RECEIPTS, Receipt)
     if query.contract_id:
         statement = statement.where(Receipt.contract_id == query.contract_id)
-    if query.search:
-        statement = statement.where(await resolve_receipt_search_condition(context, query.search))
     if query.cheque_id:
         statement = statement.where(Receipt.cheque_id == query.cheque_id)
+    if query.search:
+        statement = statement.where(await resolve_receipt_search_condition(context, query.search))
+        is_on_page = build_page_condition(
+            statement, query, Receipt.number, order_by=[Receipt.number], descending=True
+        )
+        statement = SELECT_RECEIPTS.where(Receipt.company_id == context.company.id, is_on_page)
     if query.state == "collected":
         statement = statement.where(IS_COLLECTED_RENT)
     if query.date_from:

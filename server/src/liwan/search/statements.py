@@ -144,7 +144,7 @@ class SearchStatements:
         )
 
     def select_cases(self) -> Statement:
-        order = [Case.created_at.desc(), Case.id.desc()]
+        order = (Case.created_at.desc(), Case.id.desc())
         ids = self.collect_matching_keys(Case, select(Case.id).order_by(*order), self.row_count)
         return (
             select(Case.id, Case.title, Case.status, Case.court_number)
