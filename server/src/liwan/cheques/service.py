@@ -4,13 +4,14 @@ import uuid
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, update
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
 
 from liwan.bank_accounts.service import validate_posting_account
 from liwan.cheques.bounces import reopen_unreplaced_bounces, resolve_bounce
 from liwan.cheques.models import Cheque
 from liwan.cheques.schemas import ChequeInput, ChequeUpdate
 from liwan.contracts.models import Contract
+from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError, InvalidTransitionError
 from liwan.core.records import (
@@ -30,8 +31,8 @@ async def create_cheques(context: CompanyContext, inputs: Sequence[ChequeInput])
     if not inputs:
         return []
     contracts = await load_contracts(context, {i.contract_id for i in inputs if i.contract_id})
-    rows = [build_row(context, cheque_input, contracts) for cheque_input in inputs]
-    await context.session.execute(insert(Cheque).execution_options(render_nulls=True), rows)
+    rows = [build_row(cheque_input, contracts) for cheque_input in inputs]
+    await insert_rows(context, Cheque, rows)
     return [row["id"] for row in rows]
 
 
@@ -60,15 +61,12 @@ async def load_contracts(
     return contracts_by_id
 
 
-def build_row(
-    context: CompanyContext, body: ChequeInput, contracts: dict[uuid.UUID, Contract]
-) -> dict[str, Any]:
+def build_row(body: ChequeInput, contracts: dict[uuid.UUID, Contract]) -> dict[str, Any]:
     contract = contracts[body.contract_id] if body.contract_id else None
     is_rent = body.direction == "in" and contract is not None and contract.unit_id is not None
     return {
         **{name: getattr(body, name) for name in ChequeInput.model_fields},
         "id": uuid.uuid4(),
-        "company_id": context.company.id,
         "party_id": body.party_id or (contract.tenant_party_id if contract else None),
         "purpose": body.purpose or ("rent" if is_rent else "other"),
     }

@@ -19,7 +19,7 @@ Addends = Select[*tuple[Any, ...]] | CompoundSelect[*tuple[Any, ...]]
 KEY_FILTER_NAMES = {"direction", "status", "state", "due_from", "due_to"}
 
 SELECT_STORED_ADDENDS = select(ChequeTotal.due_date, ChequeTotal.cheque_count, ChequeTotal.amount)
-SELECT_CHEQUE_ADDENDS = select(
+SELECT_CHEQUE_ADDENDS: Select[*tuple[Any, ...]] = select(
     Cheque.due_date, literal_column("1").label("cheque_count"), Cheque.amount
 )
 IS_UNPAID: ColumnElement[bool] = ChequeTotal.status.in_(

@@ -115,8 +115,11 @@ class Contract(Versioned, CompanyRecord):
     termination_reason: Mapped[str | None]
     # The contract that this one renews.
     previous_contract_id: Mapped[uuid.UUID | None]
-    # Triggers write it from the number and the parties.
-    search_text: Mapped[str] = mapped_column(Text(collation="C"), server_default="", deferred=True)
+    # Triggers write it from the number and the parties. Without `default`, the ORM would read it
+    # back, and insert a batch of contracts with one statement for each.
+    search_text: Mapped[str] = mapped_column(
+        Text(collation="C"), default="", server_default="", deferred=True
+    )
 
     @property
     def is_lease(self) -> bool:
