@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import CheckConstraint, Column, Table
 from sqlalchemy import types as sql_types
 
-from liwan.audit.labels import fetch_labels
+from liwan.audit.labels import Reference, fetch_references, format_label
 from liwan.audit.schemas import ValueType
 from liwan.core.context import CompanyContext
 from liwan.core.models import AMOUNT_TYPE, Base, list_models
@@ -25,6 +25,8 @@ VALUE_TYPE_BY_SQL_TYPE: dict[type, ValueType] = {
     sql_types.Numeric: "number",
     sql_types.ARRAY: "list",
 }
+# A diff holds amounts as JSON numbers, which must not pass through float.
+DIFF_DECODER = json.JSONDecoder(parse_float=Decimal)
 
 
 @dataclass(frozen=True)
@@ -78,8 +80,7 @@ def format_value(value: Any, value_type: ValueType) -> str | None:
 
 
 def parse_changes(entity: str, diff_json: str) -> list[dict[str, Any]]:
-    # The diff holds amounts as JSON numbers, which must not pass through float.
-    diff = json.loads(diff_json, parse_float=Decimal)
+    diff = DIFF_DECODER.decode(diff_json)
     return [
         {
             "field": field.name,
@@ -92,25 +93,32 @@ def parse_changes(entity: str, diff_json: str) -> list[dict[str, Any]]:
     ]
 
 
-async def add_changes(context: CompanyContext, events: list[dict[str, Any]]) -> None:
-    """Set `changes` and `parent_label` on each event row, and a `label` that is not stored."""
+async def describe_events(context: CompanyContext, events: list[dict[str, Any]]) -> None:
+    """Set `changes`, `parent_entity`, `parent_label` and the final `label` on each event row."""
     for event in events:
         event["changes"] = parse_changes(event["entity"], event["diff_json"])
-    references = [c for event in events for c in event["changes"] if c["value_type"] == "reference"]
-    ids = [
-        *(change[side] for change in references for side in ("old_value", "new_value")),
-        *(event["parent_id"] for event in events),
-        *(event["entity_id"] for event in events if event["entity"] == "membership"),
+    reference_changes = [
+        change
+        for event in events
+        for change in event["changes"]
+        if change["value_type"] == "reference"
     ]
-    labels = await fetch_labels(context, {str(record_id) for record_id in ids if record_id})
+    ids = {
+        *(change[side] for change in reference_changes for side in ("old_value", "new_value")),
+        *(event["parent_id"] for event in events),
+        *(str(event["entity_id"]) for event in events if event["entity"] == "membership"),
+    }
+    references = {None: Reference(None, None)} | await fetch_references(context, ids - {None})
 
-    for change in references:
-        change["old_value"] = labels.get(change["old_value"])
-        change["new_value"] = labels.get(change["new_value"])
+    for change in reference_changes:
+        change["old_value"] = references[change["old_value"]].label
+        change["new_value"] = references[change["new_value"]].label
     for event in events:
-        event["parent_label"] = labels.get(str(event["parent_id"]))
+        event["parent_entity"], event["parent_label"] = references[event["parent_id"]]
         if event["entity"] == "membership":
-            event["label"] = labels[str(event["entity_id"])]
+            event["label"] = references[str(event["entity_id"])].label
         elif event["entity"] == "contract_party":
             [party_change] = event["changes"]
             event["label"] = party_change["new_value"] or party_change["old_value"]
+        else:
+            event["label"] = format_label(event["entity"], event["label"])

@@ -1,13 +1,14 @@
 """Names the records that events and their changes point at."""
 
-import uuid
+from typing import NamedTuple
 
-from sqlalchemy import ARRAY, Boolean, Uuid, bindparam, case, func, select
+from sqlalchemy import ARRAY, Boolean, Text, Uuid, bindparam, case, cast, func, select, true
 
 from liwan.audit.models import AuditEvent
 from liwan.auth.models import User
 from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
+from liwan.core.json_rows import limit_rows
 
 NUMBER_PREFIXES = {
     "contract": "C-",
@@ -16,21 +17,18 @@ NUMBER_PREFIXES = {
     "receipt": "RV-",
     "request": "R-",
 }
-PADDED_NUMBER = func.lpad(AuditEvent.label, func.greatest(4, func.length(AuditEvent.label)), "0")
-# The trigger stores a record's number bare, and users know it as "C-0042".
-EVENT_LABEL = func.coalesce(
-    case(NUMBER_PREFIXES, value=AuditEvent.entity).concat(PADDED_NUMBER), AuditEvent.label
-)
 
-REFERENCED_ID = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).column_valued("referenced_id")
+# The subquery hides the count of ids, so that PostgreSQL reuses the prepared plan.
+IDS = select(cast(func.string_to_array(bindparam("ids"), ","), ARRAY(Uuid))).scalar_subquery()
+REFERENCED = func.unnest(IDS).table_valued("id").render_derived("referenced")
+REFERENCED_ID = REFERENCED.c.id
 # The log itself holds the last label of every record, deleted ones included.
-LAST_LABEL = (
-    select(EVENT_LABEL)
+LAST_EVENT = limit_rows(
+    select(AuditEvent.entity, AuditEvent.label)
     .where(AuditEvent.company_id == bindparam("company_id"), AuditEvent.entity_id == REFERENCED_ID)
-    .order_by(AuditEvent.at.desc(), AuditEvent.sequence_number.desc())
-    .limit(1)
-    .correlate_except(AuditEvent)
-)
+    .order_by(AuditEvent.at.desc(), AuditEvent.sequence_number.desc()),
+    1,
+).lateral()
 USER_NAME = select(User.display_name).where(User.id == REFERENCED_ID).correlate_except(User)
 # A membership has no label in the log, which can never be edited and so must hold no address.
 MEMBER_NAME = (
@@ -44,19 +42,37 @@ MEMBER_NAME = (
     .where(Membership.company_id == bindparam("company_id"), Membership.id == REFERENCED_ID)
     .correlate_except(Membership, User)
 )
-SELECT_LABELS = select(
-    REFERENCED_ID,
-    func.coalesce(*(query.scalar_subquery() for query in (LAST_LABEL, USER_NAME, MEMBER_NAME))),
-)
+SELECT_REFERENCES = select(
+    cast(REFERENCED_ID, Text),
+    LAST_EVENT.c.entity,
+    func.coalesce(LAST_EVENT.c.label, USER_NAME.scalar_subquery(), MEMBER_NAME.scalar_subquery()),
+).outerjoin_from(REFERENCED, LAST_EVENT, true())
 
 
-async def fetch_labels(context: CompanyContext, ids: set[str]) -> dict[str, str | None]:
+class Reference(NamedTuple):
+    entity: str | None
+    label: str | None
+
+
+def format_label(entity: str | None, label: str | None) -> str | None:
+    """The trigger stores a record's number bare, and users know it as "C-0042"."""
+    if label is None or entity not in NUMBER_PREFIXES:
+        return label
+    return f"{NUMBER_PREFIXES[entity]}{label:0>4}"
+
+
+async def fetch_references(context: CompanyContext, ids: set[str]) -> dict[str, Reference]:
+    """Return an item for each of `ids`, also for one that names no record."""
     if not ids:
         return {}
     parameters = {
         "company_id": context.company.id,
-        "ids": [uuid.UUID(text) for text in ids],
+        "ids": ",".join(ids),
         "shows_addresses": context.is_owner_or_admin,
     }
-    rows = await context.session.execute(SELECT_LABELS, parameters)
-    return {str(record_id): label for record_id, label in rows}
+    connection = await context.session.connection()
+    rows = await connection.execute(SELECT_REFERENCES, parameters)
+    return {
+        record_id: Reference(entity, format_label(entity, label))
+        for record_id, entity, label in rows.all()
+    }

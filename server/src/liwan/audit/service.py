@@ -1,11 +1,24 @@
 import uuid
 from datetime import datetime, time, timedelta
+from typing import Any
 
-from sqlalchemy import ColumnElement, Text, case, cast, exists, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    cast,
+    exists,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.orm import aliased
 
-from liwan.audit.changes import add_changes
-from liwan.audit.labels import EVENT_LABEL
+from liwan.audit.changes import describe_events
 from liwan.audit.models import AuditEvent
 from liwan.audit.schemas import AuditQuery
 from liwan.auth.models import User
@@ -17,6 +30,9 @@ from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import get_record
 from liwan.maintenance.models import Visit
 from liwan.maintenance.visibility import build_visit_condition, is_restricted_technician
+
+COMPANY_ID = bindparam("company_id", type_=Uuid)
+CONTRACT_ID = bindparam("contract_id", type_=Uuid)
 
 PARENT_EVENT = aliased(AuditEvent)
 PARENT_ENTITY = (
@@ -40,9 +56,8 @@ SELECT_EVENTS = select(
     AuditEvent.id,
     AuditEvent.entity,
     AuditEvent.entity_id,
-    AuditEvent.parent_id,
-    PARENT_ENTITY.label("parent_entity"),
-    EVENT_LABEL.label("label"),
+    cast(AuditEvent.parent_id, Text).label("parent_id"),
+    AuditEvent.label,
     case((AuditEvent.entity == "cheque", CHEQUE_DIRECTION)).label("variant"),
     AuditEvent.action,
     AuditEvent.at,
@@ -51,6 +66,19 @@ SELECT_EVENTS = select(
     AuditEvent.user_id,
     select(User.display_name).where(User.id == AuditEvent.user_id).label("user_name"),
     cast(AuditEvent.diff, Text).label("diff_json"),
+).where(AuditEvent.company_id == COMPANY_ID)
+
+CONTRACT_PARTY_IDS = select(ContractParty.party_id).where(
+    ContractParty.company_id == COMPANY_ID, ContractParty.contract_id == CONTRACT_ID
+)
+SELECT_CONTRACT_EVENTS = SELECT_EVENTS.where(
+    exists().where(Contract.company_id == COMPANY_ID, Contract.id == CONTRACT_ID),
+    or_(
+        AuditEvent.entity_id == CONTRACT_ID,
+        AuditEvent.parent_id == CONTRACT_ID,
+        (AuditEvent.entity_id == any_(func.array(CONTRACT_PARTY_IDS.scalar_subquery())))
+        & (AuditEvent.action == "update"),
+    ),
 )
 
 
@@ -70,16 +98,16 @@ def build_hidden_visit_condition(context: CompanyContext) -> ColumnElement[bool]
 
 
 async def fetch_events(
-    context: CompanyContext, conditions: list[ColumnElement[bool]], query: PageQuery
+    context: CompanyContext, statement: Select[*tuple[Any, ...]], query: PageQuery
 ) -> RowPage:
-    statement = SELECT_EVENTS.where(AuditEvent.company_id == context.company.id, *conditions)
+    statement = statement.params(company_id=context.company.id)
     if not context.is_owner_or_admin:
         statement = statement.where(GOVERNING_ENTITY.in_(list_visible_entities(context)))
     if is_restricted_technician(context):
         statement = statement.where(~build_hidden_visit_condition(context))
     order_by = [AuditEvent.at, AuditEvent.sequence_number]
     page = await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
-    await add_changes(context, page.items)
+    await describe_events(context, page.items)
     return page
 
 
@@ -101,22 +129,16 @@ async def list_audit_events(context: CompanyContext, query: AuditQuery) -> RowPa
     if query.date_to:
         last_day_start = datetime.combine(query.date_to, time.min, context.company.zone)
         conditions.append(AuditEvent.at < last_day_start + timedelta(days=1))
-    return await fetch_events(context, conditions, query)
+    return await fetch_events(context, SELECT_EVENTS.where(*conditions), query)
 
 
 async def list_contract_activity(
     context: CompanyContext, contract_id: uuid.UUID, query: PageQuery
 ) -> RowPage:
     """List the events of the contract, of the records under it, and edits of its parties."""
-    contract = await get_record(context, Contract, contract_id)
-    party_ids = await context.session.scalars(
-        select(ContractParty.party_id).filter_by(
-            company_id=context.company.id, contract_id=contract.id
-        )
-    )
-    condition = or_(
-        AuditEvent.entity_id == contract.id,
-        AuditEvent.parent_id == contract.id,
-        AuditEvent.entity_id.in_(list(party_ids)) & (AuditEvent.action == "update"),
-    )
-    return await fetch_events(context, [condition], query)
+    statement = SELECT_CONTRACT_EVENTS.params(contract_id=contract_id)
+    page = await fetch_events(context, statement, query)
+    if not page.items:
+        # Raises `not_found` if the contract is missing.
+        await get_record(context, Contract, contract_id)
+    return page
