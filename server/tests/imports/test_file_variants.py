@@ -45,6 +45,10 @@ VARIANTS = {
     "upper case headings": build_csv([[heading.upper() for heading in LEASE_HEADER], LEASE]),
     "heading with a note": build_csv([[*LEASE_HEADER[:-1], "Amount (KWD)"], LEASE]),
     "title rows": build_csv([["Rent roll, 2027"], [], *CLEAN_ROWS]),
+    "row of units": build_csv(
+        [LEASE_HEADER, [*[""] * 5, "dd/mm/yyyy", "", "KWD"], LEASE, LEASE_HEADER]
+    ),
+    "markdown fence": build_csv([["```csv"], *CLEAN_ROWS, ["```"]]),
     "blank rows": build_csv([LEASE_HEADER, [], [""] * 8, LEASE, []]),
     "repeated header": build_csv([*CLEAN_ROWS, LEASE_HEADER]),
     "totals row": build_csv([*CLEAN_ROWS, ["Total", *[""] * 6, "5400"]]),
@@ -207,3 +211,12 @@ def test_folded_text_equals_the_normalized_text_of_the_database(server, text):
     row = server.database.execute("SELECT normalize_text(%s) AS text", [text]).fetchone()
 
     assert fold_text(text) == row["text"]
+
+
+@pytest.mark.parametrize(
+    ("note", "expected_code"), [("$", "currency_mismatch"), ("KD '000", "not_full_amount")]
+)
+def test_row_of_units_that_changes_a_column_is_an_error(owner, note, expected_code):
+    result = import_file(owner, "contracts", [LEASE_HEADER, [*[""] * 7, note], LEASE])
+
+    assert list_errors(result) == [(None, f"Amount ({note})", expected_code)]

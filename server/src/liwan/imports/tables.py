@@ -22,6 +22,10 @@ HEADING_NOTE_PATTERN = re.compile(r"\s*[(\[].*[)\]]")
 TOTAL_PATTERN = re.compile(r"((grand |sub ?-?)?totals?|sum|(ال)?اجمالي|(ال)?مجموع)(?P<rest>\b.*)")
 # Spreadsheets show these in place of an empty or zero cell.
 EMPTY_CELL_TEXTS = {"-", "–", "—", "n/a"}
+# It ends a table that was copied from a chat.
+CODE_FENCE = "```"
+# A unit such as "KWD", "%", "dd/mm/yyyy" or "KD '000" has no number of its own.
+UNIT_NOTE_PATTERN = re.compile(r"[^\d\x00]+(000s?\W*)?")
 IDENTITY_KEYS = {"unit", "number", "account_code", "start_date", "due_date"}
 
 
@@ -75,7 +79,7 @@ def list_missing_keys(header: Header, kind: ImportKind) -> list[str]:
 def read_table(path: Path, kind: ImportKind) -> Table:
     candidates = [(sheet, find_header(sheet, kind)) for sheet in open_sheets(path)]
     tables = [
-        read_rows(sheet, header)
+        read_rows(sheet, header, kind)
         for sheet, header in candidates
         if not list_missing_keys(header, kind)
     ]
@@ -104,7 +108,7 @@ def list_header_errors(headers: list[Header], kind: ImportKind) -> list[RowError
     ]
 
 
-def read_rows(sheet: Sheet, header: Header) -> Table:
+def read_rows(sheet: Sheet, header: Header, kind: ImportKind) -> Table:
     table = Table()
     for index, heading in enumerate(header.cells):
         key = header.keys.get(index)
@@ -117,15 +121,21 @@ def read_rows(sheet: Sheet, header: Header) -> Table:
         elif heading and heading != UNCALCULATED_FORMULA:
             table.ignored_columns.append(heading[:MAX_CELL_LENGTH])
 
+    heading_values = dict(table.headings)
     for row_number, cells in enumerate(sheet.rows, start=header.row_number + 1):
         values = {
             key: cells[index][:MAX_CELL_LENGTH]
             for index, key in header.keys.items()
             if index < len(cells) and cells[index] and cells[index].lower() not in EMPTY_CELL_TEXTS
         }
-        if not values or values == table.headings or is_labelled_total(cells, values):
+        if not values or values == heading_values or cells[0] == CODE_FENCE:
             continue
-        if sheet.is_csv and (code := find_csv_error(cells, header, values)):
+        if is_labelled_total(cells, values):
+            continue
+        if row_number == header.row_number + 1 and is_unit_row(values, kind):
+            for key, text in values.items():
+                table.headings[key] += f" ({text.strip('()[]')})"
+        elif sheet.is_csv and (code := find_csv_error(cells, header, values)):
             table.errors.append(RowError(row_number=row_number, column_name=None, code=code))
         elif UNCALCULATED_FORMULA in values.values():
             table.errors += [
@@ -143,6 +153,12 @@ def read_rows(sheet: Sheet, header: Header) -> Table:
             raise TooManyRowsError
 
     return table
+
+
+def is_unit_row(values: dict[str, str], kind: ImportKind) -> bool:
+    """Return whether a row holds only the units of numeric and date columns, as heading notes."""
+    keys = {field.key for field in FIELDS[kind] if field.kind in ("amount", "date", "number")}
+    return keys.issuperset(values) and all(map(UNIT_NOTE_PATTERN.fullmatch, values.values()))
 
 
 def find_csv_error(cells: list[str], header: Header, values: dict[str, str]) -> RowErrorCode | None:
