@@ -38,7 +38,15 @@ def serve_api(api: FastAPI, host: str, port: int) -> None:
         allow_headers=["*"],
         expose_headers=["Content-Disposition"],
     )
-    uvicorn.run(app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        log_level="warning",
+        timeout_graceful_shutdown=2,
+        # The default equals Node's 5 s, so a client can send on a connection that is closing.
+        timeout_keep_alive=60,
+    )
 
 
 def prepare_database() -> None:
