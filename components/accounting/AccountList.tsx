@@ -70,7 +70,11 @@ export function AccountList({ header, createAction }: AccountListProps) {
             onPress={() => router.push(`/accounts/${account.id}`)}
           />
         )}
-        emptyState={{ icon: 'book-outline', title: t('accounting.setup.emptyTitle') }}
+        emptyState={{
+          icon: 'book-outline',
+          title: t('accounting.setup.emptyTitle'),
+          message: t('accounting.setup.chartHint'),
+        }}
         createAction={createAction}
       />
     </>
