@@ -17,6 +17,12 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+/** iOS shows the nearest allowed date, but confirms the initial one if the wheel has not moved. */
+function clampDate(date: string, minimumDate?: string, maximumDate?: string): string {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 /** The platform's picker, open while mounted. Values stay in the device's zone both ways. */
 export function NativeDateTimePicker({
   mode,
@@ -29,8 +35,13 @@ export function NativeDateTimePicker({
   const { t, i18n } = useTranslation();
   const theme = useAppTheme();
   const isDateMode = mode === 'date';
+  // The picker throws on an empty range. The server then explains why no date is valid.
+  const lowerLimit =
+    maximumDate && minimumDate && minimumDate > maximumDate ? undefined : minimumDate;
   const [initialDate] = useState(() =>
-    parseISO(isDateMode ? `${initialValue}T12:00` : `2000-01-01T${initialValue}`),
+    isDateMode
+      ? parseISO(`${clampDate(initialValue, lowerLimit, maximumDate)}T12:00`)
+      : parseISO(`2000-01-01T${initialValue}`),
   );
 
   return (
@@ -38,7 +49,7 @@ export function NativeDateTimePicker({
       isVisible
       mode={mode}
       date={initialDate}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
+      minimumDate={lowerLimit ? parseISO(lowerLimit) : undefined}
       maximumDate={maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined}
       locale={`${i18n.language}@calendar=gregorian`}
       isDarkModeEnabled={theme.dark}
