@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { Portal } from 'react-native-paper';
 
+import { OverlayHost } from '@/components/ui/Overlay';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveMembership } from '@/store/sessionSlice';
 
@@ -14,8 +14,8 @@ export default function CompanyLayout() {
   if (!companyId) return null;
 
   return (
-    <Portal.Host key={companyId}>
+    <OverlayHost key={companyId}>
       <Stack screenOptions={{ headerShown: false }} />
-    </Portal.Host>
+    </OverlayHost>
   );
 }

@@ -50,7 +50,7 @@ export function CameraModal({ selection, onClose }: CameraModalProps) {
         <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
-            <Text variant="bodyStrong" role="heading" aria-live="polite">
+            <Text variant="bodyStrong" role="heading" aria-live="polite" style={styles.count}>
               {t('attachments.picker.count', { selected: count, max: MAX_BATCH_FILE_COUNT })}
             </Text>
             <IconButton
@@ -96,9 +96,10 @@ export function CameraModal({ selection, onClose }: CameraModalProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: darkPalette.colors.background },
   header: { padding: spacing.sm },
+  count: { flexShrink: 1 },
   camera: { flex: 1 },
   controls: { padding: spacing.xl },
-  side: { width: 88 },
+  side: { width: 88, paddingHorizontal: 0 },
   lastPhoto: { width: 52, height: 52, borderRadius: radii.input },
   shutter: {
     width: 76,

@@ -42,6 +42,7 @@ export function MediaView({ attachment: { id, mime, fileName }, onSwipe }: Media
     <ZoomableView onSwipe={onSwipe}>
       {status === 'loading' && <ActivityIndicator style={StyleSheet.absoluteFill} />}
       <Image
+        accessible
         accessibilityLabel={fileName}
         source={source}
         contentFit="contain"

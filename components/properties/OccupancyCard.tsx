@@ -30,7 +30,7 @@ export function OccupancyCard({ counts, selectedStatus, onSelectStatus }: Occupa
   return (
     <Card style={styles.card}>
       <Row>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" style={styles.label}>
           {t('properties.occupancy.title')}
         </Text>
         <Text variant="heading" color="primary">

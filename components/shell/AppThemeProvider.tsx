@@ -1,11 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentProps, type ReactNode, useMemo } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import type { IconName } from '@/components/ui';
+import { useDeviceServices } from '@/lib/device';
 import { darkTheme, lightTheme } from '@/lib/theme';
 import { useAppSelector } from '@/store/hooks';
 
@@ -15,9 +16,14 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
 
 export function AppThemeProvider({ children }: { children: ReactNode }) {
   const appearance = useAppSelector((state) => state.preferences.appearance);
+  const { setColorScheme } = useDeviceServices();
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const theme = isDark ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, setColorScheme]);
 
   const navigationTheme = useMemo(() => {
     const baseTheme = theme.dark ? DarkTheme : DefaultTheme;

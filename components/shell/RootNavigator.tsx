@@ -6,6 +6,8 @@ import { useGetMeQuery, useUpdateMeMutation } from '@/store/api';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveMembership, selectUser } from '@/store/sessionSlice';
 
+import { usePendingLink } from './usePendingLink';
+
 /** Keeps the stored user current, and the user's mail language equal to the app's language. */
 function UserSync() {
   const hasToken = useAppSelector((state) => state.session.token !== null);
@@ -27,6 +29,7 @@ export function RootNavigator() {
   const hasCompany = useAppSelector(
     (state) => selectActiveMembership(state)?.requiresEmailVerification === false,
   );
+  usePendingLink(isSignedIn && hasCompany);
 
   return (
     <>

@@ -31,9 +31,11 @@ export function TabScreen({ title, children, headerActions }: TabScreenProps) {
         )}
         <View style={styles.titles}>
           <CompanySwitcher />
-          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text variant="title" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          </View>
         </View>
         {headerActions}
         <SearchButton />
@@ -53,6 +55,7 @@ const styles = StyleSheet.create({
   },
   backButton: { marginStart: -spacing.md, marginEnd: -spacing.sm },
   titles: { flex: 1, alignItems: 'flex-start' },
-  // The title overlaps the lower part of the switcher's touch target.
-  title: { marginTop: -spacing.md, pointerEvents: 'none' },
+  // The title overlaps the lower part of the switcher's touch target. Android ignores
+  // `pointerEvents` on a Text, so a View holds it.
+  title: { maxWidth: '100%', marginTop: -spacing.md, pointerEvents: 'none' },
 });

@@ -1,13 +1,15 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useAppTheme } from '@/lib/theme';
 
+import { useAnnouncement } from './feedback/useAnnouncement';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useBackHandler } from './useBackHandler';
 
 const ENTER_DURATION_MS = 200;
 const ENTER_DISTANCE = 160;
@@ -39,19 +41,17 @@ export function BottomSheet({ title, onClose, children, isFullHeight }: BottomSh
     return () => animation.stop();
   }, [progress]);
 
-  // The newest subscription wins, so subscribing again would take the key from a sheet on top.
-  const closeSheet = useEffectEvent(onClose);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackHandler(onClose);
+  useAnnouncement(title);
 
   return (
-    <Portal>
-      <View aria-modal testID="bottom-sheet" style={StyleSheet.absoluteFill}>
+    <Overlay>
+      <View
+        aria-modal
+        testID="bottom-sheet"
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <Animated.View
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop, opacity: progress }]}
         >
@@ -64,6 +64,8 @@ export function BottomSheet({ title, onClose, children, isFullHeight }: BottomSh
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the bottom inset, which the sheet already pads.
+          keyboardVerticalOffset={-insets.bottom}
           pointerEvents="box-none"
           style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
         >
@@ -86,7 +88,7 @@ export function BottomSheet({ title, onClose, children, isFullHeight }: BottomSh
           </Animated.View>
         </KeyboardAvoidingView>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

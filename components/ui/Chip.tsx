@@ -17,10 +17,18 @@ interface ChipProps {
   onPress: () => void;
   icon?: IconName;
   isSelected?: boolean;
+  isDisabled?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
 }
 
-export function Chip({ label, onPress, icon, isSelected = false, role = 'button' }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected = false,
+  isDisabled,
+  role = 'button',
+}: ChipProps) {
   const { colors } = useAppTheme();
   const labelColor = isSelected ? 'onPrimary' : 'text';
 
@@ -29,6 +37,7 @@ export function Chip({ label, onPress, icon, isSelected = false, role = 'button'
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
@@ -56,7 +65,9 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
+    minWidth: sizes.touchTarget,
     minHeight: 36,
     paddingHorizontal: spacing.lg - 2,
     borderRadius: radii.pill,

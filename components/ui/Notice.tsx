@@ -30,7 +30,14 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
       >
         {message}
       </Text>
-      {action && <Button variant="text" isDestructive={tone === 'danger'} {...action} />}
+      {action && (
+        <Button
+          variant="text"
+          isDestructive={tone === 'danger'}
+          {...action}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -44,5 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
   },
+  action: { maxWidth: '40%' },
   message: { flex: 1, paddingVertical: spacing.md },
 });

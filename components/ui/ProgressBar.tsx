@@ -21,6 +21,7 @@ export function ProgressBar({ label, segments }: ProgressBarProps) {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -25,7 +25,13 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled }: SwitchRo
           </Text>
         )}
       </View>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={isDisabled} />
+      {/* The native Switch does not read `aria-label`. */}
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+      />
     </Row>
   );
 }

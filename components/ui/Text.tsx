@@ -22,6 +22,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   return (
     <PaperText
       maxFontSizeMultiplier={1.6}
+      // The native Text does not read `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[
         typography[variant],

@@ -25,4 +25,5 @@ export const browserServices: DeviceServices = {
   uploadStorage: browserUploadStorage,
   attachmentFiles: browserAttachmentFiles,
   openSocket: phoneServices.openSocket,
+  setColorScheme: () => {},
 };

@@ -1,4 +1,5 @@
 import { type ComponentType, createContext, useContext } from 'react';
+import { Appearance } from 'react-native';
 
 import { API_URL } from '@/lib/config';
 
@@ -26,6 +27,8 @@ export interface DeviceServices {
   uploadStorage: UploadStorage;
   attachmentFiles: AttachmentFiles;
   openSocket: (url: string) => WebSocket;
+  /** Makes the platform's own pickers and sheets follow the app's appearance. */
+  setColorScheme: typeof Appearance.setColorScheme;
 }
 
 export const phoneServices: DeviceServices = {
@@ -40,6 +43,7 @@ export const phoneServices: DeviceServices = {
   uploadStorage: nativeUploadStorage,
   attachmentFiles: nativeAttachmentFiles,
   openSocket: (url) => new WebSocket(url),
+  setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
 };
 
 export const DeviceServicesContext = createContext(phoneServices);

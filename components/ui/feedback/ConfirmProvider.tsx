@@ -1,12 +1,14 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal } from 'react-native-paper';
 
 import { radii, spacing, useAppTheme } from '@/lib/theme';
 
 import { Button } from '../Button';
+import { Overlay, OverlayHost } from '../Overlay';
 import { Text } from '../Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface Confirmation {
   /** A question that names the record. */
@@ -36,12 +38,14 @@ export function useConfirm(): Confirm {
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { height: windowHeight } = useWindowDimensions();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
   const confirm = useCallback<Confirm>((confirmation) => {
     // The keyboard would cover the dialog's buttons.
     Keyboard.dismiss();
     return new Promise((resolve) => setPending({ ...confirmation, resolve }));
   }, []);
+  useAnnouncement(pending?.title);
 
   function closeDialog(isConfirmed: boolean) {
     pending?.resolve(isConfirmed);
@@ -50,10 +54,10 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
         {pending && (
-          <Portal>
+          <Overlay>
             <Modal
               visible
               testID="confirm-dialog"
@@ -61,10 +65,16 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
               onDismiss={() => closeDialog(false)}
               contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
             >
-              <Text variant="heading" role="heading">
-                {pending.title}
-              </Text>
-              <Text color="muted">{pending.message}</Text>
+              <ScrollView
+                style={{ maxHeight: windowHeight / 2 }}
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.texts}
+              >
+                <Text variant="heading" role="heading">
+                  {pending.title}
+                </Text>
+                <Text color="muted">{pending.message}</Text>
+              </ScrollView>
               <View style={styles.actions}>
                 <Button
                   variant="secondary"
@@ -82,15 +92,16 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
                 />
               </View>
             </Modal>
-          </Portal>
+          </Overlay>
         )}
-      </Portal.Host>
+      </OverlayHost>
     </ConfirmContext>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: { gap: spacing.sm, margin: spacing.xl, padding: 20, borderRadius: radii.sheet },
+  texts: { gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.md },
   action: { flexGrow: 1 },
 });

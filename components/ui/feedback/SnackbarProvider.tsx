@@ -1,12 +1,14 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { createContext, type ReactNode, useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { radii, spacing } from '@/lib/theme';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 7000;
@@ -50,30 +52,35 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   return (
     <SnackbarContext value={snackbar}>
       {children}
-      {message && (
-        <Snackbar
-          key={message.text}
-          visible
-          pointerEvents="none"
-          duration={message.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={styles.wrapper}
-          style={styles.snackbar}
-        >
-          <View style={styles.content}>
-            <Icon name={message.isError ? 'alert-circle' : 'checkmark-circle'} color="surface" />
-            <Text variant="label" color="surface" style={styles.text}>
-              {message.text}
-            </Text>
-          </View>
-        </Snackbar>
-      )}
+      {message && <MessageBar key={message.text} {...message} onDismiss={() => setMessage(null)} />}
     </SnackbarContext>
   );
 }
 
+function MessageBar({ text, isError, onDismiss }: SnackbarMessage & { onDismiss: () => void }) {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  useAnnouncement(text);
+
+  return (
+    <Snackbar
+      visible
+      pointerEvents="none"
+      duration={isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS}
+      onDismiss={onDismiss}
+      wrapperStyle={{ bottom: keyboardHeight + BOTTOM_OFFSET }}
+      style={styles.snackbar}
+    >
+      <View style={styles.content}>
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="surface" />
+        <Text variant="label" color="surface" style={styles.text}>
+          {text}
+        </Text>
+      </View>
+    </Snackbar>
+  );
+}
+
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.button },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },

@@ -39,6 +39,7 @@ export function ChoiceField<Input extends FieldValues, Output, Value extends str
             role={Array.isArray(value) ? 'checkbox' : 'radio'}
             label={option.label}
             isSelected={selectedValues.includes(option.value)}
+            isDisabled={props.isDisabled}
             onPress={() => selectValue(option.value)}
           />
         ))}
@@ -54,5 +55,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
-  disabled: { opacity: 0.6, pointerEvents: 'none' },
+  disabled: { opacity: 0.6 },
 });

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { filterActions } from '../Action';
 import { Notice } from '../Notice';
 import { FormScrollView } from './FormScrollView';
+import { InteractionBlocker } from './InteractionBlocker';
 import { useKeyboardSubmit } from './keyboardSubmit';
 import { useDiscardConfirm } from './useDiscardConfirm';
 import { type SubmitHandler, useFormSubmit } from './useFormSubmit';
@@ -27,6 +28,10 @@ interface FormFooterProps<Input extends FieldValues, Output> {
   secondarySubmit?: { label: string; onSubmit: SubmitHandler<NoInfer<Output>> } | false;
   /** Content above the buttons, such as totals. */
   summary?: ReactNode;
+  /** True while the screen holds unsaved input outside `form`, such as picked files. */
+  hasExternalInput?: boolean;
+  /** Runs when the user agrees to discard the input. */
+  onDiscard?: () => void;
 }
 
 interface FormScreenProps<Input extends FieldValues, Output>
@@ -65,6 +70,8 @@ function FormFooter<Input extends FieldValues, Output>({
   isAvailableOffline,
   secondarySubmit,
   summary,
+  hasExternalInput = false,
+  onDiscard,
   onHeightChange,
 }: FormFooterProps<Input, Output> & { onHeightChange: (height: number) => void }) {
   const { t } = useTranslation();
@@ -74,9 +81,12 @@ function FormFooter<Input extends FieldValues, Output>({
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
   const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
   const [pressedLabel, setPressedLabel] = useState('');
+  const hasInput = isDirty || hasExternalInput;
 
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+  usePreventRemove(hasInput && !isSubmitting && !isSubmitSuccessful, async ({ data }) => {
+    if (!(await confirmDiscard())) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   function createSubmitAction(label: string, handler: SubmitHandler<Output>) {
@@ -107,6 +117,8 @@ function FormFooter<Input extends FieldValues, Output>({
         {summary}
         {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
       </ScreenFooter>
+      {/* Leaving now would lose the input if the request failed. */}
+      {isSubmitting && <InteractionBlocker />}
     </KeyboardStickyView>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,12 +7,11 @@ import {
 
 import { spacing } from '@/lib/theme';
 
+import { ScrollToFieldContext, useScrollToField } from './useScrollToField';
+
 /** The space kept under the focused input, for its error. */
 const FIELD_CLEARANCE = 48;
 const DEFAULT_FOOTER_HEIGHT = 72;
-
-/** Scrolls a field's view to the top of the enclosing form. */
-export const ScrollToFieldContext = createContext<((fieldView: View) => void) | null>(null);
 
 interface FormScrollViewProps {
   children: ReactNode;
@@ -26,13 +25,7 @@ export function FormScrollView({
 }: FormScrollViewProps) {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-
-  const scrollToField = useCallback((fieldView: View) => {
-    if (!contentRef.current) return;
-    fieldView.measureLayout(contentRef.current, (_x, y) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(y - spacing.lg, 0) });
-    });
-  }, []);
+  const scrollToField = useScrollToField(scrollViewRef, contentRef);
 
   return (
     <KeyboardAwareScrollView

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/lib/theme';
 
 import { BottomSheet } from '../BottomSheet';
+import { SheetScrollView } from './SheetScrollView';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { useDiscardConfirm } from './useDiscardConfirm';
 
@@ -33,9 +34,7 @@ export function FormSheet<Input extends FieldValues, Output>({
 
   return (
     <BottomSheet title={title} onClose={dismissSheet}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        {children}
-      </ScrollView>
+      <SheetScrollView>{children}</SheetScrollView>
       <View style={styles.footer}>
         <SubmitButton {...submitProps} />
       </View>
@@ -44,6 +43,5 @@ export function FormSheet<Input extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
@@ -34,6 +34,7 @@ export function SelectField<Input extends FieldValues, Output, Value extends str
   const { colors } = useAppTheme();
   const { value, onChange, hasError, frameProps } = useField<Value | '', Input, Output>(props);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const pickerRef = useRef<Picker<string>>(null);
   const isWheel = Platform.OS === 'ios';
   const selectedOption = options.find((option) => option.value === value);
 
@@ -45,6 +46,7 @@ export function SelectField<Input extends FieldValues, Output, Value extends str
 
   const picker = (
     <Picker
+      ref={pickerRef}
       accessibilityLabel={label}
       testID={`select-${label}`}
       prompt={label}
@@ -70,7 +72,8 @@ export function SelectField<Input extends FieldValues, Output, Value extends str
         text={selectedOption?.label}
         hasError={hasError}
         isDisabled={isDisabled}
-        onPress={() => setIsSheetOpen(isWheel)}
+        // On Android only a screen reader can press the box under the dropdown.
+        onPress={() => (isWheel ? setIsSheetOpen(true) : pickerRef.current?.focus())}
       >
         {!isWheel && picker}
       </PickerBox>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -61,6 +62,7 @@ export function TextField<Input extends FieldValues, Output>({
     Input,
     Output
   >({ control, name, label, hint, isOptional });
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -69,6 +71,11 @@ export function TextField<Input extends FieldValues, Output>({
         <TextInput
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={frameProps.errorMessage ?? hint}
+          // iOS adds this button above a number pad. Its default label is always English.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType ? 'common.actions.done' : 'common.actions.next',
+          )}
           value={value}
           onChangeText={onChange}
           editable={!isDisabled}

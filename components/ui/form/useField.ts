@@ -5,7 +5,7 @@ import type { TextInput, View } from 'react-native';
 
 import type { TranslationKey } from '@/lib/i18n';
 
-import { ScrollToFieldContext } from './FormScrollView';
+import { ScrollToFieldContext } from './useScrollToField';
 
 export interface FieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;

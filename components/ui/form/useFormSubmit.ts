@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, getFieldErrorMessage, isApiError } from '@/lib/http/apiError';
 
 import type { ZodForm } from './useZodForm';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 
 /** Sends the validated values. A rejection is shown in the form, which keeps its input. */
 export type SubmitHandler<Output> = (values: Output) => Promise<unknown>;
@@ -34,6 +35,11 @@ function setServerErrors<Input extends FieldValues, Output>(
 export function useFormSubmit<Input extends FieldValues, Output>(form: ZodForm<Input, Output>) {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
+  const errorMessage = errors.root?.server?.message;
+  const hasErrors = Object.keys(errors).length > 0;
+  useAnnouncement(
+    hasErrors ? (errorMessage ?? t('errors.errorCodes.validation_error')) : undefined,
+  );
 
   function submitForm(onSubmit: SubmitHandler<Output>): Promise<unknown> {
     return form.handleSubmit(async (values) => {
@@ -45,5 +51,5 @@ export function useFormSubmit<Input extends FieldValues, Output>(form: ZodForm<I
     })();
   }
 
-  return { submitForm, isSubmitting, errorMessage: errors.root?.server?.message };
+  return { submitForm, isSubmitting, errorMessage };
 }

@@ -17,6 +17,7 @@ export function ScrollContent({ children, onRefresh }: ScrollContentProps) {
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     >
       {children}
