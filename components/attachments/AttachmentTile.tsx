@@ -12,12 +12,15 @@ export function AttachmentTile({ attachment }: { attachment: AttachmentResponse 
   const { id, parentType, parentId, fileName, mime, hasThumbnail, isShared } = attachment;
   const { canShareWithTenant } = useAttachmentAccess(parentType);
   const thumbnail = useAttachmentSource(id, 'thumbnail');
+  const content = useAttachmentSource(id, 'content');
+  const kind = getFileKind(mime);
 
   return (
     <FileTile
-      kind={getFileKind(mime)}
+      kind={kind}
       name={fileName}
       image={hasThumbnail ? thumbnail : undefined}
+      video={kind === 'video' ? content : undefined}
       badge={canShareWithTenant && isShared && 'eye-outline'}
       onPress={() =>
         router.push({ pathname: '/attachments/[id]', params: { id, parentType, parentId } })

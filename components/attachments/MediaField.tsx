@@ -115,6 +115,7 @@ export function MediaField({ selection, label, errorMessage }: MediaFieldProps) 
               name={file.name}
               label={t('attachments.picker.remove', { name: file.name })}
               image={file.kind === 'photo' ? { uri: file.uri } : undefined}
+              video={file.kind === 'video' ? { uri: file.uri, cacheKey: file.uri } : undefined}
               badge="close"
               onPress={() => removeFile(file)}
             />

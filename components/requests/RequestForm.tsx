@@ -41,6 +41,8 @@ export function RequestForm({ initialTarget }: { initialTarget: Target | null })
       form={form}
       submitLabel={t('requests.submit')}
       onSubmit={submitRequest}
+      hasExternalInput={media.files.length > 0}
+      onDiscard={media.discardFiles}
     >
       <TargetField control={control} name="targetId" label={t('requests.fields.target')} />
       <RequestFields control={control} />

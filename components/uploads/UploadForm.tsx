@@ -40,6 +40,7 @@ export function UploadForm({ parentType, parentId }: AttachmentParent) {
       title={t('attachments.upload.title')}
       form={form}
       onSubmit={startUpload}
+      onDiscard={selection.discardFiles}
       submitLabel={
         count > 0 ? t('attachments.upload.submitCount', { count }) : t('attachments.upload.submit')
       }

@@ -49,6 +49,8 @@ export function UploadTile({ file, companyId }: UploadTileProps) {
         name={source.name}
         label={label}
         image={getImage()}
+        // The form has rendered the frame under this key, which outlives the picker's copy.
+        video={source.kind === 'video' ? { uri: source.uri, cacheKey: source.uri } : undefined}
         onPress={status === 'uploaded' ? undefined : () => setIsMenuOpen(true)}
         overlay={
           isSending ? (

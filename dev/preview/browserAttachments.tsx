@@ -15,6 +15,8 @@ export const browserAttachmentFiles: AttachmentFiles = {
     const href = await fetchObjectUrl(source);
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
+  // expo-video renders no frames in a browser.
+  getVideoThumbnail: async () => undefined,
   clearCache: async () => {},
 };
 

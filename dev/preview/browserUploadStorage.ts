@@ -61,6 +61,8 @@ export const browserUploadStorage: UploadStorage = {
   },
 
   deletePickedFile: async ({ uri }) => URL.revokeObjectURL(uri),
+  // A browser revokes object URLs when the page unloads.
+  deletePickedFilesExcept: async () => {},
 
   getFileUri: (fileId) => objectUrls.get(fileId) ?? '',
 

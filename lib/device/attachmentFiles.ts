@@ -1,12 +1,21 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 import { sanitizeFileName } from './fileNames';
+import { renderVideoThumbnail } from './videoThumbnail';
 
 export interface RemoteSource {
   uri: string;
   headers: Record<string, string>;
+}
+
+export interface VideoFile {
+  uri: string;
+  headers?: Record<string, string>;
+  /** Identifies the video when its `uri` changes. */
+  cacheKey: string;
 }
 
 export interface AttachmentFiles {
@@ -15,12 +24,24 @@ export interface AttachmentFiles {
     source: RemoteSource,
     attachment: { id: string; fileName: string; mime: string },
   ) => Promise<void>;
-  /** Deletes every downloaded document, image and exported report. */
+  /** Resolves to the URI of an image of the first frame, or to undefined if none can be read. */
+  getVideoThumbnail: (video: VideoFile, signal: AbortSignal) => Promise<string | undefined>;
+  /** Deletes every downloaded document, image, thumbnail and exported report. */
   clearCache: () => Promise<void>;
 }
 
 function getCacheDirectory(): Directory {
   return new Directory(Paths.cache, 'attachments');
+}
+
+/** A phone has few video decoders, so thumbnails are rendered one at a time. */
+let thumbnailQueue: Promise<void> = Promise.resolve();
+
+async function writeThumbnail({ uri, headers }: VideoFile, file: File, signal: AbortSignal) {
+  if (signal.aborted || file.exists) return;
+  const renderedFile = new File(await renderVideoThumbnail({ uri, headers }));
+  getCacheDirectory().create({ idempotent: true });
+  await renderedFile.move(file);
 }
 
 export const nativeAttachmentFiles: AttachmentFiles = {
@@ -35,6 +56,19 @@ export const nativeAttachmentFiles: AttachmentFiles = {
       await partialFile.move(file);
     }
     await shareAsync(file.uri, { mimeType: mime, dialogTitle: fileName });
+  },
+
+  async getVideoThumbnail(video, signal) {
+    const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, video.cacheKey);
+    const file = new File(getCacheDirectory(), `${digest}.jpg`);
+    if (!file.exists) {
+      // A failure leaves no file, and must not stop the queue.
+      thumbnailQueue = thumbnailQueue
+        .then(() => writeThumbnail(video, file, signal))
+        .catch(() => {});
+      await thumbnailQueue;
+    }
+    return file.exists ? file.uri : undefined;
   },
 
   async clearCache() {

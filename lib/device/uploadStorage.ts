@@ -3,6 +3,9 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import type { PickedFile } from '@/lib/uploads/files';
 import { resizePhoto } from '@/lib/uploads/resizePhoto';
 
+/** Where the pickers, the camera and the resize write, inside the cache directory. */
+const PICKER_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker', 'Camera', 'ImageManipulator'];
+
 export interface UploadRequest {
   url: string;
   headers: Record<string, string>;
@@ -23,6 +26,8 @@ export interface UploadStorage {
   storeFile: (fileId: string, source: PickedFile) => Promise<void>;
   /** Deletes the copy that a picker or the camera left in the cache directory. */
   deletePickedFile: (source: PickedFile) => Promise<void>;
+  /** Deletes every such copy but `sources`. Call it only while no screen holds picked files. */
+  deletePickedFilesExcept: (sources: PickedFile[]) => Promise<void>;
   getFileUri: (fileId: string) => string;
   /** Posts the file as multipart. It rejects only when no response arrives. */
   sendFile: (fileId: string, request: UploadRequest) => Promise<UploadResponse>;
@@ -37,6 +42,13 @@ function getDirectory(): Directory {
 
 function getFile(fileId: string): File {
   return new File(getDirectory(), fileId);
+}
+
+function deleteEntriesExcept(directory: Directory, names: string[]): void {
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
+    if (!names.includes(entry.name)) entry.delete();
+  }
 }
 
 function postFile(file: File, { url, headers, fields, signal, onProgress }: UploadRequest) {
@@ -66,16 +78,19 @@ export const nativeUploadStorage: UploadStorage = {
     if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   },
 
+  async deletePickedFilesExcept(sources) {
+    const names = sources.map(({ uri }) => new File(uri).name);
+    for (const directoryName of PICKER_DIRECTORY_NAMES) {
+      deleteEntriesExcept(new Directory(Paths.cache, directoryName), names);
+    }
+  },
+
   getFileUri: (fileId) => getFile(fileId).uri,
 
   sendFile: (fileId, request) => postFile(getFile(fileId), request),
   sendPickedFile: ({ uri }, request) => postFile(new File(uri), request),
 
   async deleteFilesExcept(fileIds) {
-    const directory = getDirectory();
-    if (!directory.exists) return;
-    for (const file of directory.list()) {
-      if (!fileIds.includes(file.name)) file.delete();
-    }
+    deleteEntriesExcept(getDirectory(), fileIds);
   },
 };

@@ -124,6 +124,10 @@ export function startUploadQueue(
     void deleteUnusedFiles();
   }
 
+  // No form is open at the start, so only the queue can still need a picker's copy.
+  const unstoredFiles = listUnsentFiles(store.getState()).filter(({ isStored }) => !isStored);
+  uploadStorage.deletePickedFilesExcept(unstoredFiles.map(({ source }) => source)).catch(() => {});
+
   const unsubscribe = store.subscribe(processQueue);
   store.dispatch(finishedBatchesCleared());
 

@@ -57,6 +57,7 @@ export function createFakeUploadStorage(): UploadStorage & { files: Map<string, 
     files,
     storeFile: async (fileId) => void files.set(fileId, readFileSync(IMAGE_PATH)),
     deletePickedFile: async () => {},
+    deletePickedFilesExcept: async () => {},
     getFileUri: (fileId) => `file:///documents/uploads/${fileId}`,
     sendFile: (fileId, request) => postFile(files.get(fileId), request),
     sendPickedFile: ({ name }, request) => postFile(Buffer.from(name), request),
@@ -67,5 +68,9 @@ export function createFakeUploadStorage(): UploadStorage & { files: Map<string, 
 }
 
 export function createFakeAttachmentFiles() {
-  return { shareFile: jest.fn(async () => {}), clearCache: jest.fn(async () => {}) };
+  return {
+    shareFile: jest.fn(async () => {}),
+    getVideoThumbnail: jest.fn(async () => 'file:///cache/thumbnail.jpg'),
+    clearCache: jest.fn(async () => {}),
+  };
 }
