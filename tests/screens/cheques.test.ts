@@ -172,6 +172,18 @@ describe('cheque detail', () => {
     expect(await screen.findByText(/The status of cheque 004120 has changed/)).toBeOnTheScreen();
   });
 
+  it('asks for the bank account of a deposit when the server has no default', async () => {
+    failNextRequest('post', '/cheques/:id/deposit', 422, 'validation_error', {
+      fields: [{ field: 'bankAccountId', code: 'required' }],
+    });
+    await renderScreen(`/cheques/${cheques.add().id}`);
+
+    await press('Deposit');
+    await press('Confirm deposit');
+
+    expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
+  });
+
   it('offers the follow-ups right after a bounce', async () => {
     await renderScreen(`/cheques/${cheques.add({ ...BOUNCED_RENT, status: 'deposited' }).id}`);
 

@@ -61,6 +61,25 @@ def test_deposit_defaults_to_the_only_bank_account(owner):
     assert create_cheque(owner, "deposited")["bankAccountId"] == bank_account["id"]
 
 
+def test_deposit_requires_a_bank_account_when_the_company_has_several(owner):
+    create_bank_account(owner, name="Rent")
+    create_bank_account(owner, name="Expenses")
+    cheque = create_cheque(owner)
+
+    response = owner.post(f"/cheques/{cheque['id']}/deposit")
+
+    assert get_field_errors(response) == {"bankAccountId": "required"}
+
+
+def test_deposit_keeps_the_bank_account_that_the_cheque_names(owner):
+    create_bank_account(owner, name="Rent")
+    bank_account_id = create_bank_account(owner, name="Expenses")["id"]
+
+    cheque = create_cheque(owner, "deposited", direction="out", bankAccountId=bank_account_id)
+
+    assert cheque["bankAccountId"] == bank_account_id
+
+
 def test_deposit_refuses_the_bank_account_of_another_company(owner, other_owner):
     cheque = create_cheque(owner)
     body = {"bankAccountId": create_bank_account(other_owner)["id"]}

@@ -73,10 +73,14 @@ def validate_transition(
         raise InvalidFieldError("date", "in_future", f"date is after today={context.today}")
 
 
-async def find_only_bank_account_id(context: CompanyContext) -> uuid.UUID | None:
+async def resolve_default_bank_account_id(context: CompanyContext) -> uuid.UUID | None:
+    """Return the company's only bank account, or None if it has none. Several have no default."""
     statement = select(BankAccount.id).filter_by(company_id=context.company.id).limit(2)
     ids = (await context.session.scalars(statement)).all()
-    return ids[0] if len(ids) == 1 else None
+    if len(ids) > 1:
+        message = "bankAccountId is required when the company has several bank accounts"
+        raise InvalidFieldError("bankAccountId", "required", message)
+    return ids[0] if ids else None
 
 
 async def deposit_cheques(
@@ -89,7 +93,9 @@ async def deposit_cheques(
     cheques = await lock_cheques(context, cheque_ids)
     deposit_date = body.date or context.today
     validate_transition(context, cheques, "deposited", deposit_date)
-    default_id = None if body.bank_account_id else await find_only_bank_account_id(context)
+    default_id = None
+    if not body.bank_account_id and not all(cheque.bank_account_id for cheque in cheques):
+        default_id = await resolve_default_bank_account_id(context)
     for cheque in cheques:
         cheque.status = "deposited"
         cheque.deposit_date = deposit_date
