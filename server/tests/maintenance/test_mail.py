@@ -31,14 +31,14 @@ def test_customer_and_technician_are_mailed_the_local_time(
     assert list_subjects(server, tenant.actor) == list_subjects(server, technician) == [subject]
 
 
-def test_mail_is_in_the_language_of_its_recipient(server, owner, tenant):
+def test_mail_is_in_the_language_and_digits_of_its_recipient(server, owner, tenant):
     tenant.actor.patch("/me", {"locale": "ar"})
     visit = create_visit(tenant.actor, unitId=tenant.unit_id)
 
     owner.create(f"/visits/{visit['id']}/confirm")
 
     [subject] = list_subjects(server, tenant.actor)
-    assert subject == "تم تأكيد الزيارة: الاثنين 11 يناير 2027، 10:00 ص"
+    assert subject == "تم تأكيد الزيارة: الاثنين ١١ يناير ٢٠٢٧، ١٠:٠٠ ص"
 
 
 def test_tenant_is_not_mailed_about_an_unshared_visit(server, owner, tenant):

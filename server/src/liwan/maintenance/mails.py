@@ -9,6 +9,7 @@ from babel.dates import format_date, format_time
 from liwan.core.context import CompanyProfile
 from liwan.core.countries import Locale
 from liwan.mail.content import Mail, MailTable, isolate_text
+from liwan.mail.formatting import MailFormatter
 from liwan.maintenance.request_queries import format_request_number
 
 VisitEvent = Literal["confirmed", "rescheduled", "cancelled", "unassigned"]
@@ -56,7 +57,9 @@ TEXTS: dict[Locale, dict[str, str]] = {
 def format_start(start: datetime, company: CompanyProfile, locale: Locale) -> str:
     local_start = start.astimezone(company.zone)
     day = format_date(local_start, "EEEE d MMMM y", locale=locale)
-    return f"{day}{TEXTS[locale]['separator']}{format_time(local_start, 'h:mm a', locale=locale)}"
+    clock_time = format_time(local_start, "h:mm a", locale=locale)
+    formatter = MailFormatter(company, locale)
+    return formatter.convert_digits(formatter.join_details(day, clock_time))
 
 
 def format_location(record: Mapping[str, Any], locale: Locale) -> str:
