@@ -2039,7 +2039,8 @@ export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
 export type GetReadinessApiArg = void;
 export type CreateImportApiResponse =
-  /** status 200 Successful Response */ ImportResult | AcceptedJob;
+  | (/** status 200 Successful Response */ ImportResult | AcceptedJob)
+  | /** status 202 Accepted */ AcceptedJob;
 export type CreateImportApiArg = {
   importForm: {
     kind: 'units' | 'contracts' | 'cheques' | 'balances';

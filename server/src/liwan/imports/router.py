@@ -29,7 +29,9 @@ UPLOAD_RULE = UploadRule(
 )
 
 
-@import_router.post("", openapi_extra=UPLOAD_RULE.describe_body())
+@import_router.post(
+    "", responses={202: {"model": AcceptedJob}}, openapi_extra=UPLOAD_RULE.describe_body()
+)
 async def create_import(
     upload: Annotated[Upload[ImportForm], require_upload(UPLOAD_RULE)], response: Response
 ) -> ImportResult | AcceptedJob:
