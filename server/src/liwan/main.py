@@ -1,5 +1,6 @@
 """The API process: `uvicorn --factory liwan.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -13,10 +14,14 @@ from liwan.core.request_rate import RequestRateMiddleware
 from liwan.core.runtime import Runtime
 from liwan.core.settings import Settings
 
+# With the default of 700, one page of rows starts several garbage collections.
+GC_ALLOCATION_THRESHOLD = 10_000
+
 
 def create_app(runtime: Runtime | None = None) -> FastAPI:
     if runtime is None:
         configure_logging()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         settings = Settings()
         runtime = Runtime(settings, CeleryNotifier(settings))
     app = build_api()
