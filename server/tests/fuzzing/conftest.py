@@ -11,7 +11,7 @@ from liwan.main import create_app
 from tests.fuzzing.demo_company import DemoCompany
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="module")
 def demo_company(server, tmp_path_factory):
     """A database of its own with the demo data, so that generated requests reach real records."""
     with create_temporary_database() as database_url:
