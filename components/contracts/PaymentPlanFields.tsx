@@ -44,7 +44,7 @@ export function PaymentPlanFields({ form, hasCheques }: PaymentPlanFieldsProps) 
 
 function Schedule({ form, hasCheques }: PaymentPlanFieldsProps) {
   const { t } = useTranslation();
-  const { terms, query } = useSchedulePreview(form);
+  const { terms, query } = useSchedulePreview(form, { hasChequeNumbers: true });
   if (!terms) return <Notice message={t('rent.plan.incomplete')} />;
 
   return (

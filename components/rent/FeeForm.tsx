@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { Watch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -30,7 +30,6 @@ export function FeeForm({ contractId }: { contractId: string }) {
     dueDate: today,
   });
   const { control } = form;
-  const description = useWatch({ control, name: 'description' });
   const suggestions = SUGGESTION_NAMES.map((name) => t(`rent.fees.suggestions.${name}`));
 
   async function saveFee(values: FeeValues) {
@@ -49,12 +48,18 @@ export function FeeForm({ contractId }: { contractId: string }) {
         label={t('rent.fields.description')}
         returnKeyType="default"
       />
-      <FilterChips
-        options={suggestions.map((text) => ({ value: text, label: text }))}
-        value={description}
-        onChange={(text) =>
-          form.setValue('description', text, { shouldDirty: true, shouldValidate: true })
-        }
+      <Watch
+        control={control}
+        name="description"
+        render={(description) => (
+          <FilterChips
+            options={suggestions.map((text) => ({ value: text, label: text }))}
+            value={description}
+            onChange={(text) =>
+              form.setValue('description', text, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        )}
       />
       <DateField
         control={control}
