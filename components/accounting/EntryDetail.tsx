@@ -9,10 +9,12 @@ import {
   type Action,
   AmountText,
   Card,
-  DetailScreen,
   goBack,
+  GroupedCell,
   type QueryResult,
   Row,
+  ScrollList,
+  StackScreen,
   Text,
   useAction,
   useDeleteAction,
@@ -26,7 +28,8 @@ import {
   usePostJournalEntryMutation,
 } from '@/store/api';
 
-import { EntryLines } from './EntryLines';
+import { EntryLineRow } from './EntryLineRow';
+import { EntryLineTotals } from './EntryLineTotals';
 import { EntryLinks } from './EntryLinks';
 import { EntryStatusChip } from './EntryStatusChip';
 import { formatEntryNumber } from './labels';
@@ -89,13 +92,12 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
   });
 
   return (
-    <DetailScreen
+    <StackScreen
       title={
         number === null
           ? t('accounting.entry.detailTitle')
           : formatIdentifier(formatEntryNumber(number))
       }
-      query={query}
       footerActions={canEdit && !posted ? [postAction, editAction] : []}
       menuActions={[
         canCreate && isManual && copyAction,
@@ -104,19 +106,34 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
         canDelete && !posted && deleteAction,
       ]}
     >
-      <Card>
-        <Row>
-          <Text variant="caption" color="muted" style={styles.date}>
-            {joinDetails(formatDate(entry.date), !isManual && t('accounting.entry.automatic'))}
-          </Text>
-          <EntryStatusChip entry={entry} />
-        </Row>
-        <AmountText amount={entry.amount} variant="title" />
-        {entry.memo !== '' && <Text selectable>{formatName(entry.memo)}</Text>}
-      </Card>
-      <EntryLines lines={entry.lines} />
-      <EntryLinks entry={entry} />
-      <AttachmentSection parentType="journal_entry" parentId={id} />
+      <ScrollList
+        query={query}
+        header={
+          <Card>
+            <Row>
+              <Text variant="caption" color="muted" style={styles.date}>
+                {joinDetails(formatDate(entry.date), !isManual && t('accounting.entry.automatic'))}
+              </Text>
+              <EntryStatusChip entry={entry} />
+            </Row>
+            <AmountText amount={entry.amount} variant="title" />
+            {entry.memo !== '' && <Text selectable>{formatName(entry.memo)}</Text>}
+          </Card>
+        }
+        items={entry.lines}
+        renderItem={(line, index) => (
+          <GroupedCell isFirst={index === 0} isLast={false}>
+            <EntryLineRow line={line} />
+          </GroupedCell>
+        )}
+        footer={
+          <>
+            <EntryLineTotals lines={entry.lines} />
+            <EntryLinks entry={entry} />
+            <AttachmentSection parentType="journal_entry" parentId={id} />
+          </>
+        }
+      />
       {isReversing && (
         <ReverseEntrySheet
           entry={entry}
@@ -124,7 +141,7 @@ export function EntryDetail({ entry, query }: EntryDetailProps) {
           onClose={() => setIsReversing(false)}
         />
       )}
-    </DetailScreen>
+    </StackScreen>
   );
 }
 

@@ -42,7 +42,7 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
   const [status, setStatus] = useState<UnitStatus>();
   const [openSheet, setOpenSheet] = useState<'building' | 'floor' | 'batch' | null>(null);
   const floorsQuery = useBuildingFloors(id, status);
-  const topLevel = Math.max(floorsQuery.currentData?.[0]?.level ?? 0, 0);
+  const topLevel = Math.max(floorsQuery.currentData?.[0]?.floor.level ?? 0, 0);
   const [deleteBuilding] = useDeleteBuildingMutation();
   const closeSheet = () => setOpenSheet(null);
 
@@ -116,9 +116,10 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
             )}
           </>
         }
-        renderItem={(floor) => (
-          <FloorUnits floor={floor} menu={<FloorMenu key={floor.id} floor={floor} />} />
+        renderItem={(slice) => (
+          <FloorUnits slice={slice} menu={<FloorMenu key={slice.id} floor={slice.floor} />} />
         )}
+        isContinuation={(slice) => !slice.isFirst}
         emptyState={{
           icon: 'layers-outline',
           title: t('properties.floor.emptyTitle'),

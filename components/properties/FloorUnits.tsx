@@ -9,17 +9,18 @@ import { radii, spacing, useAppTheme } from '@/lib/theme';
 
 import { formatFloorLabel } from './floorLabel';
 import { UNIT_STATUS_TONES } from './unitStatus';
-import type { FloorWithUnits } from './useBuildingFloors';
+import type { FloorSlice } from './useBuildingFloors';
 
 const MIN_WIDTH_FOR_FOUR_COLUMNS = 375;
 
 interface FloorUnitsProps {
-  floor: FloorWithUnits;
+  slice: FloorSlice;
   menu?: ReactNode;
 }
 
-/** A floor's name above a grid of its units. */
-export function FloorUnits({ floor, menu }: FloorUnitsProps) {
+/** A grid of units, below the floor's name and `menu` in its first slice. */
+export function FloorUnits({ slice, menu }: FloorUnitsProps) {
+  const { floor, units, isFirst, isLast } = slice;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { tones } = useAppTheme();
@@ -27,22 +28,25 @@ export function FloorUnits({ floor, menu }: FloorUnitsProps) {
   const columnCount = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? 4 : 3;
 
   return (
-    <View style={styles.floor}>
-      <Row>
-        <Text variant="caption" color="muted" style={styles.label}>
-          {formatter.joinDetails(
-            formatFloorLabel(t, formatter, floor.label),
-            floor.unitCount === 0 && t('properties.occupancy.noUnits'),
-          )}
-        </Text>
-        {menu}
-      </Row>
+    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
+      {isFirst && (
+        <Row>
+          <Text variant="caption" color="muted" style={styles.label}>
+            {formatter.joinDetails(
+              formatFloorLabel(t, formatter, floor.label),
+              floor.unitCount === 0 && t('properties.occupancy.noUnits'),
+            )}
+          </Text>
+          {menu}
+        </Row>
+      )}
       <View style={styles.grid}>
-        {floor.units.map(({ id, code, status }) => {
+        {units.map(({ id, code, status }, index) => {
           const tone = UNIT_STATUS_TONES[status];
           const statusLabel = t(`properties.statuses.${status}`);
+          // An index as the key lets a recycled slice keep its tiles.
           return (
-            <View key={id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
               <Touchable
                 aria-label={formatter.joinList([t('properties.unit.named', { code }), statusLabel])}
                 onPress={() => router.push(`/units/${id}`)}
@@ -64,7 +68,9 @@ export function FloorUnits({ floor, menu }: FloorUnitsProps) {
 }
 
 const styles = StyleSheet.create({
-  floor: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  slice: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  first: { paddingTop: spacing.md },
+  last: { paddingBottom: spacing.md },
   label: { flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },

@@ -17,11 +17,11 @@ import { usePagedQuery } from '@/store/api/paging';
 
 import { FloorUnits } from './FloorUnits';
 import type { UnitStatus } from './unitStatus';
-import { type FloorWithUnits, useBuildingFloors } from './useBuildingFloors';
+import { type FloorSlice, useBuildingFloors } from './useBuildingFloors';
 
 type TreeRow = { id: string; buildingId: string } & (
   | { type: 'building'; building: BuildingResponse }
-  | { type: 'floor'; floor: FloorWithUnits }
+  | { type: 'floor'; slice: FloorSlice }
   | { type: 'footer' }
 );
 
@@ -29,7 +29,7 @@ interface PropertyTreeProps extends Pick<PagedListProps<TreeRow>, 'emptyState' |
   status?: UnitStatus;
 }
 
-/** Buildings, of which one is expanded into its floors. Each floor is a row of the virtualised list. */
+/** Buildings, of which one is expanded into its floors. */
 export function PropertyTree({ status, ...listProps }: PropertyTreeProps) {
   const { t } = useTranslation();
   const buildingsQuery = usePagedQuery('listBuildings', { unitStatus: status });
@@ -47,11 +47,11 @@ export function PropertyTree({ status, ...listProps }: PropertyTreeProps) {
     const buildingRow: TreeRow = { type: 'building', id: buildingId, buildingId, building };
     if (buildingId !== expandedId) return [buildingRow];
 
-    const floorRows = (floorsQuery.currentData ?? []).map((floor): TreeRow => ({
+    const floorRows = (floorsQuery.currentData ?? []).map((slice): TreeRow => ({
       type: 'floor',
-      id: floor.id,
+      id: slice.id,
       buildingId,
-      floor,
+      slice,
     }));
     return [buildingRow, ...floorRows, { type: 'footer', id: `${buildingId}-footer`, buildingId }];
   });
@@ -78,7 +78,7 @@ export function PropertyTree({ status, ...listProps }: PropertyTreeProps) {
 
   function renderRow(row: TreeRow) {
     if (row.type === 'building') return renderBuilding(row.building);
-    if (row.type === 'floor') return <FloorUnits floor={row.floor} />;
+    if (row.type === 'floor') return <FloorUnits slice={row.slice} />;
     return (
       <View style={styles.footer}>
         <QueryContent query={floorsQuery} isCompact>
@@ -106,6 +106,7 @@ export function PropertyTree({ status, ...listProps }: PropertyTreeProps) {
       isFiltered={status !== undefined}
       renderItem={renderRow}
       getItemType={(row) => row.type}
+      isContinuation={(row) => row.type === 'floor' && !row.slice.isFirst}
       getSectionKey={(row) => row.buildingId}
     />
   );

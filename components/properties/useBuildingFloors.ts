@@ -7,9 +7,27 @@ import { type PagedQuery, usePagedQuery } from '@/store/api/paging';
 import type { UnitStatus } from './unitStatus';
 
 const MAX_PAGE_SIZE = 200;
+/** A multiple of the grid's 3 and 4 columns, so that a floor's slices join without a gap. */
+const UNITS_PER_SLICE = 12;
 
-export interface FloorWithUnits extends FloorResponse {
+/** A run of one floor's units. It is the item of a virtualised list, however large the floor is. */
+export interface FloorSlice {
+  id: string;
+  floor: FloorResponse;
   units: UnitResponse[];
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function sliceFloor(floor: FloorResponse, units: UnitResponse[]): FloorSlice[] {
+  const sliceCount = Math.max(Math.ceil(units.length / UNITS_PER_SLICE), 1);
+  return Array.from({ length: sliceCount }, (_, index) => ({
+    id: `${floor.id}-${index}`,
+    floor,
+    units: units.slice(index * UNITS_PER_SLICE, (index + 1) * UNITS_PER_SLICE),
+    isFirst: index === 0,
+    isLast: index === sliceCount - 1,
+  }));
 }
 
 function useAllPages<Item>(query: PagedQuery<Item>): PagedQuery<Item> {
@@ -20,13 +38,13 @@ function useAllPages<Item>(query: PagedQuery<Item>): PagedQuery<Item> {
 }
 
 /**
- * Loads a building's floors, top floor first, each with its units. Units page by code and not by
- * floor, so every page is loaded. With `status`, floors without such a unit are left out.
+ * Loads a building's floors, top floor first, as slices of their units. Units page by code and not
+ * by floor, so every page is loaded. With `status`, floors without such a unit are left out.
  */
 export function useBuildingFloors(
   buildingId: string | undefined,
   status?: UnitStatus,
-): PagedQuery<FloorWithUnits> {
+): PagedQuery<FloorSlice> {
   const args = { buildingId, limit: MAX_PAGE_SIZE };
   const floorsQuery = useAllPages(usePagedQuery('listFloors', buildingId ? args : skipToken));
   const unitsQuery = useAllPages(
@@ -35,20 +53,19 @@ export function useBuildingFloors(
   const floors = floorsQuery.currentData;
   const units = unitsQuery.currentData;
 
-  const floorsWithUnits = useMemo(() => {
+  const slices = useMemo(() => {
     if (!floors || !units) return undefined;
-    const floorsById = new Map<string, FloorWithUnits>(
-      floors.map((floor) => [floor.id, { ...floor, units: [] }]),
-    );
-    for (const unit of units) floorsById.get(unit.floorId)?.units.push(unit);
-    return [...floorsById.values()]
-      .filter((floor) => !status || floor.units.length > 0)
-      .sort((first, second) => second.level - first.level);
+    const unitsByFloorId = new Map<string, UnitResponse[]>(floors.map(({ id }) => [id, []]));
+    for (const unit of units) unitsByFloorId.get(unit.floorId)?.push(unit);
+    return [...floors]
+      .sort((first, second) => second.level - first.level)
+      .flatMap((floor) => sliceFloor(floor, unitsByFloorId.get(floor.id) ?? []))
+      .filter((slice) => !status || slice.units.length > 0);
   }, [floors, units, status]);
 
   return {
     ...unitsQuery,
-    currentData: floorsWithUnits,
+    currentData: slices,
     error: floorsQuery.error ?? unitsQuery.error,
     isFetching: floorsQuery.isFetching || unitsQuery.isFetching,
     refetch: () => buildingId && Promise.all([floorsQuery.refetch(), unitsQuery.refetch()]),

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { Figure } from '@/components/accounting/Figure';
-import { AmountText, Card, Text } from '@/components/ui';
+import { AmountText, Card, type QueryResult, Text } from '@/components/ui';
 import { chartColors } from '@/lib/theme';
 import type { RecordOption } from '@/lib/validation';
 import type { IncomeStatement } from '@/store/api';
 
 import { ComparisonBars } from './ComparisonBars';
-import { NothingPostedState } from './NothingPostedState';
-import { StatementSectionCard } from './StatementSectionCard';
+import { StatementList } from './StatementList';
 
 interface IncomeStatementViewProps {
   report: IncomeStatement;
+  query: QueryResult<IncomeStatement>;
   building: RecordOption | null;
 }
 
-export function IncomeStatementView({ report, building }: IncomeStatementViewProps) {
+export function IncomeStatementView({ report, query, building }: IncomeStatementViewProps) {
   const { dateFrom, dateTo, income, expenses, netIncome } = report;
   const { t } = useTranslation();
   const isLoss = netIncome.startsWith('-');
@@ -27,36 +27,35 @@ export function IncomeStatementView({ report, building }: IncomeStatementViewPro
     ...(building && { buildingId: building.id, buildingName: building.label }),
   };
 
-  if (income.rows.length + expenses.rows.length === 0) return <NothingPostedState />;
   return (
-    <>
-      <Card>
-        <Figure label={t(`reports.incomeStatement.${isLoss ? 'netLoss' : 'netProfit'}`)}>
-          <AmountText amount={netIncome} variant="title" color={isLoss ? 'danger' : 'success'} />
-        </Figure>
+    <StatementList
+      query={query}
+      ledgerParams={ledgerParams}
+      header={
+        <Card>
+          <Figure label={t(`reports.incomeStatement.${isLoss ? 'netLoss' : 'netProfit'}`)}>
+            <AmountText amount={netIncome} variant="title" color={isLoss ? 'danger' : 'success'} />
+          </Figure>
 
-        <Text variant="caption" color="muted">
-          {t('common.dateRange', { start: dateFrom, end: dateTo })}
-        </Text>
-        <ComparisonBars
-          bars={[
-            { label: incomeTitle, amount: income.total, color: chartColors.primary },
-            { label: expensesTitle, amount: expenses.total, color: chartColors.warning },
-          ]}
-        />
-      </Card>
-      <StatementSectionCard
-        title={incomeTitle}
-        totalLabel={t('reports.incomeStatement.totalIncome')}
-        section={income}
-        ledgerParams={ledgerParams}
-      />
-      <StatementSectionCard
-        title={expensesTitle}
-        totalLabel={t('reports.incomeStatement.totalExpenses')}
-        section={expenses}
-        ledgerParams={ledgerParams}
-      />
-    </>
+          <Text variant="caption" color="muted">
+            {t('common.dateRange', { start: dateFrom, end: dateTo })}
+          </Text>
+          <ComparisonBars
+            bars={[
+              { label: incomeTitle, amount: income.total, color: chartColors.primary },
+              { label: expensesTitle, amount: expenses.total, color: chartColors.warning },
+            ]}
+          />
+        </Card>
+      }
+      sections={[
+        { ...income, title: incomeTitle, totalLabel: t('reports.incomeStatement.totalIncome') },
+        {
+          ...expenses,
+          title: expensesTitle,
+          totalLabel: t('reports.incomeStatement.totalExpenses'),
+        },
+      ]}
+    />
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@/components/ui';
 
 import { ExportFooter } from './ExportFooter';
+import { NothingPostedState } from './NothingPostedState';
 import { ReportFilters } from './ReportFilters';
 
 interface ReportScreenProps<Data> {
@@ -19,6 +20,8 @@ interface ReportScreenProps<Data> {
   params?: object;
   /** Controls that stay above the report. */
   filters?: ReactNode;
+  isEmpty: (data: Data) => boolean;
+  /** Returns the report's `ScrollList`. */
   children: (data: Data) => ReactNode;
 }
 
@@ -29,19 +32,24 @@ export function ReportScreen<Data>({
   url,
   params,
   filters,
+  isEmpty,
   children,
 }: ReportScreenProps<Data>) {
-  const hasData = getVisibleData(query) !== undefined;
+  const data = getVisibleData(query);
 
   return (
     <StackScreen
       title={title}
-      footer={<ExportFooter url={url} params={params} isDisabled={!hasData} />}
+      footer={<ExportFooter url={url} params={params} isDisabled={data === undefined} />}
     >
       {!!filters && <ReportFilters>{filters}</ReportFilters>}
-      <ScrollContent onRefresh={query.refetch}>
-        <QueryContent query={query}>{children}</QueryContent>
-      </ScrollContent>
+      {data === undefined || isEmpty(data) ? (
+        <ScrollContent onRefresh={query.refetch}>
+          <QueryContent query={query}>{() => <NothingPostedState />}</QueryContent>
+        </ScrollContent>
+      ) : (
+        children(data)
+      )}
     </StackScreen>
   );
 }

@@ -5,44 +5,60 @@ import { BalanceText } from '@/components/accounting/BalanceText';
 import { Figure } from '@/components/accounting/Figure';
 import { FigureGroup } from '@/components/accounting/FigureGroup';
 import { formatAccountLabel } from '@/components/accounting/labels';
-import { AmountText, Card, Row, RowGroup, StatusChip, Text, Touchable } from '@/components/ui';
+import {
+  AmountText,
+  Card,
+  GroupedCell,
+  type QueryResult,
+  Row,
+  ScrollList,
+  StatusChip,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { spacing } from '@/lib/theme';
 import type { TrialBalance } from '@/store/api';
 
-import { NothingPostedState } from './NothingPostedState';
 import { openLedger } from './openLedger';
 
-export function TrialBalanceView({ report }: { report: TrialBalance }) {
+interface TrialBalanceViewProps {
+  report: TrialBalance;
+  query: QueryResult<TrialBalance>;
+}
+
+export function TrialBalanceView({ report, query }: TrialBalanceViewProps) {
   const { dateFrom, dateTo, rows, totals } = report;
   const { t } = useTranslation();
   const formatter = useFormatter();
 
-  if (rows.length === 0) return <NothingPostedState />;
   return (
-    <>
-      <Card>
-        <Row>
-          <Text variant="caption" color="muted" style={styles.fill}>
-            {t('common.dateRange', { start: dateFrom, end: dateTo })}
-          </Text>
-          {totals.closingDebit === totals.closingCredit && (
-            <StatusChip label={t('accounting.balanced')} tone="success" />
-          )}
-        </Row>
-        <FigureGroup>
-          <Figure label={t('reports.trialBalance.closingDebits')}>
-            <AmountText amount={totals.closingDebit} />
-          </Figure>
-          <Figure label={t('reports.trialBalance.closingCredits')}>
-            <AmountText amount={totals.closingCredit} />
-          </Figure>
-        </FigureGroup>
-      </Card>
-      <RowGroup>
-        {rows.map(({ accountId, ...row }) => (
+    <ScrollList
+      query={query}
+      header={
+        <Card>
+          <Row>
+            <Text variant="caption" color="muted" style={styles.fill}>
+              {t('common.dateRange', { start: dateFrom, end: dateTo })}
+            </Text>
+            {totals.closingDebit === totals.closingCredit && (
+              <StatusChip label={t('accounting.balanced')} tone="success" />
+            )}
+          </Row>
+          <FigureGroup>
+            <Figure label={t('reports.trialBalance.closingDebits')}>
+              <AmountText amount={totals.closingDebit} />
+            </Figure>
+            <Figure label={t('reports.trialBalance.closingCredits')}>
+              <AmountText amount={totals.closingCredit} />
+            </Figure>
+          </FigureGroup>
+        </Card>
+      }
+      items={rows}
+      renderItem={({ accountId, ...row }, index) => (
+        <GroupedCell isFirst={index === 0} isLast={index === rows.length - 1}>
           <Touchable
-            key={accountId ?? 'earlierYears'}
             disabled={!accountId}
             onPress={() => accountId && openLedger(accountId, { dateFrom, dateTo })}
             style={styles.row}
@@ -65,9 +81,9 @@ export function TrialBalanceView({ report }: { report: TrialBalance }) {
               </Figure>
             </FigureGroup>
           </Touchable>
-        ))}
-      </RowGroup>
-    </>
+        </GroupedCell>
+      )}
+    />
   );
 }
 

@@ -46,6 +46,7 @@ export * from './ListRow';
 export * from './lists/GroupedCell';
 export * from './lists/InlineList';
 export * from './lists/PagedList';
+export * from './lists/ScrollList';
 export * from './lists/useRefreshControl';
 export * from './Notice';
 export * from './ProgressBar';

@@ -2,17 +2,22 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
 import {
+  Card,
+  EmptyState,
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
-  InlineList,
-  ScrollContent,
+  getVisibleData,
+  QueryContent,
+  ScrollList,
   SectionHeader,
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import { useFormatter } from '@/lib/format';
+import { spacing } from '@/lib/theme';
 import { useGetVisitCalendarQuery } from '@/store/api';
 import { usePagedQuery } from '@/store/api/paging';
 
@@ -29,41 +34,63 @@ export function VisitAgenda() {
   const month = date.slice(0, 7);
   const calendarQuery = useGetVisitCalendarQuery({ month });
   const agendaQuery = usePagedQuery('listVisits', { dateFrom: date, dateTo: date });
-
-  function refetchAll() {
-    return Promise.all([calendarQuery.refetch(), agendaQuery.refetch()]);
-  }
+  const query = {
+    ...agendaQuery,
+    refetch: () => Promise.all([calendarQuery.refetch(), agendaQuery.refetch()]),
+  };
+  const visits = getVisibleData(query);
 
   return (
     <View style={styles.container}>
-      <ScrollContent onRefresh={refetchAll}>
-        <MonthCalendar
-          month={month}
-          onMonthChange={(newMonth) =>
-            setDate(today.startsWith(newMonth) ? today : `${newMonth}-01`)
-          }
-          selectedDate={date}
-          onSelectDate={setDate}
-          visitDays={calendarQuery.currentData?.days}
-        />
-        <SectionHeader
-          title={formatLongDate(date)}
-          action={
-            date !== today && {
-              label: t('visits.views.today'),
-              isAvailableOffline: true,
-              onPress: () => setDate(today),
-            }
-          }
-        />
-        <InlineList
-          query={{ ...agendaQuery, refetch: refetchAll }}
-          emptyState={{ icon: 'calendar-clear-outline', title: t('visits.empty.day') }}
-        >
-          {(visits) => visits.map((visit) => <VisitCard key={visit.id} visit={visit} />)}
-        </InlineList>
-        {canBookVisit && <View style={styles.clearance} />}
-      </ScrollContent>
+      <ScrollList
+        query={query}
+        header={
+          <>
+            <MonthCalendar
+              month={month}
+              onMonthChange={(newMonth) =>
+                setDate(today.startsWith(newMonth) ? today : `${newMonth}-01`)
+              }
+              selectedDate={date}
+              onSelectDate={setDate}
+              visitDays={calendarQuery.currentData?.days}
+            />
+            <SectionHeader
+              title={formatLongDate(date)}
+              action={
+                date !== today && {
+                  label: t('visits.views.today'),
+                  isAvailableOffline: true,
+                  onPress: () => setDate(today),
+                }
+              }
+            />
+            {!visits && (
+              <QueryContent query={query} isCompact>
+                {() => null}
+              </QueryContent>
+            )}
+            {visits?.length === 0 && (
+              <Card>
+                <EmptyState isCompact icon="calendar-clear-outline" title={t('visits.empty.day')} />
+              </Card>
+            )}
+          </>
+        }
+        items={visits ?? []}
+        renderItem={(visit) => (
+          <View style={styles.visit}>
+            <VisitCard visit={visit} />
+          </View>
+        )}
+        onEndReached={query.fetchNextPage}
+        footer={
+          <>
+            {query.isFetchingNextPage && <ActivityIndicator />}
+            {canBookVisit && <View style={styles.clearance} />}
+          </>
+        }
+      />
       {canBookVisit && (
         <FloatingButton
           label={t('visits.new')}
@@ -76,5 +103,6 @@ export function VisitAgenda() {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  visit: { paddingBottom: spacing.md },
   clearance: { height: FLOATING_BUTTON_CLEARANCE / 2 },
 });

@@ -20,8 +20,11 @@ export default function BalanceSheetScreen() {
       url="/reports/balance-sheet"
       params={{ dateTo }}
       filters={<AsOfChips date={dateTo} onChange={setDateTo} />}
+      isEmpty={({ assets, liabilities, equity }) =>
+        [assets, liabilities, equity].every(({ rows }) => rows.length === 0)
+      }
     >
-      {(report) => <BalanceSheetView report={report} />}
+      {(report) => <BalanceSheetView report={report} query={query} />}
     </ReportScreen>
   );
 }

@@ -28,8 +28,9 @@ export default function IncomeStatementScreen() {
           <BuildingFilter building={building} onChange={setBuilding} />
         </>
       }
+      isEmpty={({ income, expenses }) => income.rows.length + expenses.rows.length === 0}
     >
-      {(report) => <IncomeStatementView report={report} building={building} />}
+      {(report) => <IncomeStatementView report={report} query={query} building={building} />}
     </ReportScreen>
   );
 }

@@ -18,8 +18,9 @@ export default function TrialBalanceScreen() {
       url="/reports/trial-balance"
       params={period.range}
       filters={<PeriodChips period={period} />}
+      isEmpty={({ rows }) => rows.length === 0}
     >
-      {(report) => <TrialBalanceView report={report} />}
+      {(report) => <TrialBalanceView report={report} query={query} />}
     </ReportScreen>
   );
 }

@@ -8,17 +8,18 @@ import { Divider } from '../Divider';
 interface GroupedCellProps {
   isFirst: boolean;
   isLast: boolean;
+  hasDivider?: boolean;
   children: ReactNode;
 }
 
 /** One slice of a card, so that a virtualised list can look like a `RowGroup`. */
-export function GroupedCell({ isFirst, isLast, children }: GroupedCellProps) {
+export function GroupedCell({ isFirst, isLast, hasDivider = true, children }: GroupedCellProps) {
   const { colors } = useAppTheme();
   return (
     <View
       style={[{ backgroundColor: colors.surface }, isFirst && styles.first, isLast && styles.last]}
     >
-      {!isFirst && <Divider />}
+      {hasDivider && !isFirst && <Divider />}
       {children}
     </View>
   );

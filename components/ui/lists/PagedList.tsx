@@ -31,6 +31,8 @@ export interface PagedListProps<Item> {
   createAction?: OptionalAction;
   /** For a list with several row layouts, so that a row is recycled only into its own kind. */
   getItemType?: (item: Item) => string;
+  /** True for an item that continues the row above it, with no divider between them. */
+  isContinuation?: (item: Item) => boolean;
   /** Consecutive items with the same key form a section. */
   getSectionKey?: (item: Item) => string;
   renderSectionHeader?: (firstItem: Item) => ReactNode;
@@ -47,6 +49,7 @@ export function PagedList<Item extends { id: string | number }>({
   emptyState,
   createAction,
   getItemType,
+  isContinuation,
   getSectionKey,
   renderSectionHeader,
 }: PagedListProps<Item>) {
@@ -71,7 +74,7 @@ export function PagedList<Item extends { id: string | number }>({
         {variant === 'cards' ? (
           renderItem(item)
         ) : (
-          <GroupedCell isFirst={isFirst} isLast={isLast}>
+          <GroupedCell isFirst={isFirst} isLast={isLast} hasDivider={!isContinuation?.(item)}>
             {renderItem(item)}
           </GroupedCell>
         )}

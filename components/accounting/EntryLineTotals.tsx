@@ -1,38 +1,21 @@
-import Big from 'big.js';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AmountText, ListRow, RowGroup } from '@/components/ui';
-import { useFormatter } from '@/lib/format';
+import { AmountText, GroupedCell } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 import type { JournalLineResponse } from '@/store/api';
 
-import { BalanceText } from './BalanceText';
 import { sumLines } from './entrySchema';
 import { Figure } from './Figure';
 import { FigureGroup } from './FigureGroup';
 
-export function EntryLines({ lines }: { lines: JournalLineResponse[] }) {
+/** The last cell of the card of an entry's lines. */
+export function EntryLineTotals({ lines }: { lines: JournalLineResponse[] }) {
   const { t } = useTranslation();
-  const { formatIdentifier, joinDetails } = useFormatter();
   const { debit, credit, difference } = sumLines(lines);
 
   return (
-    <RowGroup>
-      {lines.map((line, index) => (
-        <ListRow
-          key={index}
-          title={line.accountName}
-          subtitle={joinDetails(
-            formatIdentifier(line.accountCode),
-            line.partyName,
-            line.buildingName,
-          )}
-          trailing={<BalanceText balance={Big(line.debit).minus(line.credit).toFixed()} />}
-          onPress={() => router.push(`/accounts/${line.accountId}`)}
-        />
-      ))}
+    <GroupedCell isFirst={lines.length === 0} isLast>
       <FigureGroup style={styles.totals}>
         <Figure label={t('accounting.debits')}>
           <AmountText amount={debit.toFixed()} hideCurrency />
@@ -46,7 +29,7 @@ export function EntryLines({ lines }: { lines: JournalLineResponse[] }) {
           </Figure>
         )}
       </FigureGroup>
-    </RowGroup>
+    </GroupedCell>
   );
 }
 
