@@ -20,6 +20,13 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     {
+      name: 'benchmark',
+      testDir: 'e2e/benchmark',
+      timeout: 300_000,
+      // The production API sends no CORS headers, and a phone sends no preflight requests.
+      use: { launchOptions: { executablePath: chromiumPath, args: ['--disable-web-security'] } },
+    },
+    {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.ts',

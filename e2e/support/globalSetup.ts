@@ -18,10 +18,12 @@ async function exportPreview() {
   });
 }
 
-/** Serves a static export of the browser preview and the real API, both on free ports. */
+/** Serves a static export of the preview, and the real API unless `E2E_API_URL` names one. */
 export default async function startServers() {
   await exportPreview();
-  const apiServer = await startTemporaryServer({ hasDemoData: true });
+  const apiServer = process.env.E2E_API_URL
+    ? undefined
+    : await startTemporaryServer({ hasDemoData: true });
   const previewServer = createServer((request, response) =>
     serveHandler(request, response, {
       public: path.join(PREVIEW_DIRECTORY, 'dist'),
@@ -30,11 +32,11 @@ export default async function startServers() {
   ).listen(0, '127.0.0.1');
   await once(previewServer, 'listening');
 
-  process.env.E2E_API_URL = apiServer.apiUrl;
+  if (apiServer) process.env.E2E_API_URL = apiServer.apiUrl;
   process.env.E2E_PREVIEW_URL = `http://127.0.0.1:${previewServer.address().port}`;
 
   return async () => {
     previewServer.close();
-    await apiServer.stop();
+    await apiServer?.stop();
   };
 }
