@@ -145,6 +145,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
           },
         }),
         providesTags: ['BankAccount'],
@@ -268,6 +269,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
             caseId: queryArg.caseId,
           },
         }),
@@ -506,6 +508,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
             dateFrom: queryArg.dateFrom,
             dateTo: queryArg.dateTo,
           },
@@ -1055,6 +1058,7 @@ const injectedRtkApi = api
             buildingId: queryArg.buildingId,
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
             status: queryArg.status,
             isBooked: queryArg.isBooked,
             isOnHoliday: queryArg.isOnHoliday,
@@ -1257,6 +1261,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
             buildingId: queryArg.buildingId,
           },
         }),
@@ -1698,6 +1703,7 @@ export type ListBankAccountsApiResponse =
 export type ListBankAccountsApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
 };
 export type CreateBankAccountApiResponse =
   /** status 201 Successful Response */ BankAccountResponse;
@@ -1780,6 +1786,7 @@ export type ListHearingsApiResponse = /** status 200 Successful Response */ Page
 export type ListHearingsApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
   caseId?: string | null;
 };
 export type CreateHearingApiResponse = /** status 201 Successful Response */ HearingResponse;
@@ -1949,6 +1956,7 @@ export type ListHolidaysApiResponse = /** status 200 Successful Response */ Page
 export type ListHolidaysApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
   dateFrom?: string | null;
   dateTo?: string | null;
 };
@@ -2324,6 +2332,7 @@ export type ListVisitsApiArg = {
   buildingId?: string | null;
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
   status?: ('requested' | 'confirmed' | 'rescheduled' | 'cancelled' | 'done') | null;
   /** Neither cancelled nor done. */
   isBooked?: boolean | null;
@@ -2460,6 +2469,7 @@ export type ListFloorsApiResponse = /** status 200 Successful Response */ PageFl
 export type ListFloorsApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
   buildingId?: string | null;
 };
 export type CreateFloorApiResponse = /** status 201 Successful Response */ FloorResponse;

@@ -13,7 +13,7 @@ from liwan.bank_accounts.schemas import (
 )
 from liwan.companies.access import Staff, require_permission
 from liwan.core.context import CompanyContext
-from liwan.core.paging import Page, PageQuery
+from liwan.core.paging import Page, SearchQuery
 from liwan.core.routing import create_router
 
 router = create_router("/bank-accounts", "BankAccount")
@@ -33,7 +33,7 @@ async def list_banks(context: Staff) -> object:
 
 
 @router.get("", response_model=Page[BankAccountResponse])
-async def list_bank_accounts(context: Staff, query: Annotated[PageQuery, Query()]) -> object:
+async def list_bank_accounts(context: Staff, query: Annotated[SearchQuery, Query()]) -> object:
     """Needs permission to view cheques or payments."""
     return await service.list_bank_accounts(context, query)
 

@@ -8,7 +8,7 @@ from liwan.bank_accounts.schemas import BankAccountInput, BankAccountUpdate
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError
 from liwan.core.models import select_label
-from liwan.core.paging import PageQuery, RowPage, fetch_page
+from liwan.core.paging import RowPage, SearchQuery, fetch_page
 from liwan.core.records import (
     delete_record,
     fetch_record_row,
@@ -17,6 +17,7 @@ from liwan.core.records import (
     insert_record,
     update_record,
 )
+from liwan.core.text import build_search_condition
 from liwan.ledger.models import Account
 
 
@@ -32,11 +33,14 @@ def select_account_labels(reference: Any) -> list[Any]:
 SELECT_BANK_ACCOUNTS = select(BankAccount.__table__, *select_account_labels(BankAccount.account_id))
 
 
-async def list_bank_accounts(context: CompanyContext, query: PageQuery) -> RowPage:
+async def list_bank_accounts(context: CompanyContext, query: SearchQuery) -> RowPage:
     """List the bank accounts for the cheque screens, and for the forms of receipts and refunds."""
     if not context.has_permission("payments"):
         context.check_permission("cheques", "view")
-    statement = SELECT_BANK_ACCOUNTS.where(BankAccount.company_id == context.company.id)
+    statement = SELECT_BANK_ACCOUNTS.where(
+        BankAccount.company_id == context.company.id,
+        build_search_condition(BankAccount.search_text, query.search),
+    )
     return await fetch_page(context.session, statement, query, order_by=[BankAccount.search_text])
 
 

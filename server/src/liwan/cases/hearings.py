@@ -13,6 +13,7 @@ from liwan.core.records import (
     insert_record,
     update_record,
 )
+from liwan.core.text import build_unindexed_search_condition
 
 SELECT_HEARINGS = select(
     Hearing.id, Hearing.case_id, Hearing.date_time, Hearing.court, Hearing.notes, Hearing.version
@@ -20,7 +21,10 @@ SELECT_HEARINGS = select(
 
 
 async def list_hearings(context: CompanyContext, query: HearingQuery) -> RowPage:
-    statement = SELECT_HEARINGS.where(Hearing.company_id == context.company.id)
+    statement = SELECT_HEARINGS.where(
+        Hearing.company_id == context.company.id,
+        build_unindexed_search_condition([Hearing.court, Hearing.notes], query.search),
+    )
     if query.case_id:
         statement = statement.where(Hearing.case_id == query.case_id)
     order_by = [Hearing.date_time, Hearing.id]

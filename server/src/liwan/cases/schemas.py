@@ -6,7 +6,7 @@ from pydantic import Field
 
 from liwan.cases.models import CaseStatus
 from liwan.core.money import Amount, PositiveAmount
-from liwan.core.paging import PageQuery, SearchQuery
+from liwan.core.paging import SearchQuery
 from liwan.core.schemas import (
     Input,
     LongText,
@@ -107,7 +107,7 @@ class HearingUpdate(Update):
     notes: OptionalLongText = None
 
 
-class HearingQuery(PageQuery):
+class HearingQuery(SearchQuery):
     case_id: uuid.UUID | None = None
 
 

@@ -3,7 +3,7 @@ import uuid
 
 from pydantic import Field
 
-from liwan.core.paging import PageQuery
+from liwan.core.paging import SearchQuery
 from liwan.core.schemas import (
     MAX_YEAR,
     MIN_YEAR,
@@ -36,7 +36,7 @@ class HolidayUpdate(Update):
     end_date: CalendarDate | None = None
 
 
-class HolidayQuery(PageQuery):
+class HolidayQuery(SearchQuery):
     """Selects the holidays that have a day from `date_from` through `date_to`."""
 
     date_from: CalendarDate | None = None

@@ -22,12 +22,16 @@ from liwan.core.records import (
     get_record,
     insert_record,
 )
+from liwan.core.text import build_unindexed_search_condition
 
 MAX_DAY_COUNT = 60
 
 
 async def list_holidays(context: CompanyContext, query: HolidayQuery) -> RowPage:
-    statement = select(Holiday.__table__).where(Holiday.company_id == context.company.id)
+    statement = select(Holiday.__table__).where(
+        Holiday.company_id == context.company.id,
+        build_unindexed_search_condition([Holiday.name, Holiday.name_ar], query.search),
+    )
     if query.date_from:
         statement = statement.where(Holiday.end_date >= query.date_from)
     if query.date_to:

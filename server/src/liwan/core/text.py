@@ -22,6 +22,13 @@ def build_search_condition(search_column: Any, search: str | None) -> ColumnElem
     return build_words_condition(search_column, split_search_words(search))
 
 
+def build_unindexed_search_condition(
+    columns: Sequence[Any], search: str | None
+) -> ColumnElement[bool]:
+    """Search `columns` of a short list that stores no search column, by normalizing each row."""
+    return build_search_condition(func.normalize_text(func.concat_ws(" ", *columns)), search)
+
+
 def build_words_condition(search_column: Any, words: Sequence[Any]) -> ColumnElement[bool]:
     """Match rows whose `search_column` contains all `words`, which are text or bind parameters.
 

@@ -14,7 +14,11 @@ from liwan.core.records import fetch_record_row
 from liwan.core.search_index import find_matches
 from liwan.maintenance.models import RequestComment, ServiceRequest
 from liwan.maintenance.schemas import RequestQuery
-from liwan.maintenance.targets import filter_by_location, list_location_columns
+from liwan.maintenance.targets import (
+    build_location_search_condition,
+    filter_by_location,
+    list_location_columns,
+)
 from liwan.maintenance.visibility import build_comment_condition, build_request_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
@@ -63,8 +67,7 @@ async def resolve_request_search_condition(
     requests, units, buildings = await find_matches(context, models, search)
     return or_(
         requests.build_condition(),
-        units.build_condition(ServiceRequest.unit_id),
-        ServiceRequest.unit_id.is_(None) & buildings.build_condition(ServiceRequest.building_id),
+        build_location_search_condition(ServiceRequest, units, buildings),
     )
 
 

@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from liwan.core.paging import PageQuery, SearchQuery
+from liwan.core.paging import SearchQuery
 from liwan.core.schemas import (
     CalendarDate,
     Input,
@@ -137,7 +137,7 @@ class VisitCancellationInput(Input):
     reason: OptionalLongText = Field(default=None, description="The customer sees it.")
 
 
-class VisitQuery(PageQuery, LocationQuery):
+class VisitQuery(SearchQuery, LocationQuery):
     status: VisitStatus | None = None
     is_booked: bool | None = Field(default=None, description="Neither cancelled nor done.")
     is_on_holiday: bool | None = None

@@ -4,7 +4,17 @@ import uuid
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Select, Text, cast, literal_column, null, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Text,
+    cast,
+    literal_column,
+    null,
+    or_,
+    select,
+    union_all,
+)
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
@@ -12,7 +22,7 @@ from liwan.core.errors import InvalidFieldError
 from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import get_referenced_record
-from liwan.core.search_index import find_matches
+from liwan.core.search_index import Matches, find_matches
 from liwan.maintenance.models import ServiceRequest, TargetType, Visit
 from liwan.maintenance.schemas import LocationQuery, TargetQuery
 from liwan.occupancy.status import IS_CURRENT
@@ -59,6 +69,16 @@ def filter_by_location(
     if query.building_id:
         statement = statement.where(model.building_id == query.building_id)
     return statement
+
+
+def build_location_search_condition(
+    model: type[ServiceRequest | Visit], units: Matches, buildings: Matches
+) -> ColumnElement[bool]:
+    """Match the records of `units`, and those for the whole of one of `buildings`."""
+    return or_(
+        units.build_condition(model.unit_id),
+        model.unit_id.is_(None) & buildings.build_condition(model.building_id),
+    )
 
 
 def select_current_leases(context: CompanyContext, *columns: Any) -> Select[*tuple[Any, ...]]:

@@ -11,10 +11,15 @@ from liwan.core.context import CompanyContext
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
+from liwan.core.search_index import find_matches
 from liwan.maintenance.calendar import build_holiday_condition, get_day_start
 from liwan.maintenance.models import BOOKED_VISIT_STATUSES, ServiceRequest, Visit
 from liwan.maintenance.schemas import VisitQuery
-from liwan.maintenance.targets import filter_by_location, list_location_columns
+from liwan.maintenance.targets import (
+    build_location_search_condition,
+    filter_by_location,
+    list_location_columns,
+)
 from liwan.maintenance.visibility import build_request_condition, build_visit_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Floor, Unit
@@ -75,6 +80,9 @@ async def list_visits(context: CompanyContext, query: VisitQuery) -> RowPage:
         select_request_column(context, ServiceRequest.description)
     ).where(build_visit_condition(context))
     statement = filter_by_location(statement, Visit, query)
+    if query.search:
+        units, buildings = await find_matches(context, [Unit, Building], query.search)
+        statement = statement.where(build_location_search_condition(Visit, units, buildings))
     if query.status:
         statement = statement.where(Visit.status == query.status)
     if query.is_booked is not None:

@@ -13,6 +13,7 @@ from liwan.core.records import (
     insert_record,
     update_record,
 )
+from liwan.core.text import build_search_condition
 from liwan.properties.models import Floor, Unit
 from liwan.properties.schemas import (
     MAX_FLOOR_LEVEL,
@@ -59,7 +60,10 @@ async def get_next_level(context: CompanyContext, building_id: uuid.UUID) -> int
 
 
 async def list_floors(context: CompanyContext, query: FloorQuery) -> RowPage:
-    statement = SELECT_FLOORS.where(Floor.company_id == context.company.id)
+    statement = SELECT_FLOORS.where(
+        Floor.company_id == context.company.id,
+        build_search_condition(Floor.search_text, query.search),
+    )
     if query.building_id:
         statement = statement.where(Floor.building_id == query.building_id)
     order_by = [Floor.building_id, Floor.level, Floor.id]

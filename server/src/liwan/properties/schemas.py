@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from liwan.core.paging import PageQuery
+from liwan.core.paging import SearchQuery
 from liwan.core.schemas import Identifier, Input, Name, OptionalName, Schema, Update
 from liwan.properties.models import UnitType
 
@@ -46,7 +46,7 @@ class FloorUpdate(Update):
     level: FloorLevel | None = None
 
 
-class FloorQuery(PageQuery):
+class FloorQuery(SearchQuery):
     building_id: uuid.UUID | None = None
 
 

@@ -1,0 +1,48 @@
+from tests.support.cases import create_case, create_hearing
+from tests.support.cheques import create_bank_account
+from tests.support.factories import create_building, create_floor, create_unit
+from tests.support.maintenance import create_visit, list_ids
+
+
+def test_bank_accounts_are_found_by_name(owner):
+    expected = create_bank_account(owner, name="تحصيل الإيجارات")
+    create_bank_account(owner, name="Expenses")
+
+    assert list_ids(owner, "/bank-accounts", search="الايجارات") == [expected["id"]]
+
+
+def test_floors_are_found_by_label(owner):
+    expected = create_floor(owner, label="Mezzanine")
+    create_floor(owner, label="Ground")
+
+    assert list_ids(owner, "/floors", search="mezz") == [expected["id"]]
+
+
+def test_hearings_are_found_by_court(owner):
+    case = create_case(owner)
+    expected = create_hearing(owner, case, court="محكمة الأحمدي")
+    create_hearing(owner, case, court="Hawally Rental Court")
+
+    assert list_ids(owner, "/hearings", search="محكمه الاحمدي") == [expected["id"]]
+
+
+def test_holidays_are_found_by_their_arabic_name(owner):
+    body = {"date": "2027-03-10", "name": "Eid al-Fitr", "nameAr": "عيد الفطر"}
+    expected = owner.create("/holidays", body)
+    owner.create("/holidays", {"date": "2027-02-25", "name": "National Day"})
+
+    assert list_ids(owner, "/holidays", search="الفطر") == [expected["id"]]
+
+
+def test_visits_are_found_by_unit_code(owner):
+    expected = create_visit(owner, unitId=create_unit(owner, code="Penthouse")["id"])
+    create_visit(owner)
+
+    assert list_ids(owner, "/visits", search="penthouse") == [expected["id"]]
+
+
+def test_visit_to_a_whole_building_is_found_by_its_name(owner):
+    expected = create_visit(owner, buildingId=create_building(owner, name="Marina Court")["id"])
+    create_visit(owner)
+
+    assert list_ids(owner, "/visits", search="marina") == [expected["id"]]
