@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { isApiError } from '@/lib/http/apiError';
 import { spacing } from '@/lib/theme';
 import type { PagedQuery } from '@/store/api/paging';
 
@@ -58,6 +59,8 @@ export function PagedList<Item extends { id: string | number }>({
   const items = getVisibleData(query);
   const hasNoRecords = items?.length === 0 && !isFiltered;
   const error = query.isFetching ? undefined : query.error;
+  const isDenied = isApiError(query.error) && query.error.code === 'permission_denied';
+  const hidesFilters = hasNoRecords || (isDenied && !isFiltered);
 
   function isSameSection(item: Item, neighbor: Item | undefined): boolean {
     return neighbor !== undefined && getSectionKey?.(item) === getSectionKey?.(neighbor);
@@ -97,7 +100,7 @@ export function PagedList<Item extends { id: string | number }>({
 
   return (
     <View style={styles.container}>
-      {!!filters && <View style={[styles.filters, hasNoRecords && styles.hidden]}>{filters}</View>}
+      {!!filters && <View style={[styles.filters, hidesFilters && styles.hidden]}>{filters}</View>}
       {items?.length ? (
         <>
           {!!error && (
@@ -127,7 +130,7 @@ export function PagedList<Item extends { id: string | number }>({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.stateContent}
         >
-          {header}
+          {!isDenied && header}
           <QueryContent query={query}>{renderEmptyState}</QueryContent>
         </ScrollView>
       )}
