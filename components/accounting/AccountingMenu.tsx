@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useImportAction } from '@/components/imports/useImportAction';
-import { MenuButton } from '@/components/ui/MenuButton';
+import { MenuButton } from '@/components/ui';
 
 /** The overflow menu in the header of the Accounting tab. */
 export function AccountingMenu() {

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { JobProgress } from '@/components/reports/JobProgress';
-import { BottomSheet, type OptionalAction, useFileDownload } from '@/components/ui';
-import { MenuButton } from '@/components/ui/MenuButton';
+import { BottomSheet, MenuButton, type OptionalAction, useFileDownload } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 import type { ImportKind } from './importKinds';

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import {
   EmptyState,
   FilterChips,
+  NoAccessScreen,
   Notice,
   QueryContent,
   ScrollContent,
@@ -14,7 +15,6 @@ import {
   SectionHeader,
   StackScreen,
 } from '@/components/ui';
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
 import { spacing } from '@/lib/theme';
 import { type SearchResults, useSearchRecordsQuery } from '@/store/api';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import type { PermissionScreen, ScreenPermission } from '@/lib/permissions';
 

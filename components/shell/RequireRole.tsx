@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
 import type { OwnMembership } from '@/store/api';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ImportFlow } from '@/components/imports/ImportFlow';
 import { usePermittedImportKinds } from '@/components/imports/useImportAction';
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen } from '@/components/ui';
 
 export default function ImportScreen() {
   const { t } = useTranslation();

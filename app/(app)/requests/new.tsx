@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { InitialTargetLoader } from '@/components/requests/InitialTargetLoader';
 import { RequestForm } from '@/components/requests/RequestForm';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen } from '@/components/ui';
 
 export default function NewRequestScreen() {
   const { t } = useTranslation();

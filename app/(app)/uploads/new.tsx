@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAttachmentAccess } from '@/components/attachments/useAttachmentAccess';
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen } from '@/components/ui';
 import { UploadForm } from '@/components/uploads/UploadForm';
 import type { AttachmentParent } from '@/store/uploads/uploadsSlice';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InitialTargetLoader } from '@/components/requests/InitialTargetLoader';
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen } from '@/components/ui';
 import { RequestVisitForm } from '@/components/visits/RequestVisitForm';
 import { VisitForm } from '@/components/visits/VisitForm';
 

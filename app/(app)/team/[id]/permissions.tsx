@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PermissionsForm } from '@/components/team/PermissionsForm';
-import { QueryScreen } from '@/components/ui';
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen, QueryScreen } from '@/components/ui';
 import { useGetMembershipQuery, useGetPermissionMatrixQuery } from '@/store/api';
 
 export default function PermissionsScreen() {

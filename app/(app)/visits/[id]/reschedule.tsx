@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useMaintenanceAccess } from '@/components/requests/useMaintenanceAccess';
-import { QueryScreen } from '@/components/ui';
-import { NoAccessScreen } from '@/components/ui/screens/NoAccessScreen';
+import { NoAccessScreen, QueryScreen } from '@/components/ui';
 import { RescheduleForm } from '@/components/visits/RescheduleForm';
 import { useGetVisitQuery } from '@/store/api';
 
