@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { OverlayHost } from '@/components/ui/Overlay';
+import { OverlayHost } from '@/components/ui';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveMembership } from '@/store/sessionSlice';
 

@@ -50,6 +50,7 @@ export * from './lists/ScrollList';
 export * from './lists/useRefreshControl';
 export * from './MenuButton';
 export * from './Notice';
+export * from './Overlay';
 export * from './ProgressBar';
 export * from './RecordHeader';
 export * from './Row';
