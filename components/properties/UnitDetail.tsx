@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { useHistoryAction } from '@/components/audit/useHistoryAction';
 import { ContractSection } from '@/components/contracts/ContractSection';
-import { describeEndDate } from '@/components/contracts/contractTerm';
+import { describeEndDate, isEndingSoon } from '@/components/contracts/contractTerm';
 import { PartyRow } from '@/components/parties/PartyRow';
 import { RequestSection } from '@/components/requests/RequestSection';
 import {
@@ -89,7 +89,10 @@ export function UnitDetail({ unit, query }: UnitDetailProps) {
             icon="time-outline"
             tone={UNIT_STATUS_TONES[status]}
             title={describeEndDate(t, contractEndDate, today)}
-            subtitle={t('properties.unit.currentContract')}
+            subtitle={formatter.joinDetails(
+              t('properties.unit.currentContract'),
+              isEndingSoon(contractEndDate, today) ? formatter.formatDate(contractEndDate) : null,
+            )}
             onPress={canViewContracts ? () => router.push(`/contracts/${contractId}`) : undefined}
           />
         )}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { format, parseISO } from 'date-fns';
 
 import { addCalendarDays, getToday } from '@/lib/dates';
 import { recordRequests } from '@/tests/server';
@@ -122,6 +123,15 @@ describe('unit', () => {
 
     expect(await screen.findByText('Noor Clinic')).toBeVisible();
     expect(screen.getByText('Ends in 12 days')).toBeVisible();
+  });
+
+  it('shows the end date of a lease that ends soon', async () => {
+    const contractEndDate = addCalendarDays(getToday(180), 12);
+    const unit = units.add({ status: 'renewing', contractId: 'contract-1', contractEndDate });
+    await renderScreen(`/units/${unit.id}`);
+
+    const expectedDate = format(parseISO(contractEndDate), 'd MMM yyyy');
+    expect(await screen.findByText(`Current contract · ${expectedDate}`)).toBeVisible();
   });
 
   it('is added to the chosen floor', async () => {

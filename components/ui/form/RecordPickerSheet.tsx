@@ -30,7 +30,7 @@ export interface RecordSource<Name extends PagedEndpointName> {
   endpointName: Name;
   args?: PagedArgs<Name>;
   icon: IconName;
-  /** False for an endpoint without a `search` parameter. */
+  /** False for a list that is too short to need a search field. */
   hasSearch?: boolean;
   toOption: (item: PagedItem<Name>) => RecordOption;
   /** Offers to create a missing record without leaving the form. */
