@@ -1,14 +1,17 @@
 """Sends generated requests as the owner of a demo company, with the ids of its real records."""
 
 import json
+import os
 import re
 import zlib
-from urllib.parse import quote
+from urllib.parse import quote, urlencode
 
 from pydantic.alias_generators import to_snake
 
 from liwan.core.models import Base
+from tests.fuzzing.mutations import encode_text
 
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "6"))
 UUID_PATTERN = re.compile(r"[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}")
 
 
@@ -23,12 +26,20 @@ def find_referenced_table(field_name):
     return None
 
 
+def encode_query(query):
+    lists = {name: value if isinstance(value, list) else [value] for name, value in query.items()}
+    return urlencode(
+        [(name, encode_text(v)) for name, values in lists.items() for v in values if v is not None]
+    )
+
+
 class DemoCompany:
     def __init__(self, client, database):
         self.client = client
         self.database = database
         self.credentials = None
         self.company_id = None
+        self.membership_id = None
         self.headers = {}
 
     def sign_in(self, email, password):
@@ -39,20 +50,29 @@ class DemoCompany:
         self.headers = {"Authorization": f"Bearer {token}", "Content-Type": "application/json"}
         user = self.client.get("/me", headers=self.headers).json()
         self.company_id = user["memberships"][0]["companyId"]
+        self.membership_id = user["memberships"][0]["id"]
         self.headers["X-Company-Id"] = self.company_id
 
+    def restore_membership(self):
+        self.database.execute(
+            "UPDATE memberships SET role = 'owner', status = 'active', party_id = NULL, "
+            "is_supervisor = true, is_technician = false WHERE id = %s",
+            [self.membership_id],
+        )
+
     def choose_id(self, table_name, generated_id):
-        """Map `generated_id` to a record of the table. One in five stays an unknown id."""
+        """Map `generated_id` to a record. A tenth stay unknown, and a tenth are foreign."""
         number = zlib.crc32(generated_id.encode())
         if table_name == "companies":
             return self.company_id
-        if table_name not in Base.metadata.tables or number % 5 == 0:
+        if table_name not in Base.metadata.tables or number % 10 == 0:
             return generated_id
+        operator = "<>" if number % 10 == 1 else "="
         rows = self.database.execute(
-            f"SELECT id FROM {table_name} WHERE company_id = %s ORDER BY created_at",
+            f"SELECT id FROM {table_name} WHERE company_id {operator} %s ORDER BY created_at",
             [self.company_id],
         ).fetchall()
-        return str(rows[number % len(rows)][0]) if rows else generated_id
+        return str(rows[number // 10 % len(rows)][0]) if rows else generated_id
 
     def replace_ids(self, value, field_name=""):
         match value:
@@ -68,18 +88,19 @@ class DemoCompany:
     def send(self, method, path, path_parameters, query, body):
         table_name = path.split("/")[1].replace("-", "_")
         for name, value in path_parameters.items():
-            is_id = UUID_PATTERN.fullmatch(str(value))
-            text = self.choose_id(table_name, value) if is_id else quote(str(value), safe="")
+            is_id = isinstance(value, str) and UUID_PATTERN.fullmatch(value)
+            text = (
+                self.choose_id(table_name, value) if is_id else quote(encode_text(value), safe="")
+            )
             path = path.replace(f"{{{name}}}", text)
         response = self.client.request(
             method,
-            path,
-            params={
-                name: value for name, value in self.replace_ids(query).items() if value is not None
-            },
+            f"{path}?{encode_query(self.replace_ids(query))}",
             content=None if body is None else json.dumps(self.replace_ids(body)),
             headers=self.headers,
         )
+        if table_name == "memberships":
+            self.restore_membership()
         if response.status_code == 401:
             self.sign_in(*self.credentials)
         return response
