@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { AmountText, Icon, Row, Text, Touchable } from '@/components/ui';
 import { getPresetRange } from '@/components/reports/periods';
+import { AmountText, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
 import { chartColors, spacing, useAppTheme } from '@/lib/theme';
 import type { MonthlyAmount } from '@/store/api';

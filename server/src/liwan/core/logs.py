@@ -24,7 +24,7 @@ def describe_exception(logger: object, method_name: str, event: EventDict) -> Ev
     error = event.pop("exc_info", None)
     error = sys.exception() if error is True else error
     if isinstance(error, BaseException):
-        event |= summarize_exception(error)
+        event.update(summarize_exception(error))
         causes = islice(iterate_causes(error), MAX_LOGGED_CAUSE_COUNT)
         event["causes"] = [summarize_exception(cause) for cause in causes]
     return event
