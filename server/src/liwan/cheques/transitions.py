@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import date
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, cast, select
 
 from liwan.bank_accounts.models import BankAccount
 from liwan.cheques.bounces import reopen_unreplaced_bounces
@@ -20,9 +20,10 @@ PREVIOUS_STATUS: dict[ChequeStatus, ChequeStatus] = {
     "cancelled": "pending",
 }
 
+# The subquery hides the count of ids, so that PostgreSQL reuses the prepared plan.
+CHEQUE_IDS = select(bindparam("cheque_ids", type_=ARRAY(Uuid))).scalar_subquery()
 IS_REQUESTED_CHEQUE = and_(
-    Cheque.company_id == bindparam("company_id"),
-    Cheque.id == any_(bindparam("cheque_ids", type_=ARRAY(Uuid))),
+    Cheque.company_id == bindparam("company_id"), Cheque.id == any_(cast(CHEQUE_IDS, ARRAY(Uuid)))
 )
 # Locking in id order keeps overlapping batches from deadlocking.
 LOCK_CHEQUES = (
