@@ -103,8 +103,9 @@ async def lock_initialized_ledger(context: CompanyContext) -> LockedLedger | Non
     rows = result.all()
     if not rows:
         return None
+    period_values: Sequence[Any] = rows[0][-len(PERIOD_COLUMNS) :]
     return LockedLedger(
-        periods=LedgerPeriods(*rows[0][-len(PERIOD_COLUMNS) :]),
+        periods=LedgerPeriods(*period_values),
         account_ids_by_code={code: account_id for account_id, code, *_ in rows},
         account_ids_replaced_in_opening={
             account_id
