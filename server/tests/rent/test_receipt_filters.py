@@ -44,3 +44,23 @@ def test_collected_rent_adds_up_to_the_dashboard_figure(owner, lease):
 
     figure = owner.read("/dashboard")["monthlyCollections"][-2]["amount"]
     assert sum(Decimal(receipt["amount"]) for receipt in receipts) == Decimal(figure) == 100
+
+
+def test_search_finds_a_receipt_of_the_period_behind_a_page_of_later_ones(owner, lease):
+    expected = create_receipt(owner, lease, "100", "2027-02-05")
+    for _ in range(2):
+        create_receipt(owner, lease, "100", "2027-03-01")
+
+    receipts = owner.list_items("/receipts", search="Dana", limit=1, **FEBRUARY)
+
+    assert [receipt["id"] for receipt in receipts] == [expected["id"]]
+
+
+def test_search_within_a_period_has_a_second_page(owner, lease):
+    first, _ = (create_receipt(owner, lease, "100", "2027-02-05") for _ in range(2))
+    query = {"search": "Dana", "limit": 1, **FEBRUARY}
+    cursor = owner.read("/receipts", **query)["nextCursor"]
+
+    [receipt] = owner.list_items("/receipts", cursor=cursor, **query)
+
+    assert receipt["id"] == first["id"]

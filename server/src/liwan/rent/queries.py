@@ -168,12 +168,6 @@ async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage
         statement = statement.where(Receipt.contract_id == query.contract_id)
     if query.cheque_id:
         statement = statement.where(Receipt.cheque_id == query.cheque_id)
-    if query.search:
-        statement = statement.where(await resolve_receipt_search_condition(context, query.search))
-        is_on_page = build_page_condition(
-            statement, query, Receipt.number, order_by=[Receipt.number], descending=True
-        )
-        statement = SELECT_RECEIPTS.where(Receipt.company_id == context.company.id, is_on_page)
     if query.state == "collected":
         statement = statement.where(IS_COLLECTED_RENT)
     if query.date_from:
@@ -182,6 +176,12 @@ async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage
         statement = statement.where(Receipt.date <= query.date_to)
     has_period = query.date_from or query.date_to
     order_by = [Receipt.date, Receipt.number] if has_period else [Receipt.number]
+    if query.search:
+        statement = statement.where(await resolve_receipt_search_condition(context, query.search))
+        is_on_page = build_page_condition(
+            statement, query, Receipt.number, order_by=order_by, descending=True
+        )
+        statement = SELECT_RECEIPTS.where(Receipt.company_id == context.company.id, is_on_page)
     return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
 
 
