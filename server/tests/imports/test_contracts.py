@@ -103,6 +103,15 @@ def test_overlap_within_the_file_names_the_row(owner):
     assert list_errors(result) == [(3, "Start date", "overlap_in_file")]
 
 
+def test_terminated_lease_may_follow_the_next_tenant_in_the_file(owner):
+    next_lease = build_lease(tenant="Other", start_date="01/07/2026", end_date="30/06/2027")
+    rows = [[*LEASE_HEADER, "Termination date"], [*next_lease, ""], [*LEASE, "30/06/2026"]]
+
+    result = import_file(owner, "contracts", rows)
+
+    assert (list_errors(result), len(list_leases(owner))) == ([], 2)
+
+
 def test_overlap_with_a_stored_lease_names_the_contract(owner):
     import_file(owner, "contracts", [LEASE_HEADER, LEASE])
 

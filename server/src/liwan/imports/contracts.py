@@ -81,6 +81,8 @@ async def plan_contracts(context: CompanyContext, table: Table) -> Plan:
             new_leases.append(NewLease(lease, party_id))
             preview_rows.append(build_lease_preview(lease, "create"))
 
+    # A terminated lease must free its unit before the next lease of that unit is created.
+    new_leases.sort(key=lambda lease: lease.terms.termination_date or date.max)
     await check_overlaps(context, [lease.terms for lease in new_leases])
     balances = (build_opening_balance(context, lease.terms) for lease in new_leases)
     if any(balance.rent_paid or balance.deposit_held for balance in balances):
@@ -139,9 +141,8 @@ def build_opening_balance(context: CompanyContext, lease: LeaseRow) -> OpeningBa
 async def write_leases(
     context: CompanyContext, leases: list[NewLease], report_progress: ProgressReporter
 ) -> None:
-    # A terminated lease must free its unit before the next lease of that unit is created.
+    """Write the terminated `leases`, which are in order of termination, and then the others."""
     terminated_leases = [lease for lease in leases if lease.terms.termination_date]
-    terminated_leases.sort(key=lambda lease: lease.terms.termination_date or date.max)
     for index, lease in enumerate(terminated_leases):
         await report_progress(index, len(leases))
         [contract] = await write_batch(context, [lease])
