@@ -44,3 +44,15 @@ def test_refused_deletion_keeps_the_party_of_a_removed_customer(owner, removed_m
     owner.delete(f"/parties/{party_id}")
 
     assert owner.read(f"/memberships/{removed_membership['id']}")["partyId"] == party_id
+
+
+def test_member_is_not_offered_a_customer_without_a_party_as_an_audit_author(server, owner):
+    party_id = create_party(owner)["id"]
+    customer = server.add_member(owner, "customer", party_id=party_id)
+    customer.delete(f"/memberships/{customer.membership_id}")
+    owner.delete(f"/parties/{party_id}")
+    member = server.add_member(owner, permissions={"audit": ["view"]})
+
+    authors = member.list_items("/audit-events/users")
+
+    assert [author["id"] for author in authors] == [owner.user_id]

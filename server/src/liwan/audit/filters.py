@@ -46,7 +46,7 @@ async def list_authors(context: CompanyContext, query: SearchQuery) -> RowPage:
         build_search_condition(User.normalized_name, query.search)
     )
     if not context.is_owner_or_admin:
-        statement = statement.where(Membership.party_id.is_(None))
+        statement = statement.where(Membership.role != "customer")
     return await fetch_page(
         context.session, statement, query, order_by=[User.normalized_name, User.id]
     )
