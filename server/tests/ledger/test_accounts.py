@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.actor import get_error, get_field_errors
+from tests.support.cheques import create_bank_account
 from tests.support.ledger import create_entry, initialize_ledger
 
 
@@ -43,6 +44,20 @@ def test_initialization_refuses_a_system_code_with_another_type(owner):
     response = owner.post("/ledger/initialize", {"ledgerStartDate": "2026-01-01"})
 
     assert response.json()["params"] == {"reason": "system_code_in_use", "code": "1120"}
+
+
+def test_initialization_refuses_a_control_code_that_a_bank_account_posts_to(owner):
+    create_bank_account(owner, accountId=create_account(owner, code="1200")["id"])
+
+    response = owner.post("/ledger/initialize", {"ledgerStartDate": "2026-01-01"})
+
+    assert response.json().get("params") == {"reason": "system_code_in_use", "code": "1200"}
+
+
+def test_initialization_adopts_an_unused_account_with_a_control_code(owner):
+    account = create_account(owner, code="1200")
+
+    assert initialize_ledger(owner)["1200"] == account["id"]
 
 
 def test_code_is_unique_in_a_company(owner):

@@ -5,7 +5,7 @@ from typing import Any, TypeVar
 
 from psycopg.errors import ForeignKeyViolation
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, select
+from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.exc import IntegrityError
 
 from liwan.core.context import CompanyContext
@@ -64,6 +64,22 @@ async def fetch_record_row(
     if not rows:
         raise NotFoundError(get_entity_name(model), record_id)
     return rows[0]
+
+
+async def has_rows(context: CompanyContext, *conditions: Any) -> bool:
+    """Return whether any of `conditions`, each on one company table, matches a row."""
+    return bool(await context.session.scalar(select(or_(*map(exists().where, conditions)))))
+
+
+async def is_referenced(context: CompanyContext, record: CompanyRecord) -> bool:
+    """Return whether a foreign key of any table points at `record`."""
+    conditions = (
+        (table.c.company_id == record.company_id) & (key.parent == record.id)
+        for table in Base.metadata.tables.values()
+        for key in table.foreign_keys
+        if key.column is record.__table__.c.id
+    )
+    return await has_rows(context, *conditions)
 
 
 async def insert_record(context: CompanyContext, record: Model) -> Model:

@@ -9,8 +9,7 @@ from liwan.cheques.models import Cheque
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
-from liwan.core.records import get_record
-from liwan.leasing.changes import has_rows
+from liwan.core.records import get_record, has_rows
 from liwan.leasing.schemas import LeaseAccount
 from liwan.rent.history import CHARGE_SIGNS, load_history
 from liwan.rent.models import Receipt

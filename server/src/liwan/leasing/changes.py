@@ -1,16 +1,13 @@
 """Edits, activates and deletes a contract, together with everything that follows from it."""
 
 import uuid
-from typing import Any
-
-from sqlalchemy import exists, or_, select
 
 from liwan.cheques.service import transfer_pending_cheques
 from liwan.contracts import service as contracts
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidFieldError, NotFoundError
-from liwan.core.records import delete_record, get_record
+from liwan.core.records import delete_record, get_record, has_rows
 from liwan.leasing.payment_plans import resolve_schedule
 from liwan.leasing.schemas import LeaseUpdate
 from liwan.ledger.models import JournalEntry
@@ -73,11 +70,6 @@ async def update_lease(context: CompanyContext, contract_id: uuid.UUID, body: Le
     if was_lease or contract.is_lease:
         await replace_schedule(context, contract, sorted(schedule, key=lambda row: row.due_date))
         await synchronize_with_previous(context, contract, previous)
-
-
-async def has_rows(context: CompanyContext, *conditions: Any) -> bool:
-    """Return whether any of `conditions`, each on one company table, matches a row."""
-    return bool(await context.session.scalar(select(or_(*map(exists().where, conditions)))))
 
 
 async def check_tenant_and_unit(

@@ -1,7 +1,7 @@
 import uuid
 from typing import Any, get_args
 
-from sqlalchemy import Select, case, exists, select
+from sqlalchemy import Select, case, select
 
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidFieldError
@@ -12,6 +12,7 @@ from liwan.core.records import (
     delete_record,
     fetch_record_row,
     get_record,
+    has_rows,
     insert_record,
 )
 from liwan.core.text import build_search_condition
@@ -62,7 +63,10 @@ async def update_account(
         for name, field in (("code", "code"), ("type", "type"), ("is_archived", "isArchived")):
             if name in changes:
                 raise InvalidFieldError(field, "immutable", f"{field} of a system account is fixed")
-    if "type" in changes and await has_lines(context, account.id):
+    is_own_line = (JournalLine.company_id == account.company_id) & (
+        JournalLine.account_id == account.id
+    )
+    if "type" in changes and await has_rows(context, is_own_line):
         raise InvalidFieldError("type", "immutable", "type is fixed once the account has lines")
     apply_changes(account, changes)
     await context.session.flush()
@@ -78,10 +82,3 @@ async def delete_account(context: CompanyContext, account_id: uuid.UUID) -> None
             params={"usedBy": "journal_entry"},
         )
     await delete_record(context, account)
-
-
-async def has_lines(context: CompanyContext, account_id: uuid.UUID) -> bool:
-    condition = exists().where(
-        JournalLine.company_id == context.company.id, JournalLine.account_id == account_id
-    )
-    return bool(await context.session.scalar(select(condition)))

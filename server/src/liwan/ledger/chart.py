@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidTransitionError
-from liwan.ledger.accounts import has_lines
+from liwan.core.records import is_referenced
 from liwan.ledger.models import Account, AccountType
 from liwan.ledger.settings import lock_settings
 
@@ -93,8 +93,9 @@ async def initialize_ledger(context: CompanyContext, ledger_start_date: date) ->
 async def check_usable_as_system_account(
     context: CompanyContext, account: Account, expected_type: AccountType
 ) -> None:
+    """A control account must be unused: a line, cheque or bank account would post to it."""
     if account.type != expected_type or (
-        account.code in CONTROL_CODES and await has_lines(context, account.id)
+        account.code in CONTROL_CODES and await is_referenced(context, account)
     ):
         raise ApiError(
             "duplicate_record",
