@@ -43,7 +43,7 @@ export function ListRow({
       {icon && <IconDisc icon={icon} tone={isDisabled ? 'neutral' : tone} />}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color={isDisabled ? 'muted' : titleColor} numberOfLines={3}>
+          <Text variant="bodyStrong" color={isDisabled ? 'muted' : titleColor} numberOfLines={4}>
             {title}
           </Text>
           {!!subtitle && (
