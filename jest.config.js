@@ -68,6 +68,7 @@ module.exports = {
     createProject('unit', 'ios', 'unit', []),
     createProject('ios', 'ios', 'screens', IN_MEMORY_SERVER_SETUP),
     createProject('android', 'android', 'screens', IN_MEMORY_SERVER_SETUP),
+    createProject('budgets', 'ios', 'budgets', IN_MEMORY_SERVER_SETUP),
     createAcceptanceProject('ios'),
     createAcceptanceProject('android'),
   ],

@@ -68,7 +68,7 @@ export const dueGroupTotals = createCollection<ChequeTotals['groups'][number] & 
   () => ({ dueGroup: 'today', chequeCount: 1, amount: '450.000' }),
 );
 
-const depositBatches = createCollection<DepositBatchResponse>((index) => ({
+export const depositBatches = createCollection<DepositBatchResponse>((index) => ({
   number: index + 1,
   depositDate: '2027-01-10',
   bankAccountId: 'bank-account-1',
