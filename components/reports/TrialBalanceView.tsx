@@ -63,8 +63,8 @@ export function TrialBalanceView({ report, query }: TrialBalanceViewProps) {
             onPress={() => accountId && openLedger(accountId, { dateFrom, dateTo })}
             style={styles.row}
           >
-            <Row>
-              <Text variant="bodyStrong" style={styles.fill}>
+            <Row style={styles.heading}>
+              <Text variant="bodyStrong" style={styles.accountName}>
                 {formatAccountLabel(formatter, row.code, row.name)}
               </Text>
               <BalanceText balance={row.closingBalance} />
@@ -89,5 +89,7 @@ export function TrialBalanceView({ report, query }: TrialBalanceViewProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  heading: { flexWrap: 'wrap', rowGap: 0 },
+  accountName: { flexGrow: 1, flexBasis: 120 },
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
