@@ -25,7 +25,7 @@ def build_event(debit_account="1110", credit_account="1200", amount="100", **fie
         memo_ar="سند قبض إيجار",
         lines=[
             AutomaticLine(debit_account, debit=Decimal(amount)),
-            AutomaticLine(credit_account, credit=Decimal(amount)),
+            AutomaticLine(credit_account, debit=-Decimal(amount)),
         ],
         group_id=GROUP_ID,
     )
@@ -39,7 +39,7 @@ def post_events(server, owner):
     )
 
 
-def test_nothing_posts_before_the_books_are_set_up(owner, post_events):
+def test_nothing_posts_before_the_ledger_is_initialized(owner, post_events):
     post_events(build_event())
 
     assert list_entries(owner) == []
@@ -76,14 +76,14 @@ def test_event_that_left_its_group_is_reversed(owner, accounts, post_events):
 def test_key_is_reversed_at_most_once(owner, accounts, post_events):
     post_events(build_event())
 
-    counts = [post_events(reversed_source_keys=["receipt:1"]) for _ in range(2)]
+    counts = [post_events(replaced_group_ids=[GROUP_ID]) for _ in range(2)]
 
     assert counts == [1, 0]
 
 
 def test_reversed_key_can_post_again(owner, accounts, post_events):
     post_events(build_event())
-    post_events(reversed_source_keys=["receipt:1"])
+    post_events(replaced_group_ids=[GROUP_ID])
 
     assert post_events(build_event()) == 1
 
@@ -96,7 +96,7 @@ def test_negative_amount_swaps_the_sides(owner, accounts, post_events):
 
 
 def test_zero_line_is_left_out(owner, accounts, post_events):
-    post_events(build_event(lines=[*build_event().lines, AutomaticLine("2400")]))
+    post_events(build_event(lines=[*build_event().lines, AutomaticLine("2400", Decimal(0))]))
 
     [entry] = list_entries(owner)
     assert len(entry["lines"]) == 2

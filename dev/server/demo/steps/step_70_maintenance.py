@@ -12,7 +12,6 @@ from liwan.company_holidays.service import find_holiday
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.maintenance import request_service, visit_service
-from liwan.maintenance.calendar import get_day_start
 from liwan.maintenance.models import ServiceRequest, Visit
 from liwan.maintenance.schemas import (
     RequestCommentInput,
@@ -59,7 +58,7 @@ async def add_staff_records(context: CompanyContext, confirmation: VisitConfirma
     # A visit cannot be booked in the past, so today's are moved there afterwards.
     for request, visit, hour in zip(requests[:3], visits, (9, 11, 15), strict=False):
         await request_service.start_request(context, request.id)
-        visit.start = get_day_start(context, context.today) + timedelta(hours=hour)
+        visit.start = context.company.get_day_start(context.today) + timedelta(hours=hour)
         await visit_service.confirm_visit(context, visit.id, confirmation)
     await visit_service.complete_visit(context, visits[0].id)
     await request_service.complete_request(context, requests[0].id)

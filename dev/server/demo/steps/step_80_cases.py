@@ -8,7 +8,6 @@ from dev.server.demo.accounts import DEMO_EMAILS
 from liwan.auth.models import User
 from liwan.cases.hearings import create_hearing
 from liwan.cases.models import Case, CaseEvent
-from liwan.cases.queries import get_day_start
 from liwan.cases.schemas import CaseInput, HearingInput
 from liwan.cases.service import add_note, change_status, create_case
 from liwan.cheques.models import Cheque
@@ -106,7 +105,9 @@ async def add_rent_case(context: CompanyContext, lawyer_id: uuid.UUID | None) ->
 async def add_hearing(
     context: CompanyContext, case: Case, *, day_count: int, notes: str | None = None
 ) -> None:
-    date_time = get_day_start(context) + timedelta(days=day_count, hours=9, minutes=30)
+    date_time = context.company.get_day_start(context.today) + timedelta(
+        days=day_count, hours=9, minutes=30
+    )
     court = COURTS[context.company.country]
     await create_hearing(
         context, HearingInput(case_id=case.id, date_time=date_time, court=court, notes=notes)

@@ -1,10 +1,16 @@
 import uuid
 from typing import Literal
 
-from sqlalchemy import Computed, ForeignKey, ForeignKeyConstraint, Index, text
+from sqlalchemy import Computed, ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from liwan.core.models import CompanyRecord, Entity, build_choice_check, build_reference
+from liwan.core.models import (
+    CompanyRecord,
+    Entity,
+    build_choice_check,
+    build_reference,
+    build_reference_index,
+)
 
 # Each value is the parent's entity name.
 ParentType = Literal[
@@ -19,9 +25,7 @@ def build_parent_column(parent_type: ParentType) -> Mapped[uuid.UUID | None]:
 
 
 def build_parent_key(column_name: str, table_name: str) -> tuple[ForeignKeyConstraint, Index]:
-    is_set = text(f"{column_name} IS NOT NULL")
-    index = Index(None, "company_id", column_name, postgresql_where=is_set)
-    return build_reference(column_name, table_name), index
+    return build_reference(column_name, table_name), build_reference_index(column_name)
 
 
 class Attachment(CompanyRecord):

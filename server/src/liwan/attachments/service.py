@@ -3,7 +3,7 @@ from collections.abc import Callable
 from typing import Any
 
 from anyio import to_thread
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from liwan.attachments import access
 from liwan.attachments.inspection import FileContent, build_file_name
@@ -18,6 +18,7 @@ from liwan.attachments.storage import StoredFile
 from liwan.auth.models import User
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidFieldError, NotFoundError
+from liwan.core.locks import acquire_lock
 from liwan.core.multipart import ReceivedFile
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import delete_record, fetch_record_row, insert_record
@@ -135,11 +136,6 @@ def choose_batch_index(form: AttachmentForm, batch: dict[int, Attachment]) -> in
     return min(free_indexes)
 
 
-async def lock_batch(context: CompanyContext, batch_id: uuid.UUID) -> None:
-    key = func.hashtextextended(f"{context.company.id}:{batch_id}", 0)
-    await context.session.execute(select(func.pg_advisory_xact_lock(key)))
-
-
 async def create_attachment(
     context: CompanyContext,
     form: AttachmentForm,
@@ -153,7 +149,7 @@ async def create_attachment(
             "unsupported_media_type", "the file is not a photo, video, PDF or Office document"
         )
 
-    await lock_batch(context, form.batch_id)
+    await acquire_lock(context.session, f"{context.company.id}:{form.batch_id}")
     batch = await list_batch(context, form)
     batch_index = choose_batch_index(form, batch)
     if first_copy := batch.get(batch_index):

@@ -7,7 +7,7 @@ from liwan.audit.service import list_visible_entities
 from liwan.auth.models import User
 from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
-from liwan.core.models import list_models
+from liwan.core.models import list_audited_entities
 from liwan.core.paging import RowPage, SearchQuery, fetch_page
 from liwan.core.text import build_search_condition
 
@@ -36,7 +36,7 @@ SELECT_AUTHORS = (
 
 def list_entities(context: CompanyContext) -> list[str]:
     if context.is_owner_or_admin:
-        return sorted(model.audited_entity.name for model in list_models() if model.audited_entity)
+        return sorted(entity.name for entity in list_audited_entities())
     return sorted(["attachment", *list_visible_entities(context)])
 
 

@@ -8,15 +8,8 @@ from liwan.audit.models import AuditEvent
 from liwan.auth.models import User
 from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
+from liwan.core.counters import NUMBER_PREFIXES, format_record_number
 from liwan.core.json_rows import limit_rows
-
-NUMBER_PREFIXES = {
-    "contract": "C-",
-    "deposit_batch": "D-",
-    "journal_entry": "JE-",
-    "receipt": "RV-",
-    "request": "R-",
-}
 
 # The subquery hides the count of ids, so that PostgreSQL reuses the prepared plan.
 IDS = select(cast(func.string_to_array(bindparam("ids"), ","), ARRAY(Uuid))).scalar_subquery()
@@ -58,7 +51,7 @@ def format_label(entity: str | None, label: str | None) -> str | None:
     """The trigger stores a record's number bare, and users know it as "C-0042"."""
     if label is None or entity not in NUMBER_PREFIXES:
         return label
-    return f"{NUMBER_PREFIXES[entity]}{label:0>4}"
+    return format_record_number(entity, int(label))
 
 
 async def fetch_references(context: CompanyContext, ids: set[str]) -> dict[str, Reference]:

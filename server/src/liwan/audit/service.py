@@ -1,5 +1,5 @@
 import uuid
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import (
@@ -25,13 +25,12 @@ from liwan.auth.models import User
 from liwan.cheques.models import Cheque
 from liwan.contracts.models import Contract, ContractParty
 from liwan.core.context import CompanyContext
-from liwan.core.models import list_models
+from liwan.core.models import COMPANY_ID, list_audited_entities
 from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import get_record
 from liwan.maintenance.models import Visit
 from liwan.maintenance.visibility import build_visit_condition, is_restricted_technician
 
-COMPANY_ID = bindparam("company_id", type_=Uuid)
 CONTRACT_ID = bindparam("contract_id", type_=Uuid)
 
 PARENT_EVENT = aliased(AuditEvent)
@@ -84,7 +83,7 @@ SELECT_CONTRACT_EVENTS = SELECT_EVENTS.where(
 
 def list_visible_entities(context: CompanyContext) -> list[str]:
     """List the entities whose screen a member without the owner or admin role can view."""
-    entities = (model.audited_entity for model in list_models() if model.audited_entity)
+    entities = list_audited_entities()
     return sorted(e.name for e in entities if e.screen and context.has_permission(e.screen))
 
 
@@ -124,10 +123,10 @@ async def list_audit_events(context: CompanyContext, query: AuditQuery) -> RowPa
     if query.user_id:
         conditions.append(AuditEvent.user_id == query.user_id)
     if query.date_from:
-        start_time = datetime.combine(query.date_from, time.min, context.company.zone)
+        start_time = context.company.get_day_start(query.date_from)
         conditions.append(AuditEvent.at >= start_time)
     if query.date_to:
-        last_day_start = datetime.combine(query.date_to, time.min, context.company.zone)
+        last_day_start = context.company.get_day_start(query.date_to)
         conditions.append(AuditEvent.at < last_day_start + timedelta(days=1))
     return await fetch_events(context, SELECT_EVENTS.where(*conditions), query)
 

@@ -1,7 +1,6 @@
 """Reads of cases, with the labels of their linked records, and of their timelines."""
 
 import uuid
-from datetime import datetime, time
 from typing import Any
 
 from sqlalchemy import DateTime, Text, bindparam, case, cast, func, literal, null, select, union_all
@@ -81,10 +80,6 @@ TIMELINE = union_all(
 ).subquery("timeline")
 
 
-def get_day_start(context: CompanyContext) -> datetime:
-    return datetime.combine(context.today, time.min, context.company.zone)
-
-
 async def list_cases(context: CompanyContext, query: CaseQuery) -> RowPage:
     statement = SELECT_SUMMARIES.where(Case.company_id == context.company.id)
     if query.search:
@@ -96,13 +91,13 @@ async def list_cases(context: CompanyContext, query: CaseQuery) -> RowPage:
     for name in ID_FILTER_NAMES:
         if record_id := getattr(query, name):
             statement = statement.where(getattr(Case, name) == record_id)
-    statement = statement.params(day_start=get_day_start(context))
+    statement = statement.params(day_start=context.company.get_day_start(context.today))
     order_by = [Case.created_at, Case.id]
     return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
 
 
 async def get_case(context: CompanyContext, case_id: uuid.UUID) -> dict[str, Any]:
-    statement = SELECT_DETAIL.params(day_start=get_day_start(context))
+    statement = SELECT_DETAIL.params(day_start=context.company.get_day_start(context.today))
     return await fetch_record_row(context, Case, case_id, statement)
 
 

@@ -20,6 +20,7 @@ from liwan.core.records import (
     apply_changes,
     check_version,
     delete_record,
+    get_changed_values,
     get_record,
     get_referenced_record,
     insert_record,
@@ -57,9 +58,7 @@ async def update_case(context: CompanyContext, case_id: uuid.UUID, body: CaseUpd
     case = await get_record(context, Case, case_id, for_update=True)
     check_version(case, body.version)
     previous_cheque_id = case.cheque_id
-    changes = {
-        name: value for name, value in body.get_changes().items() if value != getattr(case, name)
-    }
+    changes = get_changed_values(case, body)
     await check_references(context, changes)
     apply_changes(case, changes)
     await context.session.flush()

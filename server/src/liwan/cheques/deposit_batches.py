@@ -27,10 +27,6 @@ SELECT_BATCHES = select(
 )
 
 
-def format_batch_number(number: int) -> str:
-    return f"D-{number:04}"
-
-
 async def list_deposit_batches(context: CompanyContext, query: PageQuery) -> RowPage:
     statement = SELECT_BATCHES.where(DepositBatch.company_id == context.company.id)
     return await fetch_page(

@@ -4,10 +4,11 @@ import uuid
 
 from liwan.bank_accounts.models import BankAccount
 from liwan.cheques import labels
-from liwan.cheques.deposit_batches import format_batch_number, get_deposit_batch
+from liwan.cheques.deposit_batches import get_deposit_batch
 from liwan.cheques.queries import LIST_ORDER, select_cheques
 from liwan.cheques.schemas import ChequeFilter
 from liwan.core.context import CompanyContext
+from liwan.core.counters import format_record_number
 from liwan.core.paging import fetch_rows
 from liwan.core.records import get_record
 from liwan.documents.reports import ExportQuery, Report
@@ -28,7 +29,7 @@ async def build_document(context: CompanyContext, query: DepositSlipQuery) -> Ta
     cheques = await fetch_rows(context.session, statement.order_by(*LIST_ORDER))
 
     locale = context.locale
-    batch_number = format_batch_number(batch["number"])
+    batch_number = format_record_number("deposit_batch", batch["number"])
     details: list[tuple[str, Cell]] = [
         (labels.SLIP_NUMBER.translate(locale), batch_number),
         (DATE.translate(locale), batch["deposit_date"]),

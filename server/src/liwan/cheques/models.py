@@ -12,6 +12,7 @@ from liwan.core.models import (
     Versioned,
     build_choice_check,
     build_reference,
+    build_reference_index,
     build_search_index,
 )
 from liwan.core.summaries import SummaryRow
@@ -28,11 +29,6 @@ IS_OPEN = f"(cheques.status IN ('pending', 'deposited') OR {IS_UNRESOLVED_BOUNCE
 LIST_ORDER = ("due_date", "number", "id")
 FILTER_COLUMNS = ["amount", "purpose", "bank", "search_text"]
 BOUNCE_COLUMNS = ["status", "contract_id", "bounce_date", "charge_due_date"]
-
-
-def build_reference_index(column_name: str) -> Index:
-    condition = text(f"{column_name} IS NOT NULL")
-    return Index(None, "company_id", column_name, postgresql_where=condition)
 
 
 class Cheque(Versioned, CompanyRecord):

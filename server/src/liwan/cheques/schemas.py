@@ -3,7 +3,6 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field
-from pydantic_core import PydanticCustomError
 
 from liwan.cheques.models import BounceResolution, ChequeDirection, ChequePurpose, ChequeStatus
 from liwan.core.money import Amount, PositiveAmount
@@ -17,6 +16,7 @@ from liwan.core.schemas import (
     Schema,
     SearchText,
     Update,
+    validate_id_list,
 )
 
 MAX_BATCH_CHEQUE_COUNT = 200
@@ -24,16 +24,8 @@ MAX_BATCH_CHEQUE_COUNT = 200
 ChequeState = Literal["open", "due_soon", "to_deposit", "needs_action"]
 
 
-def validate_cheque_ids(cheque_ids: list[uuid.UUID]) -> list[uuid.UUID]:
-    if not cheque_ids:
-        raise PydanticCustomError("required", "must name at least one cheque")
-    if len(set(cheque_ids)) < len(cheque_ids):
-        raise PydanticCustomError("duplicate", "must name each cheque once")
-    return cheque_ids
-
-
 ChequeIds = Annotated[
-    list[uuid.UUID], Field(max_length=MAX_BATCH_CHEQUE_COUNT), AfterValidator(validate_cheque_ids)
+    list[uuid.UUID], Field(max_length=MAX_BATCH_CHEQUE_COUNT), AfterValidator(validate_id_list)
 ]
 
 

@@ -18,6 +18,7 @@ from liwan.core.records import (
     apply_changes,
     check_version,
     delete_record,
+    get_changed_values,
     get_record,
     get_referenced_record,
 )
@@ -97,7 +98,7 @@ async def update_cheque(context: CompanyContext, cheque_id: uuid.UUID, body: Che
     """Apply `body`. Once the cheque is no longer pending, only its notes can change."""
     cheque = await get_record(context, Cheque, cheque_id, for_update=True)
     check_version(cheque, body.version)
-    changes = {name: v for name, v in body.get_changes().items() if v != getattr(cheque, name)}
+    changes = get_changed_values(cheque, body)
     if cheque.status != "pending" and changes.keys() - {"notes"}:
         raise InvalidTransitionError("cheque", cheque.status, "edit")
     await validate_posting_account(context, changes.get("account_id"))

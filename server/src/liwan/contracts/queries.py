@@ -14,7 +14,8 @@ from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_r
 from liwan.core.records import fetch_record_row
 from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
-from liwan.properties.models import Building, Floor, Unit
+from liwan.properties.floors import select_floor_label
+from liwan.properties.models import Building, Unit
 
 SELECT_SUMMARIES = select(
     Contract.id,
@@ -49,15 +50,8 @@ SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
     Contract.termination_reason,
     Contract.version,
     select_label(Unit.type, Contract.unit_id).label("unit_type"),
-    select(Floor.label)
-    .join(Unit, join_on(Floor, Unit, Unit.floor_id))
-    .where(join_on(Unit, Contract, Contract.unit_id))
-    .label("floor_label"),
+    select_floor_label(Contract.unit_id),
 )
-
-
-def format_contract_number(number: int) -> str:
-    return f"C-{number:04}"
 
 
 async def select_contracts(

@@ -3,7 +3,6 @@ from datetime import date
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field
-from pydantic_core import PydanticCustomError
 
 from liwan.contracts.models import ContractStatus
 from liwan.core.countries import Currency
@@ -16,23 +15,23 @@ from liwan.core.money import (
     PositiveAmount,
 )
 from liwan.core.paging import PageQuery
-from liwan.core.schemas import CalendarDate, Input, OptionalLongText, Schema, SearchText, Update
+from liwan.core.schemas import (
+    CalendarDate,
+    Input,
+    OptionalLongText,
+    Schema,
+    SearchText,
+    Update,
+    validate_id_list,
+)
 from liwan.parties.models import PartyKind
 from liwan.properties.models import UnitType
 
 MAX_PARTY_COUNT = 20
 
 
-def validate_party_ids(party_ids: list[uuid.UUID]) -> list[uuid.UUID]:
-    if not party_ids:
-        raise PydanticCustomError("required", "must name at least one party")
-    if len(set(party_ids)) < len(party_ids):
-        raise PydanticCustomError("duplicate", "must name each party once")
-    return party_ids
-
-
 PartyIds = Annotated[
-    list[uuid.UUID], Field(max_length=MAX_PARTY_COUNT), AfterValidator(validate_party_ids)
+    list[uuid.UUID], Field(max_length=MAX_PARTY_COUNT), AfterValidator(validate_id_list)
 ]
 PaymentInterval = Literal[1, 2, 3, 4, 6, 12]
 

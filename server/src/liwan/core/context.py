@@ -2,7 +2,7 @@
 
 import uuid
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import date, datetime, time
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -29,6 +29,9 @@ class CompanyProfile:
     @property
     def zone(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
+
+    def get_day_start(self, day: date) -> datetime:
+        return datetime.combine(day, time.min, self.zone)
 
     def get_name(self, locale: Locale) -> str:
         return self.name_ar if locale == "ar" else self.name_en

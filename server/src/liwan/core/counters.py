@@ -8,6 +8,14 @@ from sqlalchemy.orm import Mapped, mapped_column
 from liwan.core.context import CompanyContext
 from liwan.core.models import Base
 
+NUMBER_PREFIXES = {
+    "contract": "C",
+    "deposit_batch": "D",
+    "journal_entry": "JE",
+    "receipt": "RV",
+    "request": "R",
+}
+
 
 class Counter(Base):
     __tablename__ = "counters"
@@ -35,3 +43,8 @@ async def allocate_numbers(context: CompanyContext, name: str, count: int = 1) -
     result = await context.session.execute(INCREMENT_COUNTER, parameters)
     last_number = result.scalar_one()
     return range(last_number - count + 1, last_number + 1)
+
+
+def format_record_number(entity: str, number: int) -> str:
+    """Return the number as users see it, such as C-0042."""
+    return f"{NUMBER_PREFIXES[entity]}-{number:04}"

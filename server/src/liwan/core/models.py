@@ -20,7 +20,9 @@ from sqlalchemy import (
     ScalarSelect,
     Text,
     UniqueConstraint,
+    Uuid,
     and_,
+    bindparam,
     func,
     select,
     text,
@@ -30,6 +32,8 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, declared_attr, mapped_column
 from liwan.core.permissions import Screen
 
 AMOUNT_TYPE = Numeric(15, 3)
+# The company of a statement that is built once, at import.
+COMPANY_ID = bindparam("company_id", type_=Uuid)
 
 
 @dataclass(frozen=True)
@@ -111,6 +115,12 @@ def build_reference(
     )
 
 
+def build_reference_index(column_name: str) -> Index:
+    """Index the rows whose optional reference `column_name` is set."""
+    condition = text(f"{column_name} IS NOT NULL")
+    return Index(None, "company_id", column_name, postgresql_where=condition)
+
+
 def build_choice_check(column_name: str, literal_type: object) -> CheckConstraint:
     """Restrict a text column to the values of a `Literal` type."""
     values = ", ".join(f"'{value}'" for value in get_args(literal_type))
@@ -161,6 +171,10 @@ def select_label(column: Any, reference: Any) -> ScalarSelect[Any]:
 
 def list_models() -> list[type[Base]]:
     return [mapper.class_ for mapper in Base.registry.mappers]
+
+
+def list_audited_entities() -> list[Entity]:
+    return [model.audited_entity for model in list_models() if model.audited_entity]
 
 
 def get_entity_name(model: type[Base]) -> str:

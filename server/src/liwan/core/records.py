@@ -98,6 +98,12 @@ def check_version(record: Versioned, version: int | None) -> None:
         )
 
 
+def get_changed_values(record: Base, body: Update) -> dict[str, Any]:
+    """Return the fields of `body` whose values differ from those of `record`."""
+    changes = body.get_changes()
+    return {name: value for name, value in changes.items() if value != getattr(record, name)}
+
+
 def apply_changes(record: Base, changes: dict[str, Any]) -> None:
     for name, value in changes.items():
         if value is None and not record.__table__.columns[name].nullable:

@@ -1,6 +1,7 @@
 """Base classes and field types for request and response schemas."""
 
 import re
+import uuid
 from datetime import date, datetime
 from typing import Annotated, Any
 
@@ -99,6 +100,14 @@ def validate_year(value: date | datetime) -> date | datetime:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise PydanticCustomError("invalid_date", f"year must be from {MIN_YEAR} to {MAX_YEAR}")
     return value
+
+
+def validate_id_list(ids: list[uuid.UUID]) -> list[uuid.UUID]:
+    if not ids:
+        raise PydanticCustomError("required", "must have at least one id")
+    if len(set(ids)) < len(ids):
+        raise PydanticCustomError("duplicate", "must have each id once")
+    return ids
 
 
 def limit_text(max_length: int) -> StringConstraints:

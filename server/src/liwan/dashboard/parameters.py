@@ -5,7 +5,6 @@ from datetime import date, timedelta
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import Date, DateTime, bindparam
 
-from liwan.cases.queries import get_day_start
 from liwan.cheques.conditions import DUE_SOON_DAY_COUNT
 from liwan.core.context import CompanyContext
 from liwan.occupancy.status import build_date_parameters
@@ -29,7 +28,7 @@ def list_collection_months(today: date) -> list[date]:
 
 def build_parameters(context: CompanyContext) -> dict[str, object]:
     today = context.today
-    day_start = get_day_start(context)
+    day_start = context.company.get_day_start(today)
     return {
         **build_date_parameters(today),
         "company_id": context.company.id,

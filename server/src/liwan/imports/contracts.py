@@ -8,9 +8,9 @@ from typing import Any
 from sqlalchemy import select
 
 from liwan.contracts.models import Contract
-from liwan.contracts.queries import format_contract_number
 from liwan.contracts.service import find_overlaps
 from liwan.core.context import CompanyContext
+from liwan.core.counters import format_record_number
 from liwan.core.models import select_label
 from liwan.imports import fields
 from liwan.imports.lease_rows import LeaseRow, is_vacant_unit, read_lease_row
@@ -128,7 +128,9 @@ async def check_overlaps(context: CompanyContext, leases: list[LeaseRow]) -> Non
             )
         else:
             row.add_error(
-                fields.START_DATE, "overlap", contract=format_contract_number(other.number)
+                fields.START_DATE,
+                "overlap",
+                contract=format_record_number("contract", other.number),
             )
 
 

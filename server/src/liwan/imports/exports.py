@@ -12,7 +12,7 @@ from liwan.contracts.models import Contract
 from liwan.contracts.queries import select_contracts
 from liwan.contracts.schemas import ContractFilter
 from liwan.core.context import CompanyContext
-from liwan.core.models import join_on, select_label
+from liwan.core.models import select_label
 from liwan.core.money import ZERO
 from liwan.core.paging import fetch_rows
 from liwan.documents.reports import ExportQuery, Report
@@ -23,7 +23,8 @@ from liwan.imports.templates import TITLES, list_columns
 from liwan.occupancy.schemas import UnitFilter
 from liwan.occupancy.units import select_units
 from liwan.parties.models import Party
-from liwan.properties.models import Floor, Unit
+from liwan.properties.floors import select_floor_label
+from liwan.properties.models import Unit
 from liwan.rent.figures import select_deposit_held, select_sum, select_total
 from liwan.rent.models import Charge, LeaseBalance
 
@@ -91,10 +92,7 @@ async def build_contract_document(
         Contract.deposit_amount,
         select_label(Party.phone, Contract.tenant_party_id).label("phone"),
         select_label(Unit.type, Contract.unit_id).label("unit_type"),
-        select(Floor.label)
-        .join(Unit, join_on(Floor, Unit, Unit.floor_id))
-        .where(join_on(Unit, Contract, Contract.unit_id))
-        .label("floor_label"),
+        select_floor_label(Contract.unit_id),
         select_deposit_held(context.today).label("deposit_held"),
         # An import has no fees, so what they took is left out of the paid amount.
         (select_total(LeaseBalance.credited_amount) - fee_amount).label("paid_amount"),

@@ -3,9 +3,8 @@
 from collections.abc import Awaitable, Callable
 from typing import Any
 
-from sqlalchemy import func, select
-
 from liwan.core.context import CompanyContext
+from liwan.core.locks import acquire_lock
 from liwan.core.permissions import Screen
 from liwan.imports.balances import plan_balances
 from liwan.imports.cheques import plan_cheques
@@ -65,8 +64,7 @@ async def import_table(
 ) -> ImportResult:
     if not form.dry_run:
         # A second import waits, and then finds the records of the first.
-        lock_key = func.hashtextextended(f"import:{context.company.id}", 0)
-        await context.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+        await acquire_lock(context.session, f"import:{context.company.id}")
     table.errors += list_note_errors(table, form.kind, context.company.currency)
     if has_unlabelled_total(table, form.kind, context.company.currency):
         table.rows.pop()

@@ -5,11 +5,12 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 import structlog
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from liwan.companies.contexts import open_system_context
 from liwan.companies.models import Company
+from liwan.core.locks import try_acquire_lock
 from liwan.core.runtime import Runtime
 from liwan.core.task_registry import DailyTask, list_tasks
 from liwan.jobs.models import DailyTaskRun
@@ -42,8 +43,7 @@ async def run_daily_tasks(runtime: Runtime, company_id: uuid.UUID | None = None)
 
 async def run_daily_task(runtime: Runtime, company_id: uuid.UUID, task: DailyTask) -> None:
     async with open_system_context(runtime, company_id) as context:
-        lock_key = func.hashtextextended(f"daily:{company_id}:{task.name}", 0)
-        if not await context.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+        if not await try_acquire_lock(context.session, f"daily:{company_id}:{task.name}"):
             return
         claimed_date = await context.session.scalar(
             insert(DailyTaskRun)

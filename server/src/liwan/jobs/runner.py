@@ -6,11 +6,12 @@ from functools import partial
 from pathlib import Path
 
 import structlog
-from sqlalchemy import Update, func, select, update
+from sqlalchemy import Update, select, update
 
 from liwan.companies.contexts import open_user_context
 from liwan.core.error_handlers import convert_exception
 from liwan.core.errors import ApiError
+from liwan.core.locks import try_acquire_lock
 from liwan.core.runtime import Runtime
 from liwan.jobs.models import Job
 from liwan.jobs.service import get_job_file_path, get_job_handler
@@ -29,8 +30,7 @@ async def run_pending_jobs(runtime: Runtime) -> None:
     for job in jobs:
         # The lock marks the job as running. PostgreSQL releases it if this process dies.
         async with runtime.begin_transaction() as lock_session:
-            lock_key = func.hashtextextended(f"job:{job.id}", 0)
-            if await lock_session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            if await try_acquire_lock(lock_session, f"job:{job.id}"):
                 await attempt_job(runtime, job)
 
 

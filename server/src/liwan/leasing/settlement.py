@@ -5,6 +5,7 @@ from datetime import date
 from decimal import Decimal
 
 from liwan.bank_accounts.models import BankAccount
+from liwan.cheques.clearing import REFUND_PURPOSES
 from liwan.cheques.schemas import ChequeInput
 from liwan.cheques.service import create_cheques
 from liwan.contracts.models import Contract
@@ -44,7 +45,7 @@ async def calculate_settlement(context: CompanyContext, lease: Contract) -> Sett
         cheque.amount
         for cheque in await list_lease_cheques(context, lease)
         if cheque.direction == "out"
-        and cheque.purpose in ("rent", "deposit")
+        and cheque.purpose in REFUND_PURPOSES
         and cheque.status in ("pending", "deposited")
     )
     pending_refund_amount = sum(pending_refunds, ZERO)

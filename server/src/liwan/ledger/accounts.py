@@ -11,6 +11,7 @@ from liwan.core.records import (
     check_version,
     delete_record,
     fetch_record_row,
+    get_changed_values,
     get_record,
     has_rows,
     insert_record,
@@ -58,7 +59,7 @@ async def update_account(
     await lock_ledger(context)
     account = await get_record(context, Account, account_id, for_update=True)
     check_version(account, body.version)
-    changes = {n: value for n, value in body.get_changes().items() if value != getattr(account, n)}
+    changes = get_changed_values(account, body)
     if account.is_system:
         for name, field in (("code", "code"), ("type", "type"), ("is_archived", "isArchived")):
             if name in changes:

@@ -56,11 +56,10 @@ SELECT_STORED_ENTRIES = text("""
 
 @dataclass(frozen=True, slots=True)
 class AutomaticLine:
-    """A negative amount moves to the other side, and a zero line is left out."""
+    """A negative `debit` is a credit, and a zero line is left out."""
 
     account: SystemCode | uuid.UUID
-    debit: Decimal = ZERO
-    credit: Decimal = ZERO
+    debit: Decimal
     party_id: uuid.UUID | None = None
     building_id: uuid.UUID | None = None
     subledger_id: uuid.UUID | None = None
@@ -120,15 +119,12 @@ async def post_automatic_entries(
     entries: Sequence[AutomaticEntry],
     *,
     replaced_group_ids: Collection[uuid.UUID] = (),
-    reversed_source_keys: Collection[str] = (),
 ) -> int:
     """Lock the ledger and call `write_automatic_entries`, unless it is not initialized."""
     ledger = await lock_initialized_ledger(context)
     if ledger is None:
         return 0
-    return await write_automatic_entries(
-        context, ledger, entries, replaced_group_ids, reversed_source_keys
-    )
+    return await write_automatic_entries(context, ledger, entries, replaced_group_ids)
 
 
 async def write_automatic_entries(
@@ -136,18 +132,17 @@ async def write_automatic_entries(
     ledger: LockedLedger,
     entries: Sequence[AutomaticEntry],
     replaced_group_ids: Collection[uuid.UUID] = (),
-    reversed_source_keys: Collection[str] = (),
 ) -> int:
     """Make the ledger agree with `entries`, and return the count of entries written.
 
     A `source_key` that is already posted with the same date and lines is skipped. With another
     date or other lines, it is reversed and posted again. The posted entries of
-    `replaced_group_ids` and `reversed_source_keys` that `entries` lacks are reversed.
+    `replaced_group_ids` that `entries` lacks are reversed.
 
     A reversal takes the date of its original. Anything dated in a locked period moves to the
     first open day.
     """
-    source_keys = [*(entry.source_key for entry in entries), *reversed_source_keys]
+    source_keys = [entry.source_key for entry in entries]
     stored_entries = await load_stored_entries(context, source_keys, replaced_group_ids)
     obsolete_ids = {key: row.id for key, row in stored_entries.items() if not row.is_reversed}
 
@@ -192,8 +187,7 @@ def build_lines(ledger: LockedLedger, entry: AutomaticEntry, *, is_opening: bool
     opening_account_id = ids_by_code[OPENING_BALANCES]
     lines = []
     for line in entry.lines:
-        amount = line.debit - line.credit
-        if amount == 0:
+        if line.debit == 0:
             continue
         account = line.account
         account_id = account if isinstance(account, uuid.UUID) else ids_by_code[account]
@@ -202,8 +196,8 @@ def build_lines(ledger: LockedLedger, entry: AutomaticEntry, *, is_opening: bool
         lines.append(
             NewLine(
                 account_id=account_id,
-                debit=max(amount, ZERO),
-                credit=max(-amount, ZERO),
+                debit=max(line.debit, ZERO),
+                credit=max(-line.debit, ZERO),
                 building_id=line.building_id,
                 party_id=line.party_id,
                 subledger_id=line.subledger_id,

@@ -6,7 +6,8 @@ from collections.abc import Sequence
 from sqlalchemy import text
 
 from liwan.core.context import CompanyContext
-from liwan.ledger.writer import NewEntry, NewLine, format_entry_number
+from liwan.core.counters import format_record_number
+from liwan.ledger.writer import NewEntry, NewLine
 
 # OFFSET 0 keeps the subquery one index lookup for each id, as in `SELECT_STORED_ENTRIES`.
 SELECT_ORIGINAL_LINES = text("""
@@ -34,7 +35,7 @@ async def build_reversals(
     reversals: dict[uuid.UUID, NewEntry] = {}
     for row in await context.session.execute(SELECT_ORIGINAL_LINES, parameters):
         if row.id not in reversals:
-            number = format_entry_number(row.number)
+            number = format_record_number("journal_entry", row.number)
             reversals[row.id] = NewEntry(
                 date=row.date,
                 memo=join_memo(f"Reversal of {number}", row.memo),

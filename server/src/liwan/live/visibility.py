@@ -9,7 +9,7 @@ from sqlalchemy import Select, select
 
 from liwan.contracts.models import Contract, ContractParty
 from liwan.core.context import CompanyContext
-from liwan.core.models import join_on, list_models
+from liwan.core.models import join_on, list_audited_entities
 from liwan.core.permissions import Screen
 from liwan.live.changes import Change
 from liwan.maintenance.models import ServiceRequest, Visit
@@ -60,8 +60,7 @@ def select_own_leases(context: CompanyContext, ids: set[uuid.UUID]) -> Select[uu
 
 @cache
 def get_screens_by_entity() -> dict[str, Screen | None]:
-    entities = (model.audited_entity for model in list_models() if model.audited_entity)
-    return {entity.name: entity.screen for entity in entities}
+    return {entity.name: entity.screen for entity in list_audited_entities()}
 
 
 def require_record(select_ids: IdSelector, record_id: uuid.UUID | None) -> RecordCheck | bool:

@@ -46,8 +46,8 @@ async def queue_member_mail(
     build_mail: Callable[[Locale], Mail],
     *,
     screen: Screen | None = None,
-) -> bool:
-    """Queue a mail in the member's language, and return whether it was queued.
+) -> None:
+    """Queue a mail in the member's language.
 
     The membership must be active and its address verified. Staff must also be able to view
     `screen`, if it is set.
@@ -64,12 +64,11 @@ async def queue_member_mail(
     )
     row = result.one_or_none()
     if row is None:
-        return False
+        return
     member = build_member(row.Membership, row.granted_actions)
     if screen and member.role != "customer" and not member.has_permission(screen, "view"):
-        return False
+        return
     brand_name = context.company.get_name(row.locale)
     await queue_mail(
         context.session, row.email, row.locale, build_mail(row.locale), brand_name=brand_name
     )
-    return True

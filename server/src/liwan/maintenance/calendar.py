@@ -1,6 +1,6 @@
 """Working days and the month view. A day is a calendar date in the company's time zone."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any
 
 from dateutil.relativedelta import relativedelta
@@ -27,10 +27,6 @@ from liwan.maintenance.visibility import build_visit_condition
 
 # The supported time zones have no daylight saving time, so every day has 24 hours.
 DAY_INTERVAL = literal_column("interval '24 hours'", Interval)
-
-
-def get_day_start(context: CompanyContext, day: date) -> datetime:
-    return datetime.combine(day, time.min, context.company.zone)
 
 
 def build_holiday_condition(context: CompanyContext) -> ColumnElement[bool]:
@@ -66,7 +62,7 @@ async def check_start(
 
 async def list_visit_days(context: CompanyContext, month: str) -> list[dict[str, Any]]:
     """List the days of `month` (YYYY-MM) that have a visit which is not cancelled."""
-    first_start = get_day_start(context, date.fromisoformat(f"{month}-01"))
+    first_start = context.company.get_day_start(date.fromisoformat(f"{month}-01"))
     last_start = first_start + relativedelta(months=1) - timedelta(days=1)
     day_start = func.generate_series(
         first_start, last_start, DAY_INTERVAL, type_=DateTime(timezone=True)

@@ -7,10 +7,10 @@ from typing import Any, Literal
 from babel.dates import format_date, format_time
 
 from liwan.core.context import CompanyProfile
+from liwan.core.counters import format_record_number
 from liwan.core.countries import Locale
 from liwan.mail.content import Mail, MailTable, isolate_text
 from liwan.mail.formatting import MailFormatter
-from liwan.maintenance.request_queries import format_request_number
 
 VisitEvent = Literal["confirmed", "rescheduled", "cancelled", "unassigned"]
 
@@ -95,7 +95,7 @@ def build_assignment_mail(request: Mapping[str, Any], locale: Locale) -> Mail:
         (texts["type"], texts[request["type"]]),
     ]
     return Mail(
-        subject=texts["assigned"].format(number=format_request_number(request["number"])),
+        subject=texts["assigned"].format(number=format_record_number("request", request["number"])),
         paragraphs=[request["description"]],
         tables=[MailTable(rows)],
         footnote=texts["footnote"],

@@ -55,10 +55,6 @@ SELECT_COMMENTS = select(
 )
 
 
-def format_request_number(number: int) -> str:
-    return f"R-{number:04}"
-
-
 async def resolve_request_search_condition(
     context: CompanyContext, search: str
 ) -> ColumnElement[bool]:

@@ -8,11 +8,11 @@ from sqlalchemy import ColumnElement, select
 
 from liwan.companies.staff import select_member_name
 from liwan.core.context import CompanyContext
-from liwan.core.models import join_on, select_label
+from liwan.core.models import select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
 from liwan.core.search_index import find_matches
-from liwan.maintenance.calendar import build_holiday_condition, get_day_start
+from liwan.maintenance.calendar import build_holiday_condition
 from liwan.maintenance.models import BOOKED_VISIT_STATUSES, ServiceRequest, Visit
 from liwan.maintenance.schemas import VisitQuery
 from liwan.maintenance.targets import (
@@ -22,7 +22,8 @@ from liwan.maintenance.targets import (
 )
 from liwan.maintenance.visibility import build_request_condition, build_visit_condition
 from liwan.parties.models import Party
-from liwan.properties.models import Building, Floor, Unit
+from liwan.properties.floors import select_floor_label
+from liwan.properties.models import Building, Unit
 
 # Two visits of one technician conflict when they start less than this apart.
 VISIT_DURATION = timedelta(hours=1)
@@ -52,10 +53,7 @@ SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
     select_label(ServiceRequest.number, Visit.request_id).label("request_number"),
     select_label(Party.name, Visit.party_id).label("party_name"),
     select_label(Building.address, Visit.building_id).label("building_address"),
-    select(Floor.label)
-    .join(Unit, join_on(Floor, Unit, Unit.floor_id))
-    .where(join_on(Unit, Visit, Visit.unit_id))
-    .label("floor_label"),
+    select_floor_label(Visit.unit_id),
 )
 SELECT_CONFLICTS = select(Visit.id, Visit.start, Visit.technician_id, *list_location_columns(Visit))
 
@@ -91,9 +89,9 @@ async def list_visits(context: CompanyContext, query: VisitQuery) -> RowPage:
         is_on_holiday = build_holiday_condition(context)
         statement = statement.where(is_on_holiday if query.is_on_holiday else ~is_on_holiday)
     if query.date_from:
-        statement = statement.where(Visit.start >= get_day_start(context, query.date_from))
+        statement = statement.where(Visit.start >= context.company.get_day_start(query.date_from))
     if query.date_to:
-        end_time = get_day_start(context, query.date_to + timedelta(days=1))
+        end_time = context.company.get_day_start(query.date_to + timedelta(days=1))
         statement = statement.where(Visit.start < end_time)
     if query.request_id:
         statement = statement.where(Visit.request_id == query.request_id)

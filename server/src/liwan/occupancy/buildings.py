@@ -3,10 +3,11 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, select, true
+from sqlalchemy import Select, func, select, true
 
 from liwan.contracts.models import Contract, LeaseTotal
 from liwan.core.context import CompanyContext
+from liwan.core.models import COMPANY_ID
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
 from liwan.core.search_index import resolve_search_condition
@@ -57,7 +58,6 @@ SELECT_BUILDINGS = select(
     BUILDING_COUNTS,
 ).join_from(Building, BUILDING_COUNTS, true())
 
-COMPANY_ID = bindparam("company_id", type_=Unit.company_id.type)
 SELECT_COMPANY_COUNTS = select_unit_counts(
     select(sum_column(UnitTotal.unit_count).label("total")).where(
         UnitTotal.company_id == COMPANY_ID

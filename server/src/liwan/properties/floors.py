@@ -2,9 +2,10 @@ import re
 import uuid
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import Label, func, select
 
 from liwan.core.context import CompanyContext
+from liwan.core.models import join_on
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import (
     delete_record,
@@ -38,6 +39,16 @@ SELECT_FLOORS = select(
     .scalar_subquery()
     .label("unit_count"),
 )
+
+
+def select_floor_label(unit_reference: Any) -> Label[str]:
+    """Select the floor's label of the unit that the column `unit_reference` points at."""
+    return (
+        select(Floor.label)
+        .join(Unit, join_on(Floor, Unit, Unit.floor_id))
+        .where(join_on(Unit, unit_reference.class_, unit_reference))
+        .label("floor_label")
+    )
 
 
 def parse_floor_level(label: str) -> int | None:

@@ -16,7 +16,8 @@ from sqlalchemy.orm import aliased
 from liwan.contracts.models import Contract, build_successor_condition
 from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
-from liwan.rent.history import COMPANY_ID, CONTRACT_IDS, DEPOSIT_SIGNS, LeaseHistory, load_histories
+from liwan.core.models import COMPANY_ID
+from liwan.rent.history import CONTRACT_IDS, DEPOSIT_SIGNS, LeaseHistory, load_histories
 from liwan.rent.leases import lock_contracts
 from liwan.rent.models import SettlementItem
 

@@ -7,12 +7,11 @@ from decimal import Decimal
 from typing import Literal
 
 from liwan.contracts.models import Contract
-from liwan.contracts.queries import format_contract_number
+from liwan.core.counters import format_record_number
 from liwan.core.money import ZERO
 from liwan.ledger import chart
 from liwan.ledger.automatic import AutomaticEntry, AutomaticLine
 from liwan.rent.history import EventKind, LeaseEvent, LeaseHistory
-from liwan.rent.models import format_receipt_number
 from liwan.rent.schedule import calculate_earned_rent, list_earning_dates
 
 # "money" is the cash or bank account of the event's payment method.
@@ -119,8 +118,8 @@ def build_event_entry(lease: Contract, event: LeaseEvent) -> AutomaticEntry:
     if event.vat_amount:
         lines.append(build_line(lease, chart.OUTPUT_VAT, -event.vat_amount))
 
-    numbers = [format_receipt_number(event.number)] if event.number else []
-    numbers.append(format_contract_number(lease.number))
+    numbers = [format_record_number("receipt", event.number)] if event.number else []
+    numbers.append(format_record_number("contract", lease.number))
     return AutomaticEntry(
         source_key=f"{event.kind}:{event.id}",
         source_type="receipt" if event.number else "contract",
@@ -135,7 +134,7 @@ def build_event_entry(lease: Contract, event: LeaseEvent) -> AutomaticEntry:
 
 
 def build_earning_entry(lease: Contract, earning_date: date, amount: Decimal) -> AutomaticEntry:
-    number = format_contract_number(lease.number)
+    number = format_record_number("contract", lease.number)
     return AutomaticEntry(
         source_key=f"earning:{lease.id}:{earning_date:%Y-%m}",
         source_type="contract",

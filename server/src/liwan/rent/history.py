@@ -23,6 +23,7 @@ from sqlalchemy import (
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.models import COMPANY_ID
 from liwan.core.money import ZERO
 from liwan.rent.models import (
     Charge,
@@ -125,7 +126,6 @@ class LeaseHistory:
         return unpaid_amounts
 
 
-COMPANY_ID = bindparam("company_id", type_=Uuid)
 CONTRACT_IDS = bindparam("contract_ids", type_=ARRAY(Uuid))
 NO_VAT = literal_column("0::numeric", Numeric())
 

@@ -12,8 +12,8 @@ from liwan.contracts.models import Contract
 from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError, NotFoundError
+from liwan.core.models import COMPANY_ID
 from liwan.rent.history import (
-    COMPANY_ID,
     CONTRACT_IDS,
     CREDIT_SIGNS,
     WRITE_OFF_SIGNS,

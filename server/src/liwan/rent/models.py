@@ -6,7 +6,14 @@ from typing import Literal
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from liwan.core.models import Base, CompanyRecord, Entity, build_choice_check, build_reference
+from liwan.core.models import (
+    Base,
+    CompanyRecord,
+    Entity,
+    build_choice_check,
+    build_reference,
+    build_reference_index,
+)
 
 ChargeKind = Literal["rent", "fee", "adjustment"]
 # "opening" marks what a tenant had paid before the lease was imported.
@@ -20,10 +27,6 @@ SettlementItemKind = Literal[
     "write_off",
     "write_off_reversal",
 ]
-
-
-def format_receipt_number(number: int) -> str:
-    return f"RV-{number:04}"
 
 
 class Charge(CompanyRecord):
@@ -62,10 +65,8 @@ class Receipt(CompanyRecord):
         Index(None, "company_id", "number", unique=True),
         Index(None, "company_id", "contract_id", "number"),
         Index(None, "company_id", "date", "number"),
-        *(
-            Index(None, "company_id", name, postgresql_where=text(f"{name} IS NOT NULL"))
-            for name in ("bank_account_id", "account_id")
-        ),
+        build_reference_index("bank_account_id"),
+        build_reference_index("account_id"),
         Index(
             None,
             "company_id",

@@ -2,14 +2,14 @@
 
 import uuid
 
-from liwan.contracts.queries import format_contract_number
 from liwan.core.context import CompanyContext
+from liwan.core.counters import format_record_number
 from liwan.documents.formatting import Formatter
 from liwan.documents.pdf import PDF_MEDIA_TYPE, render_pdf
 from liwan.documents.translations import DATE, Text
 from liwan.jobs.service import JobFile
 from liwan.rent.amount_words import spell_arabic_amount, spell_english_amount
-from liwan.rent.models import PaymentMethod, ReceiptPurpose, format_receipt_number
+from liwan.rent.models import PaymentMethod, ReceiptPurpose
 from liwan.rent.queries import get_receipt
 
 TITLE = Text("Receipt voucher", "سند قبض")
@@ -44,7 +44,7 @@ PAYMENT_METHODS: dict[PaymentMethod, Text] = {
 
 async def render_voucher(context: CompanyContext, receipt_id: uuid.UUID) -> JobFile:
     receipt = await get_receipt(context, receipt_id)
-    number = format_receipt_number(receipt["number"])
+    number = format_record_number("receipt", receipt["number"])
     amount, currency = receipt["amount"], context.company.currency
     content = await render_pdf(
         # English is on the left and Arabic on the right, whoever asks for it.
@@ -54,7 +54,7 @@ async def render_voucher(context: CompanyContext, receipt_id: uuid.UUID) -> JobF
         texts=LABELS,
         receipt=receipt,
         number=number,
-        contract_number=format_contract_number(receipt["contract_number"]),
+        contract_number=format_record_number("contract", receipt["contract_number"]),
         words=Text(spell_english_amount(amount, currency), spell_arabic_amount(amount, currency)),
         purpose=PURPOSES[receipt["purpose"]],
         payment_method=PAYMENT_METHODS[receipt["payment_method"]],

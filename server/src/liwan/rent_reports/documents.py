@@ -3,8 +3,8 @@
 from decimal import Decimal
 from typing import Any
 
-from liwan.contracts.queries import format_contract_number
 from liwan.core.context import CompanyContext
+from liwan.core.counters import format_record_number
 from liwan.core.countries import Locale
 from liwan.core.money import ZERO
 from liwan.core.records import get_record
@@ -13,7 +13,6 @@ from liwan.documents.reports import Report
 from liwan.documents.tables import Cell, Column, Row, TableDocument
 from liwan.documents.translations import AS_OF, DATE, PERIOD_END, PERIOD_START, TOTAL
 from liwan.properties.models import Building
-from liwan.rent.models import format_receipt_number
 from liwan.rent_reports import ageing, labels, rent_roll
 from liwan.rent_reports.schemas import PortfolioQuery, StatementQuery
 from liwan.rent_reports.statement import get_tenant_statement
@@ -51,7 +50,7 @@ def list_lease_cells(locale: Locale, row: dict[str, Any]) -> list[Cell]:
         row["building_name"],
         row["unit_code"],
         row["tenant_name"] or labels.VACANT.translate(locale),
-        row["contract_number"] and format_contract_number(row["contract_number"]),
+        row["contract_number"] and format_record_number("contract", row["contract_number"]),
     ]
 
 
@@ -119,9 +118,9 @@ def build_statement_row(locale: Locale, line: dict[str, Any]) -> Row:
     return Row(
         [
             line["date"],
-            format_contract_number(line["contract_number"]),
+            format_record_number("contract", line["contract_number"]),
             labels.DETAIL_SEPARATOR.translate(locale).join(filter(None, parts)),
-            line["receipt_number"] and format_receipt_number(line["receipt_number"]),
+            line["receipt_number"] and format_record_number("receipt", line["receipt_number"]),
             change if change > 0 else None,
             -change if change < 0 else None,
             line["balance"],

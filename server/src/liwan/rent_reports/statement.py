@@ -12,6 +12,7 @@ from liwan.core.errors import InvalidFieldError
 from liwan.core.money import ZERO
 from liwan.core.paging import fetch_rows
 from liwan.core.records import fetch_record_row, get_record
+from liwan.ledger.account_ledger import check_date_range
 from liwan.parties.models import Party
 from liwan.rent.figures import select_statement_lines
 from liwan.rent_reports.schemas import StatementQuery
@@ -55,8 +56,8 @@ def select_rows(
 async def get_tenant_statement(context: CompanyContext, query: StatementQuery) -> dict[str, Any]:
     date_to = min(query.date_to or context.today, context.today)
     date_from = query.date_from or date.min
-    if query.date_to and query.date_to < date_from:
-        raise InvalidFieldError("dateTo", "not_after_start", "dateTo is before dateFrom")
+    if query.date_to:
+        check_date_range(date_from, query.date_to)
     heading, is_subject = await load_subject(context, query)
     lines = select_rows(context, is_subject, date_to).subquery()
 

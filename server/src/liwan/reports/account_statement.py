@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
 from liwan.core.context import CompanyContext
+from liwan.core.counters import format_record_number
 from liwan.core.money import ZERO
 from liwan.documents.reports import Report
 from liwan.documents.tables import Column, Row, TableDocument
@@ -15,7 +16,6 @@ from liwan.ledger.account_ledger import (
     get_ledger_page,
     list_ledger_rows,
 )
-from liwan.ledger.writer import format_entry_number
 from liwan.parties.models import Party
 from liwan.reports import labels
 from liwan.reports.ranges import describe_building, describe_range, resolve_range
@@ -93,7 +93,7 @@ def build_line_row(line: dict[str, Any], party_name: str | None) -> Row:
     return Row(
         [
             line["date"],
-            format_entry_number(line["entry_number"]),
+            format_record_number("journal_entry", line["entry_number"]),
             " · ".join(filter(None, [line["memo"], party_name])),
             line["debit"] or None,
             line["credit"] or None,

@@ -14,10 +14,9 @@ from liwan.cheques.models import Cheque
 from liwan.contracts.models import Contract, ContractParty
 from liwan.contracts.queries import SELECT_SUMMARIES as SELECT_CONTRACTS
 from liwan.core.json_rows import limit_rows, select_json_rows
-from liwan.core.models import select_label
+from liwan.core.models import COMPANY_ID, select_label
 from liwan.core.search_index import build_id_condition, build_search_call
 from liwan.core.text import build_words_condition
-from liwan.occupancy.buildings import COMPANY_ID
 from liwan.occupancy.units import SELECT_UNITS
 from liwan.parties.models import Party
 from liwan.parties.service import SELECT_PARTIES

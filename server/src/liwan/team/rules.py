@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.auth.models import User
@@ -10,6 +10,7 @@ from liwan.companies.members import REQUIRES_EMAIL_VERIFICATION
 from liwan.companies.models import Company, Membership
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidFieldError, InvalidTransitionError
+from liwan.core.locks import acquire_lock
 from liwan.core.permissions import Role
 from liwan.core.records import get_record
 
@@ -19,10 +20,6 @@ MANAGED_ROLES: dict[Role, tuple[Role, ...]] = {
     "member": (),
     "customer": (),
 }
-
-
-async def acquire_lock(session: AsyncSession, key: str) -> None:
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
 async def lock_email(session: AsyncSession, email: str) -> None:
