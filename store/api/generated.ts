@@ -3470,6 +3470,7 @@ export type RowError = {
     | 'converted_to_date'
     | 'invalid_number'
     | 'ambiguous_point'
+    | 'ambiguous_comma'
     | 'not_full_amount'
     | 'too_many_decimals'
     | 'not_positive'

@@ -220,3 +220,19 @@ def test_row_of_units_that_changes_a_column_is_an_error(owner, note, expected_co
     result = import_file(owner, "contracts", [LEASE_HEADER, [*[""] * 7, note], LEASE])
 
     assert list_errors(result) == [(None, f"Amount ({note})", expected_code)]
+
+
+def test_possible_decimal_comma_in_a_file_with_semicolons_is_an_error(owner):
+    content = build_csv([LEASE_HEADER, build_lease(amount="450,250")], ";")
+
+    result = import_file(owner, "contracts", content)
+
+    assert list_errors(result) == [(2, "Amount", "ambiguous_comma")]
+
+
+def test_comma_groups_thousands_when_another_amount_has_a_comma_and_a_point(owner):
+    leases = [build_lease(amount="5,400"), build_lease(unit="303", amount="1,250.750")]
+
+    import_file(owner, "contracts", build_csv([LEASE_HEADER, *leases], ";"))
+
+    assert {lease[-1] for lease in list_leases(owner)} == {"5400.000", "1250.750"}

@@ -17,7 +17,13 @@ from liwan.imports.fields import Choices, Field
 from liwan.imports.schemas import RowError, RowErrorCode
 from liwan.imports.tables import Table
 from liwan.imports.text import fold_label
-from liwan.imports.values import CellError, parse_code, parse_date, remove_currency
+from liwan.imports.values import (
+    CellError,
+    parse_code,
+    parse_date,
+    reject_ambiguous_comma,
+    remove_currency,
+)
 
 Value = TypeVar("Value")
 
@@ -104,9 +110,14 @@ class Row:
     def read_amount(self, field: Field, *, allow_zero: bool = False) -> Decimal | None:
         adapter = NON_NEGATIVE_AMOUNT if allow_zero else POSITIVE_AMOUNT
         currency = self.context.company.currency
-        return self.read(
-            field, lambda text: validate_cell(adapter, remove_currency(text, currency))
-        )
+
+        def parse_amount(text: str) -> Decimal:
+            number = remove_currency(text, currency)
+            if self.table.may_have_decimal_commas:
+                reject_ambiguous_comma(number, currency)
+            return validate_cell(adapter, number)
+
+        return self.read(field, parse_amount)
 
     def read_percentage(self, field: Field) -> Decimal | None:
         return self.read(field, lambda text: validate_cell(PERCENTAGE, text.strip("%٪ ")))

@@ -33,6 +33,7 @@ RowErrorCode = Literal[
     "converted_to_date",
     "invalid_number",
     "ambiguous_point",
+    "ambiguous_comma",
     "not_full_amount",
     "too_many_decimals",
     "not_positive",

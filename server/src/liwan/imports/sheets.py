@@ -35,7 +35,8 @@ class Sheet:
 
     name: str
     rows: Iterator[list[str]]
-    is_csv: bool
+    # None for a workbook's sheet.
+    delimiter: str | None
 
 
 class UnreadableFileError(ApiError):
@@ -66,7 +67,7 @@ def open_csv(content: bytes) -> list[Sheet]:
     if match is None or "\x00" in (text := str(match)):
         raise UnreadableFileError
     return [
-        Sheet("", limit_rows(read_csv_rows(text, delimiter)), is_csv=True)
+        Sheet("", limit_rows(read_csv_rows(text, delimiter)), delimiter)
         for delimiter in CSV_DELIMITERS
     ]
 
@@ -102,7 +103,7 @@ def open_xlsx(content: bytes) -> list[Sheet]:
     )
     worksheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
     return [
-        Sheet(sheet.title, limit_rows(read_xlsx_rows(sheet, open_saved_values)), is_csv=False)
+        Sheet(sheet.title, limit_rows(read_xlsx_rows(sheet, open_saved_values)), delimiter=None)
         for sheet in worksheets[:MAX_SHEET_COUNT]
     ]
 

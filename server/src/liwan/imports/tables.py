@@ -26,6 +26,8 @@ EMPTY_CELL_TEXTS = {"-", "–", "—", "n/a"}
 CODE_FENCE = "```"
 # A unit such as "KWD", "%", "dd/mm/yyyy" or "KD '000" has no number of its own.
 UNIT_NOTE_PATTERN = re.compile(r"[^\d\x00]+(000s?\W*)?")
+# An amount such as 1,250.750 shows that the file's commas group thousands.
+GROUPED_DECIMAL_PATTERN = re.compile(r"\d,\d{3}\.\d")
 IDENTITY_KEYS = {"unit", "number", "account_code", "start_date", "due_date"}
 
 
@@ -36,6 +38,7 @@ class Table(BaseModel):
     ignored_columns: list[str] = []
     rows: list[tuple[int, dict[str, str]]] = []
     errors: list[RowError] = []
+    may_have_decimal_commas: bool = False
 
 
 class Header(BaseModel):
@@ -135,7 +138,7 @@ def read_rows(sheet: Sheet, header: Header, kind: ImportKind) -> Table:
         if row_number == header.row_number + 1 and is_unit_row(values, kind):
             for key, text in values.items():
                 table.headings[key] += f" ({text.strip('()[]')})"
-        elif sheet.is_csv and (code := find_csv_error(cells, header, values)):
+        elif sheet.delimiter and (code := find_csv_error(cells, header, values)):
             table.errors.append(RowError(row_number=row_number, column_name=None, code=code))
         elif UNCALCULATED_FORMULA in values.values():
             table.errors += [
@@ -152,6 +155,10 @@ def read_rows(sheet: Sheet, header: Header, kind: ImportKind) -> Table:
         if len(table.rows) + len(table.errors) > MAX_ROW_COUNT:
             raise TooManyRowsError
 
+    # A spreadsheet separates with semicolons where the comma is the decimal mark.
+    table.may_have_decimal_commas = sheet.delimiter == ";" and not any(
+        GROUPED_DECIMAL_PATTERN.search(text) for _, values in table.rows for text in values.values()
+    )
     return table
 
 

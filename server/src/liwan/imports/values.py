@@ -25,6 +25,7 @@ OTHER_CURRENCY_SPELLINGS = {"$", "€", "£", "usd", "eur", "gbp", "دولار",
 AMOUNT_PATTERN = re.compile(r"(?P<before>\D*?)(?P<number>[-(]?\.?\d.*?\)?)(?P<after>[^\d()-]*)")
 SPACED_THOUSANDS_PATTERN = re.compile(r"(?<=\d)[ '’](?=\d{3}(?!\d))")
 DOTTED_THOUSANDS_PATTERN = re.compile(r"[1-9]\d{0,2}\.\d{3}")
+THREE_DIGITS_AFTER_COMMA_PATTERN = re.compile(r"-?\d{1,3},\d{3}")
 # What a spreadsheet makes of a long number, of "1-2", and of a date in a cell without a format.
 EXPONENT_PATTERN = re.compile(r"-?\d(\.\d+)?E\+\d+", re.IGNORECASE)
 CONVERTED_DATE_PATTERN = re.compile(r"20\d\d-\d\d-\d\d|\d\d?-(?P<month>[A-Z][a-z]{2})")
@@ -66,6 +67,12 @@ def remove_currency(text: str, currency: Currency) -> str:
     if DECIMALS_BY_CURRENCY[currency] < 3 and DOTTED_THOUSANDS_PATTERN.fullmatch(digits):
         raise CellError("ambiguous_point")
     return f"-{digits}" if is_negative else digits
+
+
+def reject_ambiguous_comma(number: str, currency: Currency) -> None:
+    """Refuse a `number` such as 450,250, whose last digits could be the fraction of `currency`."""
+    if DECIMALS_BY_CURRENCY[currency] == 3 and THREE_DIGITS_AFTER_COMMA_PATTERN.fullmatch(number):
+        raise CellError("ambiguous_comma")
 
 
 def is_foreign_currency(symbol: str, currency: Currency) -> bool:
