@@ -3,13 +3,9 @@ import pytest
 from tests.support.actor import get_error, get_field_errors
 from tests.support.assignments import create_assignment
 from tests.support.attachments import build_image, create_attachment, list_attachments, post_file
+from tests.support.cheques import create_cheque
 from tests.support.factories import create_building, create_contract, create_party, create_unit
 from tests.support.ledger import build_entry_body
-
-
-def create_cheque(actor):
-    body = {"direction": "in", "number": "1", "bank": "NBK", "amount": "5", "dueDate": "2027-03-01"}
-    return actor.create("/cheques", body)
 
 
 def create_journal_entry(actor):

@@ -24,7 +24,7 @@ def list_company_files(server, owner):
     return [path for path in paths if path.is_file() and owner.company_id in str(path)]
 
 
-def make_old(paths):
+def backdate_files(paths):
     for path in paths:
         os.utime(path, (0, 0))
 
@@ -58,7 +58,7 @@ def test_cleanup_deletes_the_file_of_a_failed_transaction(server, owner, party_i
     with monkeypatch.context() as patch:
         patch.setattr(routing, "store_idempotent_response", lose_connection)
         assert post_file(owner, "party", party_id).status_code == 503
-    make_old(list_company_files(server, owner))
+    backdate_files(list_company_files(server, owner))
 
     server.run_task("delete_orphaned_files")
 
@@ -70,7 +70,7 @@ def test_cleanup_keeps_the_file_of_a_committed_record(server, owner, party_id):
     ids = map(uuid.UUID, [owner.company_id, attachment["id"]])
     stored_file = StoredFile(server.runtime.settings, *ids)
     stored_file.write_marker()
-    make_old(list_company_files(server, owner))
+    backdate_files(list_company_files(server, owner))
 
     server.run_task("delete_orphaned_files")
 
@@ -83,7 +83,7 @@ def test_cleanup_deletes_only_abandoned_partial_uploads(server):
     abandoned_path, active_path = directory / "abandoned", directory / "active"
     abandoned_path.touch()
     active_path.touch()
-    make_old([abandoned_path])
+    backdate_files([abandoned_path])
 
     server.run_task("delete_orphaned_files")
 

@@ -3,6 +3,7 @@ import pytest
 from tests.support.actor import get_error
 from tests.support.cheques import build_cheque_body, create_cheque, list_cheque_numbers
 from tests.support.factories import create_lease, get_relative_date
+from tests.support.rent import create_receipt
 
 
 @pytest.fixture
@@ -17,8 +18,7 @@ def bounced(owner, lease):
 
 
 def record_receipt(owner, lease, amount, purpose="rent"):
-    body = {"date": "2027-01-05", "amount": amount, "paymentMethod": "cash", "purpose": purpose}
-    return owner.create("/receipts", {"contractId": lease["id"], **body})
+    return create_receipt(owner, lease, amount, "2027-01-05", purpose=purpose)
 
 
 def list_unresolved_numbers(owner):

@@ -17,7 +17,7 @@ def post_contract(actor, **fields):
     return actor.post("/contracts", build_contract_body(actor, **fields))
 
 
-def terminate(actor, contract, **body):
+def post_termination(actor, contract, **body):
     return actor.post(f"/contracts/{contract['id']}/terminate", body)
 
 
@@ -91,7 +91,7 @@ def test_activating_an_overlapping_draft_is_refused(owner):
 
 def test_unit_can_be_let_again_from_the_termination_date(owner):
     lease = create_lease(owner)
-    terminate(owner, lease)
+    post_termination(owner, lease)
 
     response = post_contract(owner, unitId=lease["unitId"], startDate=get_relative_date(0))
 
@@ -100,20 +100,20 @@ def test_unit_can_be_let_again_from_the_termination_date(owner):
 
 def test_termination_before_the_start_frees_the_whole_term(owner):
     lease = create_lease(owner, startDate=get_relative_date(10))
-    terminate(owner, lease)
+    post_termination(owner, lease)
 
     assert post_contract(owner, unitId=lease["unitId"]).status_code == 201
 
 
 def test_termination_date_cannot_be_in_the_future(owner):
-    response = terminate(owner, create_lease(owner), terminationDate=get_relative_date(1))
+    response = post_termination(owner, create_lease(owner), terminationDate=get_relative_date(1))
 
     assert get_field_errors(response) == {"terminationDate": "in_future"}
 
 
 def test_terms_of_a_terminated_lease_are_fixed(owner):
     lease = create_lease(owner)
-    terminate(owner, lease)
+    post_termination(owner, lease)
 
     response = owner.patch(f"/contracts/{lease['id']}", {"amount": "1"})
 

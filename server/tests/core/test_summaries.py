@@ -4,18 +4,16 @@ from functools import partial
 
 import psycopg
 import pytest
-from alembic.script import ScriptDirectory
 from hypothesis import example, given, settings
 from hypothesis import strategies as st
 from psycopg.rows import dict_row
 from sqlalchemy import text
 from sqlalchemy.exc import ProgrammingError
 
-from dev.server.databases import build_alembic_config, create_temporary_database, migrate_database
 from liwan.core.countries import DECIMALS_BY_CURRENCY
-from tests.rent.test_migration import INSERT_COMPANY
 from tests.support.cheques import create_cheque
 from tests.support.factories import create_contract, create_lease, create_unit, get_relative_date
+from tests.support.migrations import INSERT_COMPANY, INSERT_CONTRACTS, open_upgraded_database
 from tests.support.server import run_concurrently
 from tests.support.summaries import (
     COLUMN_NAMES_BY_TABLE,
@@ -166,16 +164,8 @@ def test_monthly_rent_counts_months_as_the_schedule_does(
 
 
 def test_migration_totals_the_existing_rows():
-    scripts = ScriptDirectory.from_config(build_alembic_config("")).walk_revisions()
-    migration = next(script for script in scripts if script.path.endswith("_summary_tables.py"))
-    with (
-        create_temporary_database(migration.down_revision) as database_url,
-        psycopg.connect(database_url, autocommit=True, row_factory=dict_row) as database,
-    ):
-        database.execute(INSERT_COMPANY)
-        database.execute(INSERT_CHEQUES)
-
-        migrate_database(database_url)
-
+    with open_upgraded_database(
+        "summary_tables", INSERT_COMPANY, INSERT_CONTRACTS, INSERT_CHEQUES, row_factory=dict_row
+    ) as database:
         company = database.execute("SELECT id FROM companies").fetchone()
         assert_summaries_match_rows(database, company["id"])

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.factories import create_lease, create_party
 from tests.support.maintenance import TODAY, add_tenant, list_ids
+from tests.support.rent import create_receipt
 
 
 @pytest.fixture
@@ -10,13 +11,8 @@ def tenant(server, owner, travel_to):
     return add_tenant(server, owner, startDate="2026-12-01", endDate="2027-11-30", amount="5400")
 
 
-def add_receipt(owner, tenant, amount):
-    body = {"contractId": tenant.lease["id"], "date": TODAY, "paymentMethod": "cash"}
-    owner.create("/receipts", body | {"amount": amount})
-
-
 def test_lease_shows_the_arrears_and_the_next_payment(owner, tenant):
-    add_receipt(owner, tenant, "500")
+    create_receipt(owner, tenant.lease, "500", TODAY)
 
     [lease] = tenant.actor.list_items("/customer-leases")
 
@@ -25,7 +21,7 @@ def test_lease_shows_the_arrears_and_the_next_payment(owner, tenant):
 
 
 def test_advance_payment_reduces_the_next_payment(owner, tenant):
-    add_receipt(owner, tenant, "1000")
+    create_receipt(owner, tenant.lease, "1000", TODAY)
 
     [lease] = tenant.actor.list_items("/customer-leases")
 
@@ -33,7 +29,7 @@ def test_advance_payment_reduces_the_next_payment(owner, tenant):
 
 
 def test_lease_paid_in_full_has_no_next_payment(owner, tenant):
-    add_receipt(owner, tenant, "5400")
+    create_receipt(owner, tenant.lease, "5400", TODAY)
 
     [lease] = tenant.actor.list_items("/customer-leases")
 

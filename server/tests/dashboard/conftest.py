@@ -4,5 +4,5 @@ from tests.support.maintenance import TODAY
 
 
 @pytest.fixture(autouse=True)
-def set_date(travel_to):
+def set_clock(travel_to):
     travel_to(TODAY)

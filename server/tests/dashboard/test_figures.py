@@ -3,17 +3,13 @@ from tests.support.cases import create_case, create_hearing
 from tests.support.cheques import create_cheque
 from tests.support.factories import create_lease, create_party, create_unit, get_relative_date
 from tests.support.ledger import initialize_ledger
+from tests.support.rent import create_receipt
 
 LEASE_TERMS = {"startDate": "2026-11-01", "endDate": "2027-10-31", "amount": "5400.060"}
 
 
 def get_dashboard(actor):
     return actor.read("/dashboard")
-
-
-def create_receipt(actor, lease, date, amount, **fields):
-    body = {"contractId": lease["id"], "date": date, "amount": amount, "paymentMethod": "cash"}
-    return actor.create("/receipts", body | fields)
 
 
 def get_collections(actor):
@@ -71,7 +67,7 @@ def test_next_hearing_skips_closed_cases(owner):
 
 
 def test_overdue_rent_is_what_receipts_leave_of_past_charges(owner):
-    create_receipt(owner, create_lease(owner, **LEASE_TERMS), "2026-11-02", "500")
+    create_receipt(owner, create_lease(owner, **LEASE_TERMS), "500", "2026-11-02")
 
     dashboard = get_dashboard(owner)
 
@@ -85,7 +81,7 @@ def test_charge_due_today_is_not_overdue(owner):
 
 
 def test_collections_list_six_months_with_zero_for_empty_ones(owner):
-    create_receipt(owner, create_lease(owner, **LEASE_TERMS), "2026-12-31", "450.005")
+    create_receipt(owner, create_lease(owner, **LEASE_TERMS), "450.005", "2026-12-31")
 
     assert get_collections(owner) == {
         "2026-08-01": "0.000",
@@ -100,7 +96,7 @@ def test_collections_list_six_months_with_zero_for_empty_ones(owner):
 def test_deposit_is_not_rent_collected(owner):
     lease = create_lease(owner, **LEASE_TERMS, depositAmount="300")
 
-    create_receipt(owner, lease, "2027-01-05", "300", purpose="deposit")
+    create_receipt(owner, lease, "300", "2027-01-05", purpose="deposit")
 
     assert get_collections(owner)["2027-01-01"] == "0.000"
 

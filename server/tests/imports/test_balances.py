@@ -76,7 +76,7 @@ def test_subtotal_in_the_code_column_is_skipped(accountant):
     assert import_file(accountant, "balances", rows)["rowCount"] == 3
 
 
-def test_balances_need_the_books_set_up(owner):
+def test_balances_need_an_initialized_ledger(owner):
     assert list_errors(import_file(owner, "balances", ROWS)) == [
         (None, None, "ledger_not_initialized")
     ]

@@ -164,7 +164,7 @@ def test_opening_receipts_touch_neither_cash_nor_bank(owner):
     assert read_balances(owner).keys() == {"2200", "2300", "3900"}
 
 
-def test_books_open_without_the_rent_that_was_already_paid(owner):
+def test_ledger_opens_without_the_rent_that_was_already_paid(owner):
     owner.create("/ledger/initialize", {"ledgerStartDate": "2027-01-01"})
 
     import_file(owner, "contracts", [PAID_HEADER, [*LEASE, "Monthly", "450", "4500"]])
@@ -173,7 +173,7 @@ def test_books_open_without_the_rent_that_was_already_paid(owner):
     assert (opening_balances["1200"], opening_balances["2200"]) == ("0.000", "-450.000")
 
 
-def test_books_set_up_later_from_january_open_without_the_paid_rent(owner, travel_to):
+def test_ledger_initialized_later_from_january_opens_without_the_paid_rent(owner, travel_to):
     travel_to("2027-03-10")
     import_file(owner, "contracts", [PAID_HEADER, [*LEASE, "Monthly", "450", "5400"]])
 

@@ -120,7 +120,7 @@ class LeaseMachine(RuleBasedStateMachine):
     )
     def create_first_lease(self, amount, start, term, interval, vat_rate, has_ledger):
         if has_ledger:
-            self.initialize_books()
+            self.initialize_ledger()
         lease = create_lease(
             self.owner,
             amount=amount,
@@ -135,7 +135,7 @@ class LeaseMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: not self.has_ledger)
     @rule()
-    def initialize_books(self):
+    def initialize_ledger(self):
         initialize_ledger(self.owner, "2026-01-01")
         self.has_ledger = True
 
@@ -147,13 +147,13 @@ class LeaseMachine(RuleBasedStateMachine):
         self.server.run_daily_tasks(self.owner)
 
     @rule(days_ago=st.integers(1, 45))
-    def lock_books(self, days_ago):
+    def lock_period(self, days_ago):
         lock_period(self.owner, self.get_date(-days_ago))
 
     @rule(
         index=INDEXES, amount=AMOUNTS, end=st.integers(-60, 300), interval=INTERVALS, vat=VAT_RATES
     )
-    def edit(self, index, amount, end, interval, vat):
+    def edit_lease(self, index, amount, end, interval, vat):
         body = {
             "amount": amount,
             "endDate": self.get_date(end),
@@ -163,7 +163,7 @@ class LeaseMachine(RuleBasedStateMachine):
         self.attempt("edit", f"/contracts/{self.get_lease(index)['id']}", body, "PATCH")
 
     @rule(index=INDEXES, amount=AMOUNTS, days_ago=DAYS_AGO, is_deposit=st.booleans())
-    def pay(self, index, amount, days_ago, is_deposit):
+    def record_receipt(self, index, amount, days_ago, is_deposit):
         body = build_receipt_body(self.get_lease(index), amount, self.get_date(-days_ago))
         self.attempt("pay", "/receipts", body | {"purpose": "deposit" if is_deposit else "rent"})
 
@@ -181,7 +181,7 @@ class LeaseMachine(RuleBasedStateMachine):
             self.attempt(outcome, f"/cheques/{cheque['id']}/{outcome}")
 
     @rule(index=INDEXES)
-    def void(self, index):
+    def void_record(self, index):
         paths = [f"/receipts/{receipt['id']}" for receipt in self.owner.list_items("/receipts")]
         charges = read_account(self.owner, self.get_lease(index))["charges"]
         paths += [f"/charges/{charge['id']}" for charge in charges if charge["kind"] == "fee"]
@@ -189,17 +189,17 @@ class LeaseMachine(RuleBasedStateMachine):
             self.attempt("void", f"{paths[index % len(paths)]}/void")
 
     @rule(index=INDEXES)
-    def renew(self, index):
+    def renew_lease(self, index):
         if successor := self.attempt("renew", f"/contracts/{self.get_lease(index)['id']}/renew"):
             self.leases.append(successor)
 
     @rule(index=INDEXES, days_ago=DAYS_AGO)
-    def terminate(self, index, days_ago):
+    def terminate_lease(self, index, days_ago):
         path = f"/contracts/{self.get_lease(index)['id']}/terminate"
         self.attempt("terminate", path, {"terminationDate": self.get_date(-days_ago)})
 
     @rule(index=INDEXES, write_off=st.booleans(), method=st.sampled_from(["cash", "cheque"]))
-    def settle(self, index, write_off, method):
+    def settle_lease(self, index, write_off, method):
         lease = self.get_lease(index)
         body = {
             "writeOff": write_off,

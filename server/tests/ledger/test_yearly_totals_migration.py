@@ -1,7 +1,4 @@
-import psycopg
-from alembic.script import ScriptDirectory
-
-from dev.server.databases import build_alembic_config, create_temporary_database, migrate_database
+from tests.support.migrations import open_upgraded_database
 
 INSERT_TOTALS = """
 INSERT INTO account_totals (company_id, account_id, period, start_date, debit, credit, line_count)
@@ -17,16 +14,7 @@ WHERE period = 'year' ORDER BY start_date
 
 
 def test_existing_months_are_summed_into_their_years():
-    scripts = ScriptDirectory.from_config(build_alembic_config("")).walk_revisions()
-    migration = next(s for s in scripts if s.path.endswith("_yearly_account_totals.py"))
-    with (
-        create_temporary_database(migration.down_revision) as database_url,
-        psycopg.connect(database_url, autocommit=True) as connection,
-    ):
-        connection.execute(INSERT_TOTALS)
-
-        migrate_database(database_url)
-
+    with open_upgraded_database("yearly_account_totals", INSERT_TOTALS) as connection:
         assert connection.execute(SELECT_YEARLY_TOTALS).fetchall() == [
             ("2025-01-01", "1.500", "0.000", 1),
             ("2026-01-01", "320.000", "43.000", 2),

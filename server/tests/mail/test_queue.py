@@ -16,7 +16,7 @@ def mail_member(server, member, **options):
     return server.call_service(member, queue, uuid.UUID(member.membership_id), MAIL_BY_LOCALE.get)
 
 
-def render(server, owner, mail):
+def render_mail(server, owner, mail):
     email = generate_email()
     server.call_service(owner, lambda context: queue_mail(context.session, email, "en", mail))
     return list_mail(server, email)[0]
@@ -71,13 +71,15 @@ def test_rolled_back_transaction_queues_nothing(server, owner):
 def test_markup_stays_text(server, owner):
     markup = "<b>A & B</b>"
 
-    mail = render(server, owner, Mail(markup, [markup], tables=[MailTable([(markup, markup)])]))
+    mail = render_mail(
+        server, owner, Mail(markup, [markup], tables=[MailTable([(markup, markup)])])
+    )
 
     assert "<b>" not in mail["html"]
     assert mail["text"].count(markup) == 4
 
 
 def test_subject_is_one_line(server, owner):
-    mail = render(server, owner, Mail("Marsa\r\nBcc: other@example.com"))
+    mail = render_mail(server, owner, Mail("Marsa\r\nBcc: other@example.com"))
 
     assert mail["subject"] == "Marsa Bcc: other@example.com"

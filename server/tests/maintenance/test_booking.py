@@ -21,7 +21,7 @@ def test_visit_starts_as_requested_even_with_a_technician(owner, technician):
     assert (visit["status"], visit["technicianId"]) == ("requested", technician.membership_id)
 
 
-def test_visit_takes_the_place_of_its_request(owner):
+def test_visit_takes_the_target_of_its_request(owner):
     request = create_request(owner)
 
     assert create_visit(owner, requestId=request["id"])["unitId"] == request["unitId"]
@@ -35,7 +35,7 @@ def test_unit_outside_the_request_is_refused(owner):
     assert get_field_errors(response) == {"unitId": "mismatch"}
 
 
-def test_visit_needs_a_place(owner):
+def test_visit_needs_a_target(owner):
     response = owner.post("/visits", {"start": MONDAY_MORNING})
 
     assert get_field_errors(response) == {"unitId": "required"}

@@ -30,7 +30,7 @@ def test_customer_cannot_target_another_building(owner, tenant):
     assert get_field_errors(tenant.actor.post("/requests", body)) == {"targetId": "not_found"}
 
 
-def test_customer_cannot_target_the_unit_next_door(server, owner, tenant):
+def test_customer_cannot_target_another_unit_of_the_building(server, owner, tenant):
     floor_id = owner.read(f"/units/{tenant.unit_id}")["floorId"]
     unit_id = create_unit(owner, floorId=floor_id, code="102")["id"]
     add_tenant(server, owner, unitId=unit_id)

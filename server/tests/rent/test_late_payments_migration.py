@@ -1,9 +1,6 @@
-import psycopg
 import pytest
-from alembic.script import ScriptDirectory
 
-from dev.server.databases import build_alembic_config, create_temporary_database, migrate_database
-from tests.rent.test_migration import INSERT_COMPANY
+from tests.support.migrations import INSERT_COMPANY, INSERT_CONTRACTS, open_upgraded_database
 
 # Contracts 1 to 3 each owe 100 on 1 January and on 1 February. Contract 3 is a draft.
 INSERT_EVENTS = """
@@ -28,15 +25,9 @@ PAID_LATE, REFUNDED, DRAFT = 1, 2, 3
 
 @pytest.fixture(scope="module")
 def list_late_payments():
-    scripts = ScriptDirectory.from_config(build_alembic_config("")).walk_revisions()
-    migration = next(script for script in scripts if script.path.endswith("_late_payments.py"))
-    with (
-        create_temporary_database(migration.down_revision) as database_url,
-        psycopg.connect(database_url, autocommit=True) as connection,
-    ):
-        connection.execute(INSERT_COMPANY)
-        connection.execute(INSERT_EVENTS)
-        migrate_database(database_url)
+    with open_upgraded_database(
+        "late_payments", INSERT_COMPANY, INSERT_CONTRACTS, INSERT_EVENTS
+    ) as connection:
 
         def list_contract_rows(number):
             query = (

@@ -1,4 +1,4 @@
-"""Seeded random books, compared with plain sums of their lines."""
+"""A seeded random ledger, compared with plain sums of its lines."""
 
 import random
 from dataclasses import dataclass
@@ -27,7 +27,7 @@ class Line:
 
 
 @dataclass(frozen=True)
-class Books:
+class RandomLedger:
     owner: Actor
     account_ids: dict[str, str]
     building_id: str
@@ -78,7 +78,7 @@ def convert_lines(entry):
 
 
 @pytest.fixture(scope="module", params=range(5))
-def books(request, server):
+def ledger(request, server):
     generator = random.Random(request.param)
     owner = server.create_owner()
     account_ids = initialize_ledger(owner)
@@ -109,25 +109,25 @@ def books(request, server):
         for _ in range(RANGE_COUNT)
     ]
     ranges = [{"dateFrom": start, "dateTo": end} for start, end in bounds]
-    return Books(owner, account_ids, building_id, start_month, lines, ranges)
+    return RandomLedger(owner, account_ids, building_id, start_month, lines, ranges)
 
 
-def test_trial_balance_sums_to_zero(books):
-    for date_range in books.ranges:
-        rows = books.read_trial_balance(date_range).values()
+def test_trial_balance_sums_to_zero(ledger):
+    for date_range in ledger.ranges:
+        rows = ledger.read_trial_balance(date_range).values()
 
         assert sum(row["openingBalance"] for row in rows) == 0
         assert sum(row["debit"] - row["credit"] for row in rows) == 0
         assert sum(row["closingBalance"] for row in rows) == 0
 
 
-def test_trial_balance_equals_the_plain_sum_of_lines(books):
-    for date_range in books.ranges:
-        rows = books.read_trial_balance(date_range)
+def test_trial_balance_equals_the_plain_sum_of_lines(ledger):
+    for date_range in ledger.ranges:
+        rows = ledger.read_trial_balance(date_range)
 
         for code in CODES:
-            amounts = books.list_amounts(code, *date_range.values())
-            opening_balance = books.sum_opening_balance(code, date_range["dateFrom"])
+            amounts = ledger.list_amounts(code, *date_range.values())
+            opening_balance = ledger.sum_opening_balance(code, date_range["dateFrom"])
             expected = {
                 "openingBalance": opening_balance,
                 "debit": sum(amount for amount in amounts if amount > 0),
@@ -137,13 +137,13 @@ def test_trial_balance_equals_the_plain_sum_of_lines(books):
             assert rows.get(code, dict.fromkeys(expected, 0)) == expected
 
 
-def test_statement_pages_run_from_the_trial_balance_opening_to_its_closing(books):
-    for date_range, code in zip(books.ranges, CODES[1:], strict=False):
-        row = books.read_trial_balance(date_range).get(code, {})
-        query = {"accountId": books.account_ids[code], "limit": 2, **date_range}
-        pages = [books.owner.read("/reports/account-statement", **query)]
+def test_statement_pages_run_from_the_trial_balance_opening_to_its_closing(ledger):
+    for date_range, code in zip(ledger.ranges, CODES[1:], strict=False):
+        row = ledger.read_trial_balance(date_range).get(code, {})
+        query = {"accountId": ledger.account_ids[code], "limit": 2, **date_range}
+        pages = [ledger.owner.read("/reports/account-statement", **query)]
         while cursor := pages[-1]["nextCursor"]:
-            pages.append(books.owner.read("/reports/account-statement", cursor=cursor, **query))
+            pages.append(ledger.owner.read("/reports/account-statement", cursor=cursor, **query))
 
         balance = Decimal(pages[0]["openingBalance"])
         assert balance == row.get("openingBalance", 0)
@@ -153,21 +153,21 @@ def test_statement_pages_run_from_the_trial_balance_opening_to_its_closing(books
         assert balance == row.get("closingBalance", 0)
 
 
-def test_net_income_equals_the_trial_balance_movement(books):
-    for date_range in books.ranges:
-        rows = books.read_trial_balance(date_range)
+def test_net_income_equals_the_trial_balance_movement(ledger):
+    for date_range in ledger.ranges:
+        rows = ledger.read_trial_balance(date_range)
 
-        report = books.owner.read("/reports/income-statement", **date_range)
+        report = ledger.owner.read("/reports/income-statement", **date_range)
 
         result_rows = [row for code, row in rows.items() if code in RESULT_CODES]
         assert Decimal(report["netIncome"]) == sum(r["credit"] - r["debit"] for r in result_rows)
 
 
-def test_balance_sheet_balances_and_shows_the_trial_balance_closings(books):
-    for date_range in books.ranges:
-        rows = books.read_trial_balance(date_range)
+def test_balance_sheet_balances_and_shows_the_trial_balance_closings(ledger):
+    for date_range in ledger.ranges:
+        rows = ledger.read_trial_balance(date_range)
 
-        report = books.owner.read("/reports/balance-sheet", dateTo=date_range["dateTo"])
+        report = ledger.owner.read("/reports/balance-sheet", dateTo=date_range["dateTo"])
 
         balances = {
             row["code"]: sign * Decimal(row["amount"])
@@ -179,15 +179,15 @@ def test_balance_sheet_balances_and_shows_the_trial_balance_closings(books):
             assert balances.get(code, 0) == rows.get(code, {}).get("closingBalance", 0)
 
 
-def test_net_income_of_a_building_equals_the_plain_sum_of_its_lines(books):
-    for date_range in books.ranges:
-        report = books.owner.read(
-            "/reports/income-statement", buildingId=books.building_id, **date_range
+def test_net_income_of_a_building_equals_the_plain_sum_of_its_lines(ledger):
+    for date_range in ledger.ranges:
+        report = ledger.owner.read(
+            "/reports/income-statement", buildingId=ledger.building_id, **date_range
         )
 
         assert Decimal(report["netIncome"]) == -sum(
             line.amount
-            for line in books.lines
+            for line in ledger.lines
             if line.code in RESULT_CODES
             and line.building_id
             and date_range["dateFrom"] <= line.date <= date_range["dateTo"]

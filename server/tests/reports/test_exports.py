@@ -15,7 +15,7 @@ REPORT_NAMES = ["trial-balance", "account-statement", "income-statement", "balan
 
 
 @pytest.fixture
-def export(owner, accounts):
+def export_report(owner, accounts):
     def request_file(name, file_format, language="en", **params):
         params |= {"dateFrom": "2026-01-01", "dateTo": "2026-12-31", "accountId": accounts["1120"]}
         return owner.request(
@@ -49,10 +49,10 @@ def read_sheet(response):
 
 
 @pytest.mark.parametrize("name", REPORT_NAMES)
-def test_pdf_has_the_company_period_amount_and_page_number(export, post_income, name):
+def test_pdf_has_the_company_period_amount_and_page_number(export_report, post_income, name):
     post_income()
 
-    [page] = read_pages(export(name, "pdf"))
+    [page] = read_pages(export_report(name, "pdf"))
 
     for expected_text in ("MarsaRealEstate", "31Dec2026", "1,333.335", "Page1of1"):
         assert expected_text in page
@@ -60,44 +60,46 @@ def test_pdf_has_the_company_period_amount_and_page_number(export, post_income, 
 
 @pytest.mark.parametrize(("western_digits", "expected_text"), [(False, "٣٣٣"), (True, "333")])
 def test_arabic_pdf_uses_the_digits_of_the_reader(
-    export, post_income, western_digits, expected_text
+    export_report, post_income, western_digits, expected_text
 ):
     post_income()
 
-    [page] = read_pages(export("income-statement", "pdf", "ar", westernDigits=western_digits))
+    [page] = read_pages(
+        export_report("income-statement", "pdf", "ar", westernDigits=western_digits)
+    )
 
     assert expected_text in page
 
 
-def test_arabic_pdf_embeds_only_the_bundled_font(export, post_income):
+def test_arabic_pdf_embeds_only_the_bundled_font(export_report, post_income):
     post_income()
 
-    [page] = PdfReader(BytesIO(export("account-statement", "pdf", "ar").content)).pages
+    [page] = PdfReader(BytesIO(export_report("account-statement", "pdf", "ar").content)).pages
 
     font_names = [font["/BaseFont"] for font in page["/Resources"]["/Font"].values()]
     assert [name for name in font_names if "Document Sans" not in name] == []
 
 
-def test_markup_in_a_memo_stays_text(export, post_income):
+def test_markup_in_a_memo_stays_text(export_report, post_income):
     post_income(memo="<img src=logo.png>")
 
-    assert "<imgsrc=logo.png>" in read_pages(export("account-statement", "pdf"))[0]
+    assert "<imgsrc=logo.png>" in read_pages(export_report("account-statement", "pdf"))[0]
 
 
-def test_xlsx_has_real_numbers_and_dates(export, post_income):
+def test_xlsx_has_real_numbers_and_dates(export_report, post_income):
     post_income()
 
-    *_, line, _total = read_sheet(export("account-statement", "xlsx")).values
+    *_, line, _total = read_sheet(export_report("account-statement", "xlsx")).values
 
     assert line[0].date() == date(2026, 3, 10)
     assert line[1:] == ("JE-0001", "Lift repair", 1333.335, None, 1333.335)
 
 
 @pytest.mark.parametrize("memo", ["=1+1", "#N/A", "+1", "@SUM(A1)"])
-def test_xlsx_keeps_formula_text_as_text(export, post_income, memo):
+def test_xlsx_keeps_formula_text_as_text(export_report, post_income, memo):
     post_income(memo=memo)
 
-    *_, line, _total = read_sheet(export("account-statement", "xlsx")).rows
+    *_, line, _total = read_sheet(export_report("account-statement", "xlsx")).rows
 
     assert (line[2].value, line[2].data_type) == (memo, "s")
 
@@ -111,20 +113,20 @@ def test_xlsx_keeps_formula_text_as_text(export, post_income, memo):
         ("balance-sheet", "الميزانية العمومية"),
     ],
 )
-def test_arabic_xlsx_is_translated_and_right_to_left(export, name, expected_title):
-    sheet = read_sheet(export(name, "xlsx", "ar"))
+def test_arabic_xlsx_is_translated_and_right_to_left(export_report, name, expected_title):
+    sheet = read_sheet(export_report(name, "xlsx", "ar"))
 
     assert (sheet["A2"].value, sheet.sheet_view.rightToLeft) == (expected_title, True)
 
 
 @pytest.fixture
-def long_statement_pages(server, owner, export, post_income, monkeypatch):
+def long_statement_pages(server, owner, export_report, post_income, monkeypatch):
     """The pages of a statement that a job laid out in several batches."""
     monkeypatch.setitem(reports.MAX_DIRECT_ROW_COUNT, "pdf", 10)
     monkeypatch.setattr(table_pdf, "ROWS_PER_BATCH", 15)
     for _ in range(30):
         post_income(memo="Quarterly air-conditioning service " * 5)
-    job_id = export("account-statement", "pdf").json()["jobId"]
+    job_id = export_report("account-statement", "pdf").json()["jobId"]
     server.run_task("run_pending_jobs")
     return read_pages(owner.get(f"/jobs/{job_id}/content"))
 
@@ -146,26 +148,26 @@ def test_each_page_of_a_long_statement_names_the_account(long_statement_pages):
     assert all("Bank" in page for page in long_statement_pages)
 
 
-def test_statement_names_the_party_of_a_line(owner, export):
+def test_statement_names_the_party_of_a_line(owner, export_report):
     lease = create_year_lease(owner, startDate="2026-01-01", endDate="2026-12-31")
     create_receipt(owner, lease, "100", "2026-01-05", paymentMethod="transfer")
 
-    *_, line, _total = read_sheet(export("account-statement", "xlsx")).values
+    *_, line, _total = read_sheet(export_report("account-statement", "xlsx")).values
 
     assert line[2].endswith(lease["tenantName"])
 
 
-def test_trial_balance_shows_a_zero_balance_on_the_normal_side(export, post_income):
+def test_trial_balance_shows_a_zero_balance_on_the_normal_side(export_report, post_income):
     post_income(date="2025-12-10")
 
-    *_, rent, _total = read_sheet(export("trial-balance", "xlsx")).values
+    *_, rent, _total = read_sheet(export_report("trial-balance", "xlsx")).values
 
     assert rent == ("4100", "Rent income", None, 0, None, None, None, 0)
 
 
-def test_statement_past_the_row_limit_is_refused(export, post_income, monkeypatch):
+def test_statement_past_the_row_limit_is_refused(export_report, post_income, monkeypatch):
     monkeypatch.setitem(reports.MAX_ROW_COUNT, "pdf", 1)
     post_income()
     post_income()
 
-    assert get_field_errors(export("account-statement", "pdf")) == {"format": "too_large"}
+    assert get_field_errors(export_report("account-statement", "pdf")) == {"format": "too_large"}

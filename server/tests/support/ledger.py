@@ -2,7 +2,7 @@
 
 
 def initialize_ledger(actor, ledger_start_date="2026-01-01"):
-    """Set up the books and return the account ids by code."""
+    """Initialize the ledger and return the account ids by code."""
     actor.create("/ledger/initialize", {"ledgerStartDate": ledger_start_date})
     return {account["code"]: account["id"] for account in actor.list_items("/accounts")}
 

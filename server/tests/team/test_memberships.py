@@ -10,11 +10,11 @@ from tests.support.team import invite
 DENIED = (403, "permission_denied")
 
 
-def update(actor, member, **fields):
+def patch_membership(actor, member, **fields):
     return actor.patch(f"/memberships/{member.membership_id}", fields)
 
 
-def remove(actor, member):
+def delete_membership(actor, member):
     return actor.delete(f"/memberships/{member.membership_id}")
 
 
@@ -24,7 +24,7 @@ def count_owners(server, owner):
 
 
 @pytest.mark.parametrize("role", ["owner", "admin"])
-@pytest.mark.parametrize("change", [partial(update, role="member"), remove])
+@pytest.mark.parametrize("change", [partial(patch_membership, role="member"), delete_membership])
 def test_admin_cannot_change_an_owner_or_another_admin(server, owner, role, change):
     admin = server.add_member(owner, "admin")
 
@@ -34,25 +34,27 @@ def test_admin_cannot_change_an_owner_or_another_admin(server, owner, role, chan
 def test_admin_cannot_grant_the_admin_role(server, owner):
     admin = server.add_member(owner, "admin")
 
-    assert get_error(update(admin, server.add_member(owner), role="admin")) == DENIED
+    assert get_error(patch_membership(admin, server.add_member(owner), role="admin")) == DENIED
 
 
-def test_admin_cannot_become_a_supervisor_unaided(server, owner):
+def test_admin_cannot_set_their_own_supervisor_flag(server, owner):
     admin = server.add_member(owner, "admin")
 
-    assert get_error(update(admin, admin, isSupervisor=True)) == DENIED
+    assert get_error(patch_membership(admin, admin, isSupervisor=True)) == DENIED
 
 
 def test_admin_sets_the_flags_of_a_member(server, owner):
     admin = server.add_member(owner, "admin")
 
-    assert update(admin, server.add_member(owner), isTechnician=True).json()["isTechnician"]
+    assert patch_membership(admin, server.add_member(owner), isTechnician=True).json()[
+        "isTechnician"
+    ]
 
 
 def test_demoted_admin_holds_the_basic_preset(server, owner):
     admin = server.add_member(owner, "admin")
 
-    update(owner, admin, role="member")
+    patch_membership(owner, admin, role="member")
 
     assert [admin.get(path).status_code for path in ("/units", "/contracts")] == [200, 403]
 
@@ -60,29 +62,31 @@ def test_demoted_admin_holds_the_basic_preset(server, owner):
 def test_customer_who_becomes_staff_loses_the_party(server, owner):
     customer = server.add_member(owner, "customer", party_id=create_party(owner)["id"])
 
-    assert update(owner, customer, role="member").json()["partyId"] is None
+    assert patch_membership(owner, customer, role="member").json()["partyId"] is None
 
 
 def test_member_cannot_have_a_party(server, owner):
-    response = update(owner, server.add_member(owner), partyId=create_party(owner)["id"])
+    response = patch_membership(owner, server.add_member(owner), partyId=create_party(owner)["id"])
 
     assert get_field_errors(response) == {"partyId": "not_allowed"}
 
 
 def test_member_cannot_remove_a_colleague(server, owner):
-    assert get_error(remove(server.add_member(owner), server.add_member(owner))) == DENIED
+    assert (
+        get_error(delete_membership(server.add_member(owner), server.add_member(owner))) == DENIED
+    )
 
 
 @pytest.mark.parametrize("role", ["owner", "admin", "member"])
 def test_anyone_may_leave(server, owner, role):
     member = server.add_member(owner, role)
 
-    remove(member, member)
+    delete_membership(member, member)
 
     assert member.read("/me")["memberships"] == []
 
 
-@pytest.mark.parametrize("change", [partial(update, role="admin"), remove])
+@pytest.mark.parametrize("change", [partial(patch_membership, role="admin"), delete_membership])
 def test_last_owner_stays(owner, change):
     assert get_error(change(owner, owner)) == (409, "last_owner")
 
@@ -91,10 +95,10 @@ def test_owner_who_cannot_open_the_company_is_no_successor(server, owner):
     invite(owner, generate_email(), "owner")
     server.add_member(owner, "owner", is_verified=False)
 
-    assert get_error(remove(owner, owner)) == (409, "last_owner")
+    assert get_error(delete_membership(owner, owner)) == (409, "last_owner")
 
 
-@pytest.mark.parametrize("change", [partial(update, role="admin"), remove])
+@pytest.mark.parametrize("change", [partial(patch_membership, role="admin"), delete_membership])
 def test_one_owner_remains_when_two_change_each_other_at_once(server, change):
     owners = [server.create_owner() for _ in range(5)]
 
@@ -108,13 +112,16 @@ def test_one_owner_remains_when_two_change_each_other_at_once(server, change):
 def test_one_owner_remains_when_both_leave_at_once(server, owner):
     second_owner = server.add_member(owner, "owner")
 
-    run_concurrently(partial(remove, owner, owner), partial(remove, second_owner, second_owner))
+    run_concurrently(
+        partial(delete_membership, owner, owner),
+        partial(delete_membership, second_owner, second_owner),
+    )
 
     assert count_owners(server, owner) == 1
 
 
 def test_list_leaves_out_removed_members(server, owner):
-    remove(owner, server.add_member(owner))
+    delete_membership(owner, server.add_member(owner))
 
     assert [item["id"] for item in owner.list_items("/memberships")] == [owner.membership_id]
 

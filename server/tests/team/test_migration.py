@@ -1,6 +1,4 @@
-import psycopg
-
-from dev.server.databases import create_temporary_database, migrate_database
+from tests.support.migrations import open_upgraded_database
 
 INSERT_MEMBERSHIPS = """
 INSERT INTO users (email, password_hash, display_name, locale)
@@ -17,14 +15,7 @@ UNION ALL SELECT id, NULL, 'dana@example.com', 'admin', 'invited', false, false 
 
 
 def test_existing_memberships_get_their_search_text():
-    with (
-        create_temporary_database("0015") as database_url,
-        psycopg.connect(database_url, autocommit=True) as connection,
-    ):
-        connection.execute(INSERT_MEMBERSHIPS)
-
-        migrate_database(database_url)
-
+    with open_upgraded_database("membership_keys", INSERT_MEMBERSHIPS) as connection:
         rows = connection.execute(
             "SELECT search_text FROM memberships ORDER BY sort_key"
         ).fetchall()

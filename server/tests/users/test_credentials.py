@@ -90,7 +90,7 @@ def test_last_owner_must_hand_over_a_company_with_members(server, owner):
     assert get_error(delete_account(owner)) == (409, "last_owner")
 
 
-def test_sole_member_takes_the_pending_invitations_along(server, owner):
+def test_deleting_the_sole_member_withdraws_the_pending_invitations(server, owner):
     email = invite(owner, generate_email(), "admin")["email"]
 
     delete_account(owner)

@@ -1,4 +1,4 @@
-"""Plans an import of opening balances, as one entry on the day before the books start."""
+"""Plans an import of opening balances, as one entry on the day before the ledger starts."""
 
 import uuid
 from collections import defaultdict

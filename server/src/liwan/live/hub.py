@@ -109,7 +109,7 @@ class ChangeHub:
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL_NAME}")
             self.is_listening.set()
-            # PostgreSQL keeps no notifications for a listener that was away.
+            # PostgreSQL keeps no notifications for a disconnected listener.
             for subscriptions in self.subscriptions.values():
                 for subscription in subscriptions:
                     subscription.report_lost_changes()

@@ -1,4 +1,4 @@
-"""Keeps visits in step with the team."""
+"""Updates visits when a membership changes."""
 
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession

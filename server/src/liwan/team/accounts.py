@@ -1,4 +1,4 @@
-"""Keeps a user's memberships, in all companies, in step with the account and its address."""
+"""Updates a user's memberships, in all companies, when the account or its address changes."""
 
 import uuid
 
