@@ -11,7 +11,7 @@ from sqlalchemy import CheckConstraint, Column, Table
 from sqlalchemy import types as sql_types
 
 from liwan.audit.labels import Reference, fetch_references, format_label
-from liwan.audit.schemas import ValueType
+from liwan.audit.schemas import AuditChange, ValueType
 from liwan.core.context import CompanyContext
 from liwan.core.models import AMOUNT_TYPE, Base, list_models
 from liwan.core.money import format_amount
@@ -79,15 +79,15 @@ def format_value(value: Any, value_type: ValueType) -> str | None:
             return str(value)
 
 
-def parse_changes(entity: str, diff_json: str) -> list[dict[str, Any]]:
+def parse_changes(entity: str, diff_json: str) -> list[AuditChange]:
     diff = DIFF_DECODER.decode(diff_json)
     return [
-        {
-            "field": field.name,
-            "value_type": field.value_type,
-            "old_value": format_value(values.get("old"), field.value_type),
-            "new_value": format_value(values.get("new"), field.value_type),
-        }
+        AuditChange(
+            field.name,
+            field.value_type,
+            format_value(values.get("old"), field.value_type),
+            format_value(values.get("new"), field.value_type),
+        )
         for field in get_audited_fields()[entity]
         if (values := diff.get(field.column_name))
     ]
@@ -101,24 +101,25 @@ async def describe_events(context: CompanyContext, events: list[dict[str, Any]])
         change
         for event in events
         for change in event["changes"]
-        if change["value_type"] == "reference"
+        if change.value_type == "reference"
     ]
     ids = {
-        *(change[side] for change in reference_changes for side in ("old_value", "new_value")),
+        *(change.old_value for change in reference_changes),
+        *(change.new_value for change in reference_changes),
         *(event["parent_id"] for event in events),
         *(str(event["entity_id"]) for event in events if event["entity"] == "membership"),
     }
     references = {None: Reference(None, None)} | await fetch_references(context, ids - {None})
 
     for change in reference_changes:
-        change["old_value"] = references[change["old_value"]].label
-        change["new_value"] = references[change["new_value"]].label
+        change.old_value = references[change.old_value].label
+        change.new_value = references[change.new_value].label
     for event in events:
         event["parent_entity"], event["parent_label"] = references[event["parent_id"]]
         if event["entity"] == "membership":
             event["label"] = references[str(event["entity_id"])].label
         elif event["entity"] == "contract_party":
             [party_change] = event["changes"]
-            event["label"] = party_change["new_value"] or party_change["old_value"]
+            event["label"] = party_change.new_value or party_change.old_value
         else:
             event["label"] = format_label(event["entity"], event["label"])

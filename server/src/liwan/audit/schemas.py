@@ -1,8 +1,9 @@
 import uuid
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from liwan.audit.models import AuditAction
 from liwan.core.database import Source
@@ -25,7 +26,10 @@ class AuditQuery(PageQuery):
     date_to: CalendarDate | None = None
 
 
-class AuditChange(Schema):
+# A page holds hundreds, and a dataclass instance needs no validation.
+@with_config(Schema.model_config)
+@dataclass
+class AuditChange:
     """Values are strings: "true" or "false", a comma-separated list, or a reference's label."""
 
     field: str
