@@ -74,6 +74,16 @@ def test_batch_clears_the_cheques_of_several_leases(owner):
     assert [len(list_receipts(owner, lease)) for lease in leases] == [1, 1]
 
 
+def test_batch_numbers_its_receipts_in_the_order_of_its_cheques(owner):
+    lease = create_lease(owner)
+    cheques = [create_cheque(owner, "deposited", contractId=lease["id"], number=n) for n in "123"]
+
+    owner.create("/cheques/clear", {"chequeIds": [cheque["id"] for cheque in reversed(cheques)]})
+
+    receipts = sorted(list_receipts(owner, lease), key=lambda receipt: receipt["number"])
+    assert [receipt["reference"] for receipt in receipts] == ["3", "2", "1"]
+
+
 def test_batch_with_a_pending_cheque_names_it_and_clears_nothing(owner):
     ids = [create_cheque(owner, status, number=status)["id"] for status in ("deposited", "pending")]
 

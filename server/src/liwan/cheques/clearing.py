@@ -3,11 +3,11 @@
 import uuid
 from collections.abc import Sequence
 from datetime import date
+from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select, text
 
-from liwan.bank_accounts.models import BankAccount
 from liwan.cheques.entries import post_cheque_entries
 from liwan.cheques.models import Cheque
 from liwan.cheques.schemas import TransitionInput
@@ -19,6 +19,7 @@ from liwan.cheques.transitions import (
 )
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.money import ZERO
 from liwan.ledger.periods import check_period_open
 from liwan.rent.leases import select_locked_contracts
 from liwan.rent.receipts import NewReceipt, record_receipts_of_locked_leases
@@ -33,14 +34,27 @@ DEPOSITED_CONTRACT_IDS = select(Cheque.contract_id).where(
 LOCK_CHEQUE_CONTRACTS = select_locked_contracts(
     func.array(DEPOSITED_CONTRACT_IDS.scalar_subquery())
 )
-SELECT_BANK_ACCOUNTS = select(BankAccount.id, BankAccount.account_id).where(
-    BankAccount.company_id == bindparam("company_id")
-)
+# Returns the cheques in the order of `cheque_ids`, which numbers their receipts.
+MARK_CLEARED = text("""
+    WITH cleared AS (
+        UPDATE cheques SET status = 'cleared', clearing_date = :clearing_date,
+            bank_account_id = coalesce(:bank_account_id, bank_account_id), version = version + 1
+        FROM unnest((SELECT CAST(:cheque_ids AS uuid[]))) WITH ORDINALITY AS requested (id)
+        WHERE company_id = :company_id AND cheques.id = requested.id
+        RETURNING cheques.*, ordinality
+    )
+    SELECT id, contract_id, direction, purpose, number, amount, bank_account_id, (
+        SELECT account_id FROM bank_accounts
+        WHERE company_id = cleared.company_id AND id = cleared.bank_account_id
+    ) AS bank_ledger_account_id
+    FROM cleared ORDER BY ordinality
+""")
 
 
 async def clear_cheques(
     context: CompanyContext, cheque_ids: Sequence[uuid.UUID], body: TransitionInput
-) -> list[Cheque]:
+) -> Decimal:
+    """Clear the cheques, and return the sum of their amounts."""
     clearing_date = body.date or context.today
     # Leases are locked before their cheques everywhere.
     contracts = await lock_cheque_contracts(context, cheque_ids)
@@ -51,14 +65,16 @@ async def clear_cheques(
             # Another request deposited the cheque between the two locks.
             raise build_transition_error(cheque, "cleared")
 
-    for cheque in cheques:
-        cheque.status = "cleared"
-        cheque.clearing_date = clearing_date
-        cheque.bank_account_id = body.bank_account_id or cheque.bank_account_id
-    await context.session.flush()
+    parameters = {
+        "company_id": context.company.id,
+        "cheque_ids": list(cheque_ids),
+        "clearing_date": clearing_date,
+        "bank_account_id": body.bank_account_id,
+    }
+    cleared_rows = (await context.session.execute(MARK_CLEARED, parameters)).all()
     leases = {contract.id: contract for contract in contracts.values() if contract.is_lease}
-    await record_payments(context, cheques, leases, clearing_date)
-    return cheques
+    await record_payments(context, cleared_rows, leases, clearing_date)
+    return sum((row.amount for row in cleared_rows), ZERO)
 
 
 async def lock_cheque_contracts(
@@ -71,11 +87,11 @@ async def lock_cheque_contracts(
 
 async def record_payments(
     context: CompanyContext,
-    cheques: list[Cheque],
+    cheques: Sequence[Any],
     leases: dict[uuid.UUID, Contract],
     clearing_date: date,
 ) -> None:
-    account_ids = await load_ledger_account_ids(context)
+    """`cheques` are the rows of `MARK_CLEARED`."""
     receipts, refunds, other_ids = [], [], []
     for cheque in cheques:
         payment: dict[str, Any] = {
@@ -85,7 +101,7 @@ async def record_payments(
             "payment_method": "cheque",
             "cheque_id": cheque.id,
             "bank_account_id": cheque.bank_account_id,
-            "account_id": account_ids.get(cheque.bank_account_id),
+            "account_id": cheque.bank_ledger_account_id,
         }
         if cheque.contract_id in leases and cheque.direction == "in":
             payment["purpose"] = "deposit" if cheque.purpose == "deposit" else "rent"
@@ -104,11 +120,3 @@ async def record_payments(
         await post_cheque_entries(context, other_ids)
         # After the posting, which takes the ledger's lock, the lock date cannot change.
         await check_period_open(context, clearing_date)
-
-
-async def load_ledger_account_ids(
-    context: CompanyContext,
-) -> dict[uuid.UUID | None, uuid.UUID | None]:
-    """Map each bank account's id to the id of its ledger account."""
-    rows = await context.session.execute(SELECT_BANK_ACCOUNTS, {"company_id": context.company.id})
-    return {row.id: row.account_id for row in rows}

@@ -69,8 +69,8 @@ async def list_duplicate_cheques(
 async def clear_cheques(context: CanEdit, body: BatchClearingInput) -> object:
     """Clear all of the cheques, or none."""
     transition = TransitionInput(date=body.date)
-    cheques = await clearing.clear_cheques(context, body.cheque_ids, transition)
-    return {"cheque_count": len(cheques), "amount": sum(cheque.amount for cheque in cheques)}
+    amount = await clearing.clear_cheques(context, body.cheque_ids, transition)
+    return {"cheque_count": len(body.cheque_ids), "amount": amount}
 
 
 @router.get("/{id}", response_model=ChequeResponse)
