@@ -31,11 +31,18 @@ DECLARE
     seed bigint := uuid_hash_extended(company_id, 0);
     hashes bigint[] := '{}';
     word text;
+    letter text;
+    min_ngram_length integer;
+    last_letters text;
 BEGIN
-    FOREACH word IN ARRAY array_remove(string_to_array(value, ' '), '') LOOP
-        FOR ngram_length IN least(min_length, length(word))..3 LOOP
-            FOR start_index IN 1..length(word) - ngram_length + 1 LOOP
-                hashes := hashes || hashtextextended(substr(word, start_index, ngram_length), seed);
+    FOREACH word IN ARRAY string_to_array(value, ' ') LOOP
+        min_ngram_length := least(min_length, length(word));
+        last_letters := '';
+        -- substr() reads a UTF-8 word from its start, which would take quadratic time.
+        FOREACH letter IN ARRAY string_to_array(word, NULL) LOOP
+            last_letters := right(last_letters || letter, 3);
+            FOR ngram_length IN min_ngram_length..length(last_letters) LOOP
+                hashes := hashes || hashtextextended(right(last_letters, ngram_length), seed);
             END LOOP;
         END LOOP;
     END LOOP;

@@ -15,6 +15,7 @@ from liwan.core.database import APPLICATION_ROLE
 from liwan.core.domains import import_all_models
 from liwan.core.models import list_models
 from liwan.core.search_index import build_search_call
+from liwan.maintenance.models import ServiceRequest
 from liwan.parties.models import Party
 from tests.support.cases import create_case
 from tests.support.cheques import create_cheque
@@ -123,6 +124,13 @@ def test_index_finds_any_substring_of_the_normalized_text(server, owner, search)
     create_party(owner, name="Khaled")
 
     assert call_search_function(server, owner, Party, *search.split()) == [uuid.UUID(party["id"])]
+
+
+def test_end_of_the_longest_normalized_word_is_indexed(server, owner):
+    # Normalization expands U+3316 to 6 letters.
+    request = create_request(owner, description="\u3316" * (4000 - len(NAME)) + NAME)
+
+    assert call_search_function(server, owner, ServiceRequest, NAME) == [uuid.UUID(request["id"])]
 
 
 def test_row_with_every_ngram_but_not_the_word_is_no_match(owner):
