@@ -112,10 +112,18 @@ async def transfer_pending_cheques(
     context: CompanyContext, contract: Contract, previous_tenant_id: uuid.UUID
 ) -> None:
     """Give the pending cheques that name `previous_tenant_id` to the tenant of `contract`."""
-    await context.session.execute(
-        update(Cheque)
+    # Locking in id order, as `lock_cheques` does, prevents a deadlock with a deposit batch.
+    cheque_ids = (
+        select(Cheque.id)
         .filter_by(company_id=context.company.id, contract_id=contract.id)
         .filter_by(party_id=previous_tenant_id, status="pending")
+        .order_by(Cheque.id)
+        .with_for_update(key_share=True)
+        .correlate(None)
+    )
+    await context.session.execute(
+        update(Cheque)
+        .where(Cheque.company_id == context.company.id, Cheque.id.in_(cheque_ids))
         .values(party_id=contract.tenant_party_id, version=Cheque.version + 1)
     )
 
