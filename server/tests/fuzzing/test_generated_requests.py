@@ -16,7 +16,7 @@ from liwan.core.paging import encode_cursor
 from liwan.main import build_api
 from tests.fuzzing.demo_company import EXAMPLE_COUNT
 from tests.fuzzing.mutations import mutate_bytes, mutate_value
-from tests.fuzzing.test_query_counts import LIST_PATHS
+from tests.fuzzing.test_query_counts import PAGED_PATHS
 
 MUTATION_COUNT = 2
 
@@ -69,7 +69,7 @@ def test_generated_request_is_no_server_error(demo_company, operation, data):
         assert response.status_code < 500, ascii(variant)
 
 
-@pytest.mark.parametrize("path", LIST_PATHS)
+@pytest.mark.parametrize("path", PAGED_PATHS)
 def test_mutated_cursor_is_no_server_error(demo_company, path):
     first_page = demo_company.send("GET", path, {}, {"limit": 1}, None).json()
     # A list of one row has no cursor to start from.
