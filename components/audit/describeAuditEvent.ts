@@ -116,11 +116,12 @@ export function describeAuditEvent(
 ): AuditEventDescription {
   const { entity, action, label, parentLabel } = event;
   const record = describeRecord(t, formatter, entity, label);
+  const isVoiding = action === 'update' && event.changes.some(({ field }) => field === 'voidedAt');
+  const sentenceKey = `auditSentences.${entity}.${isVoiding ? 'void' : action}`;
 
   return {
     title:
-      translateCode(t, `auditSentences.${entity}.${action}`, { label, parentLabel }) ??
-      t(SENTENCE_KEYS[action], { record }),
+      translateCode(t, sentenceKey, { label, parentLabel }) ?? t(SENTENCE_KEYS[action], { record }),
     changes: action === 'update' ? describeChanges(t, formatter, event) : [],
     caption: formatter.joinDetails(
       event.userName,

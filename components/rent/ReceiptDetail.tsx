@@ -24,6 +24,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { type ReceiptResponse, useVoidReceiptMutation } from '@/store/api';
 
+import { EditReceiptSheet } from './EditReceiptSheet';
 import { formatReceiptNumber } from './receiptNumber';
 import { VoidSheet } from './VoidSheet';
 
@@ -40,12 +41,12 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
   const { role } = useActiveCompany().membership;
   const canViewContract = usePermission('contracts').canView;
   const canViewCheque = usePermission('cheques').canView;
-  const canVoid =
-    usePermission('payments').canEdit && !voidedAt && !(chequeId && role === 'member');
+  const canEdit = usePermission('payments').canEdit && !voidedAt;
+  const canVoid = canEdit && !(chequeId && role === 'member');
   const { downloadFile, isDownloading } = useFileDownload();
   const historyAction = useHistoryAction('receipt', id);
   const [voidReceipt] = useVoidReceiptMutation();
-  const [isVoiding, setIsVoiding] = useState(false);
+  const [sheet, setSheet] = useState<'edit' | 'void' | null>(null);
 
   return (
     <DetailScreen
@@ -60,12 +61,17 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
         },
       ]}
       menuActions={[
+        canEdit && {
+          label: t('rent.receipts.edit'),
+          icon: 'create-outline',
+          onPress: () => setSheet('edit'),
+        },
         historyAction,
         canVoid && {
           label: t('rent.receipts.void'),
           icon: 'close-circle-outline',
           isDestructive: true,
-          onPress: () => setIsVoiding(true),
+          onPress: () => setSheet('void'),
         },
       ]}
     >
@@ -122,13 +128,14 @@ export function ReceiptDetail({ receipt, query }: ReceiptDetailProps) {
         )}
         {!!receipt.notes && <KeyValueRow label={t('rent.fields.notes')} value={receipt.notes} />}
       </RowGroup>
-      {isVoiding && (
+      {sheet === 'edit' && <EditReceiptSheet receipt={receipt} onClose={() => setSheet(null)} />}
+      {sheet === 'void' && (
         <VoidSheet
           title={t('rent.receipts.void')}
           message={t('rent.receipts.voidMessage', { amount })}
           successMessage={t('rent.receipts.voided')}
           onVoid={(body) => voidReceipt({ id, body }).unwrap()}
-          onClose={() => setIsVoiding(false)}
+          onClose={() => setSheet(null)}
         />
       )}
     </DetailScreen>

@@ -15,6 +15,11 @@ export const RECEIPT_METHODS = ['transfer', 'cash', 'card'] as const;
 export const RECEIPT_PURPOSES = ['rent', 'deposit'] as const;
 export const REFUND_METHODS = ['transfer', 'cash', 'cheque'] as const;
 
+export const receiptUpdateSchema = z.object({
+  reference: createOptionalSchema(createIdentifierSchema()),
+  notes: optionalLongTextSchema,
+});
+
 export function createReceiptSchema(currencyDecimals: number) {
   return z.object({
     purpose: z.enum(RECEIPT_PURPOSES),
@@ -22,8 +27,7 @@ export function createReceiptSchema(currencyDecimals: number) {
     date: selectionSchema,
     paymentMethod: z.enum(RECEIPT_METHODS),
     bankAccountId: optionalRecordIdSchema,
-    reference: createOptionalSchema(createIdentifierSchema()),
-    notes: optionalLongTextSchema,
+    ...receiptUpdateSchema.shape,
   });
 }
 
@@ -53,6 +57,7 @@ export const settlementSchema = z.object({
 });
 
 export type ReceiptValues = z.output<ReturnType<typeof createReceiptSchema>>;
+export type ReceiptUpdateValues = z.output<typeof receiptUpdateSchema>;
 export type FeeValues = z.output<ReturnType<typeof createFeeSchema>>;
 export type VoidValues = z.output<typeof voidSchema>;
 export type TerminationValues = z.output<typeof terminationSchema>;

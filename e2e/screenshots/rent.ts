@@ -53,6 +53,13 @@ defineScreenshots('rent', {
   receipts: { path: '/receipts' },
   'receipts-empty': { path: '/receipts', account: 'newOwner' },
   receipt: { path: pathToFirst('/receipts', '/receipts/:id') },
+  'receipt-edit': {
+    path: pathToFirst('/receipts', '/receipts/:id'),
+    interact: async (page, t) => {
+      await press(page, t('common.actions.moreActions'));
+      await press(page, t('rent.receipts.edit'));
+    },
+  },
   void: {
     path: pathToFirst('/receipts', '/receipts/:id'),
     interact: async (page, t) => {

@@ -44,6 +44,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
             parentType: queryArg.parentType,
             parentId: queryArg.parentId,
           },
@@ -463,6 +464,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
           },
         }),
         providesTags: ['Company'],
@@ -1296,6 +1298,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
             contractId: queryArg.contractId,
           },
         }),
@@ -1316,6 +1319,14 @@ const injectedRtkApi = api
       getReceipt: build.query<GetReceiptApiResponse, GetReceiptApiArg>({
         query: (queryArg) => ({ url: `/receipts/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['Receipt'],
+      }),
+      updateReceipt: build.mutation<UpdateReceiptApiResponse, UpdateReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/receipts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.receiptUpdate,
+        }),
+        invalidatesTags: ['Receipt'],
       }),
       getReceiptVoucher: build.query<GetReceiptVoucherApiResponse, GetReceiptVoucherApiArg>({
         query: (queryArg) => ({
@@ -1629,6 +1640,7 @@ export type ListAttachmentsApiResponse =
 export type ListAttachmentsApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
   parentType:
     'contract' | 'unit' | 'building' | 'party' | 'cheque' | 'journal_entry' | 'case' | 'request';
   parentId: string;
@@ -1914,6 +1926,7 @@ export type ListCompaniesApiResponse = /** status 200 Successful Response */ Pag
 export type ListCompaniesApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
 };
 export type CreateCompanyApiResponse = /** status 201 Successful Response */ CompanyResponse;
 export type CreateCompanyApiArg = {
@@ -2493,6 +2506,7 @@ export type ListChargesApiResponse = /** status 200 Successful Response */ PageC
 export type ListChargesApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
   contractId: string;
 };
 export type CreateFeeApiResponse = /** status 201 Successful Response */ ChargeResponse;
@@ -2507,6 +2521,11 @@ export type VoidFeeApiArg = {
 export type GetReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
 export type GetReceiptApiArg = {
   id: string;
+};
+export type UpdateReceiptApiResponse = /** status 200 Successful Response */ ReceiptResponse;
+export type UpdateReceiptApiArg = {
+  id: string;
+  receiptUpdate: ReceiptUpdate;
 };
 export type GetReceiptVoucherApiResponse = /** status 200 Successful Response */ Blob;
 export type GetReceiptVoucherApiArg = {
@@ -3708,6 +3727,7 @@ export type ReceiptResponse = {
   reference: string | null;
   tenantName: string;
   voidedAt: string | null;
+  version: number;
   contractNumber: number;
   unitCode: string;
   buildingName: string;
@@ -4221,6 +4241,11 @@ export type FeeInput = {
   /** Today or earlier. Default: today. */
   dueDate?: string | null;
   description?: string | null;
+};
+export type ReceiptUpdate = {
+  version?: number | null;
+  reference?: string | null;
+  notes?: string | null;
 };
 export type TenantStatementRow = {
   id: string;
@@ -4786,6 +4811,7 @@ export const {
   useVoidFeeMutation,
   useGetReceiptQuery,
   useLazyGetReceiptQuery,
+  useUpdateReceiptMutation,
   useGetReceiptVoucherQuery,
   useLazyGetReceiptVoucherQuery,
   useGetTenantStatementQuery,

@@ -39,6 +39,17 @@ describe('audit log', () => {
   });
 
   it.each([
+    ['reference', 'text', 'TRF-7', /^Edited receipt no/],
+    ['voidedAt', 'datetime', '2027-01-10T06:41:00Z', /^Voided receipt no/],
+  ])("words a change of a receipt's %s", async (field, valueType, newValue, expectedTitle) => {
+    const changes = [{ field, valueType, oldValue: null, newValue }];
+    auditEvents.add({ entity: 'receipt', action: 'update', label: 'RV-0001', changes });
+    await renderScreen('/audit-log');
+
+    expect(await screen.findByText(expectedTitle)).toBeVisible();
+  });
+
+  it.each([
     ['in', 'محصّل'],
     ['out', 'مصروف'],
   ])('words the clearing of a cheque with direction=%s as %s', async (variant, expectedText) => {

@@ -129,9 +129,38 @@ describe('receipts', () => {
     setMemberAccess({ payments: 'edit' });
 
     await renderScreen(`/receipts/${receipts.add({ chequeId: 'cheque-1', reference: '17' }).id}`);
-    await screen.findByText('Cheque 17');
+    await press('More actions');
 
-    expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+    await screen.findByText('Edit receipt');
+    expect(screen.queryByText('Void receipt')).toBeNull();
+  });
+
+  it('corrects the reference of a receipt', async () => {
+    await renderScreen(`/receipts/${receipts.add({ reference: 'TRF-1' }).id}`);
+
+    await pressMenuAction('Edit receipt');
+    await fillField('Reference', 'TRF-7');
+    await press('Save');
+
+    expect(await screen.findByText(/TRF-7/)).toBeVisible();
+  });
+
+  it("offers only the notes of a cheque's receipt for editing", async () => {
+    await renderScreen(`/receipts/${receipts.add({ chequeId: 'cheque-1', reference: '17' }).id}`);
+
+    await pressMenuAction('Edit receipt');
+
+    await screen.findByLabelText(/^Notes/);
+    expect(screen.queryByLabelText(/^Reference/)).toBeNull();
+  });
+
+  it('offers no edit of a voided receipt', async () => {
+    await renderScreen(`/receipts/${receipts.add({ voidedAt: '2027-01-10T06:41:00Z' }).id}`);
+
+    await press('More actions');
+
+    await screen.findByText('History');
+    expect(screen.queryByText('Edit receipt')).toBeNull();
   });
 
   it('asks for the lease when a payment starts from the list', async () => {

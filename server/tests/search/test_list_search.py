@@ -1,7 +1,11 @@
+import pytest
+
+from tests.support.attachments import create_attachment
 from tests.support.cases import create_case, create_hearing
 from tests.support.cheques import create_bank_account
-from tests.support.factories import create_building, create_floor, create_unit
+from tests.support.factories import create_building, create_floor, create_party, create_unit
 from tests.support.maintenance import create_visit, list_ids
+from tests.support.rent import create_fee, create_year_lease
 
 
 def test_bank_accounts_are_found_by_name(owner):
@@ -46,3 +50,37 @@ def test_visit_to_a_whole_building_is_found_by_its_name(owner):
     create_visit(owner)
 
     assert list_ids(owner, "/visits", search="marina") == [expected["id"]]
+
+
+def test_charges_are_found_by_description(owner):
+    lease = create_year_lease(owner)
+    expected = create_fee(owner, lease, "25", description="صيانة المصعد")
+
+    assert list_ids(owner, "/charges", contractId=lease["id"], search="صيانه") == [expected["id"]]
+
+
+@pytest.mark.parametrize("search", ["passport", "expired"])
+def test_attachments_are_found_by_file_name_or_description(owner, search):
+    party_id = create_party(owner)["id"]
+    expected = create_attachment(
+        owner, "party", party_id, name="Passport.pdf", description="Expired"
+    )
+    create_attachment(owner, "party", party_id, name="lease.pdf")
+
+    ids = list_ids(owner, "/attachments", parentType="party", parentId=party_id, search=search)
+
+    assert ids == [expected["id"]]
+
+
+@pytest.mark.parametrize("search", ["khor", "الخور"])
+def test_companies_are_found_by_either_name(owner, search):
+    body = {
+        "nameEn": "Khor Properties",
+        "nameAr": "عقارات الخور",
+        "country": "KW",
+        "currency": "KWD",
+        "weekendDays": [5, 6],
+    }
+    expected = owner.create("/companies", body)
+
+    assert list_ids(owner, "/companies", search=search) == [expected["id"]]

@@ -45,6 +45,7 @@ export const receipts = createCollection<ReceiptResponse>((index) => ({
   chequeId: null,
   bankAccountId: null,
   notes: null,
+  version: 1,
   voidedAt: null,
   voidReason: null,
 }));

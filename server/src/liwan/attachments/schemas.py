@@ -5,7 +5,7 @@ from typing import Annotated
 from pydantic import Field
 
 from liwan.attachments.models import ParentType
-from liwan.core.paging import PageQuery
+from liwan.core.paging import SearchQuery
 from liwan.core.schemas import Input, OptionalLongText, Schema, limit_text
 
 MAX_BATCH_FILE_COUNT = 30
@@ -33,7 +33,7 @@ class AttachmentUpdate(Input):
     is_shared: bool
 
 
-class AttachmentQuery(PageQuery):
+class AttachmentQuery(SearchQuery):
     parent_type: ParentType
     parent_id: uuid.UUID
 

@@ -22,6 +22,7 @@ from liwan.core.locks import acquire_lock
 from liwan.core.multipart import ReceivedFile
 from liwan.core.paging import RowPage, fetch_page
 from liwan.core.records import delete_record, fetch_record_row, insert_record
+from liwan.core.text import build_unindexed_search_condition
 
 # Schedules a function to run only after the transaction has committed.
 AfterCommit = Callable[[Callable[[], None]], None]
@@ -63,6 +64,9 @@ async def list_attachments(context: CompanyContext, query: AttachmentQuery) -> R
         Attachment.parent_type == query.parent_type,
         Attachment.parent_id == query.parent_id,
         access.build_sharing_condition(context),
+        build_unindexed_search_condition(
+            [Attachment.file_name, Attachment.description], query.search
+        ),
     )
     order_by = [Attachment.created_at, Attachment.id]
     page = await fetch_page(context.session, statement, query, order_by=order_by, descending=True)

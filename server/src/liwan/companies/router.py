@@ -16,7 +16,7 @@ from liwan.companies.schemas import (
     StaffResponse,
 )
 from liwan.core.countries import COUNTRIES
-from liwan.core.paging import Page, PageQuery, RowPage
+from liwan.core.paging import Page, RowPage, SearchQuery
 from liwan.core.routing import create_router
 
 router = create_router("/companies", "Company")
@@ -26,7 +26,7 @@ ROUTERS = [router, country_router, staff_router]
 
 
 @router.get("", response_model=Page[CompanyResponse])
-async def list_companies(context: SignedInUser, query: Annotated[PageQuery, Query()]) -> object:
+async def list_companies(context: SignedInUser, query: Annotated[SearchQuery, Query()]) -> object:
     return await service.list_companies(context, query)
 
 

@@ -7,8 +7,9 @@ from liwan.core.context import CompanyContext
 from liwan.core.countries import COUNTRIES
 from liwan.core.errors import InvalidFieldError
 from liwan.core.models import AMOUNT_TYPE, Base
-from liwan.core.paging import PageQuery, RowPage, fetch_page
+from liwan.core.paging import RowPage, SearchQuery, fetch_page
 from liwan.core.records import apply_changes, check_version
+from liwan.core.text import build_unindexed_search_condition
 
 
 async def register_company(context: UserContext, body: CompanyInput) -> Company:
@@ -36,11 +37,12 @@ async def register_company(context: UserContext, body: CompanyInput) -> Company:
     return company
 
 
-async def list_companies(context: UserContext, query: PageQuery) -> RowPage:
+async def list_companies(context: UserContext, query: SearchQuery) -> RowPage:
     statement = (
         select(Company.__table__)
         .join(Membership)
         .where(Membership.user_id == context.user_id, Membership.status == "active")
+        .where(build_unindexed_search_condition([Company.name_ar, Company.name_en], query.search))
     )
     order_by = [Company.created_at, Company.id]
     return await fetch_page(context.session, statement, query, order_by=order_by)

@@ -1,5 +1,6 @@
 """Document numbers that count up per company."""
 
+import re
 import uuid
 
 from sqlalchemy import ForeignKey, text
@@ -7,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.context import CompanyContext
 from liwan.core.models import Base
+from liwan.core.schemas import normalize_identifier
 
 NUMBER_PREFIXES = {
     "contract": "C",
@@ -48,3 +50,10 @@ async def allocate_numbers(context: CompanyContext, name: str, count: int = 1) -
 def format_record_number(entity: str, number: int) -> str:
     """Return the number as users see it, such as C-0042."""
     return f"{NUMBER_PREFIXES[entity]}-{number:04}"
+
+
+def parse_record_number(entity: str, search: str) -> int | None:
+    """Return the number in `search`, such as C-0042, c42 or 42, or None for any other text."""
+    pattern = f"(?:{NUMBER_PREFIXES[entity]}-?)?([0-9]{{1,9}})"
+    match = re.fullmatch(pattern, normalize_identifier(search), re.IGNORECASE)
+    return int(match[1]) if match else None

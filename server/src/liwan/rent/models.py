@@ -10,6 +10,7 @@ from liwan.core.models import (
     Base,
     CompanyRecord,
     Entity,
+    Versioned,
     build_choice_check,
     build_reference,
     build_reference_index,
@@ -52,7 +53,7 @@ class Charge(CompanyRecord):
     void_reason: Mapped[str | None]
 
 
-class Receipt(CompanyRecord):
+class Receipt(Versioned, CompanyRecord):
     __tablename__ = "receipts"
     __table_args__ = (
         build_reference("contract_id", "contracts"),

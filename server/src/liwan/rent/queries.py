@@ -1,6 +1,5 @@
 """Reads of charges and receipts. A customer reads only those of their own current leases."""
 
-import re
 import uuid
 from datetime import date
 from typing import Any
@@ -10,18 +9,17 @@ from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.counters import parse_record_number
 from liwan.core.errors import NotFoundError
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
-from liwan.core.schemas import normalize_identifier
 from liwan.core.search_index import find_matches
+from liwan.core.text import build_unindexed_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 from liwan.rent.models import Charge, Receipt, UnpaidItem
 from liwan.rent.schemas import ChargeQuery, ChargeState, ReceiptQuery
-
-RECEIPT_NUMBER_PATTERN = re.compile(r"(?:RV-?)?([0-9]{1,9})", re.IGNORECASE)
 
 SELECT_CHARGES = select(
     Charge.id,
@@ -68,6 +66,7 @@ SELECT_RECEIPT_DETAIL = SELECT_RECEIPTS.join(
     Receipt.cheque_id,
     Receipt.bank_account_id,
     Receipt.notes,
+    Receipt.version,
     Receipt.void_reason,
     Contract.number.label("contract_number"),
     select_label(Unit.code, Contract.unit_id).label("unit_code"),
@@ -128,7 +127,9 @@ def complete_charges(context: CompanyContext, charges: list[dict[str, Any]]) -> 
 async def list_charges(context: CompanyContext, query: ChargeQuery) -> RowPage:
     await check_customer_lease(context, query.contract_id)
     statement = SELECT_CHARGES.where(
-        Charge.company_id == context.company.id, Charge.contract_id == query.contract_id
+        Charge.company_id == context.company.id,
+        Charge.contract_id == query.contract_id,
+        build_unindexed_search_condition([Charge.description], query.search),
     )
     page = await fetch_page(context.session, statement, query, order_by=CHARGE_ORDER)
     complete_charges(context, page.items)
@@ -155,8 +156,8 @@ async def resolve_receipt_search_condition(
     context: CompanyContext, search: str
 ) -> ColumnElement[bool]:
     """Match a receipt's number, or else a party or the number of its contract."""
-    if match := RECEIPT_NUMBER_PATTERN.fullmatch(normalize_identifier(search)):
-        return Receipt.number == int(match[1])
+    if (number := parse_record_number("receipt", search)) is not None:
+        return Receipt.number == number
     [contracts] = await find_matches(context, [Contract], search)
     return contracts.build_condition(Receipt.contract_id)
 

@@ -1,4 +1,4 @@
-"""Records and voids receipts."""
+"""Records, corrects and voids receipts."""
 
 import datetime
 import uuid
@@ -13,14 +13,15 @@ from liwan.contracts.models import Contract
 from liwan.core.bulk import insert_rows
 from liwan.core.context import CompanyContext
 from liwan.core.counters import allocate_numbers
-from liwan.core.errors import ApiError, InvalidTransitionError
+from liwan.core.errors import ApiError, InvalidFieldError, InvalidTransitionError
 from liwan.core.models import get_current_time
-from liwan.core.records import get_record
+from liwan.core.records import apply_changes, check_version, get_changed_values, get_record
 from liwan.rent.deposits import lock_successors, plan_deposit_moves
 from liwan.rent.history import load_history
 from liwan.rent.leases import lock_contract, lock_referenced_leases, synchronize_leases
 from liwan.rent.models import PaymentMethod, Receipt, ReceiptPurpose
 from liwan.rent.periods import check_event_dates
+from liwan.rent.schemas import ReceiptUpdate
 
 ADD_TO_COLLECTION = text("""
     INSERT INTO monthly_collections AS stored (company_id, month, amount)
@@ -81,12 +82,27 @@ async def insert_receipts(
     return receipt_ids
 
 
+async def update_receipt(
+    context: CompanyContext, receipt_id: uuid.UUID, body: ReceiptUpdate
+) -> None:
+    receipt = await get_record(context, Receipt, receipt_id, for_update=True)
+    check_version(receipt, body.version)
+    if receipt.voided_at:
+        raise InvalidTransitionError("receipt", "voided", "edit")
+    changes = get_changed_values(receipt, body)
+    if receipt.cheque_id and "reference" in changes:
+        raise InvalidFieldError(
+            "reference", "immutable", f"reference is the number of cheque {receipt.cheque_id}"
+        )
+    apply_changes(receipt, changes)
+
+
 async def void_receipt(
     context: CompanyContext, receipt_id: uuid.UUID, reason: str | None
 ) -> Receipt:
     receipt = await get_record(context, Receipt, receipt_id)
     contracts = [await lock_contract(context, receipt.contract_id)]
-    await context.session.refresh(receipt)
+    await context.session.refresh(receipt, with_for_update={"key_share": True})
     if receipt.voided_at:
         raise InvalidTransitionError("receipt", "voided", "void")
     if receipt.payment_method == "cheque" and not context.is_owner_or_admin:

@@ -9,7 +9,7 @@ from liwan.core.paging import Page
 from liwan.core.routing import create_router
 from liwan.documents.pdf import PDF_MEDIA_TYPE
 from liwan.documents.reports import build_file_response
-from liwan.rent import charges, queries, voucher
+from liwan.rent import charges, queries, receipts, voucher
 from liwan.rent.schemas import (
     ChargeQuery,
     ChargeResponse,
@@ -17,6 +17,7 @@ from liwan.rent.schemas import (
     ReceiptQuery,
     ReceiptResponse,
     ReceiptSummary,
+    ReceiptUpdate,
     VoidInput,
 )
 
@@ -53,6 +54,12 @@ async def list_receipts(context: CanView, query: Annotated[ReceiptQuery, Query()
 
 @receipt_router.get("/{id}", response_model=ReceiptResponse)
 async def get_receipt(context: CanView, id: uuid.UUID) -> object:
+    return await queries.get_receipt(context, id)
+
+
+@receipt_router.patch("/{id}", response_model=ReceiptResponse)
+async def update_receipt(context: CanEdit, id: uuid.UUID, body: ReceiptUpdate) -> object:
+    await receipts.update_receipt(context, id, body)
     return await queries.get_receipt(context, id)
 
 

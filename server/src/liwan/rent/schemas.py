@@ -5,7 +5,7 @@ from typing import Literal
 from pydantic import Field
 
 from liwan.core.money import Amount, PositiveAmount
-from liwan.core.paging import PageQuery, SearchQuery
+from liwan.core.paging import SearchQuery
 from liwan.core.schemas import (
     CalendarDate,
     Input,
@@ -13,6 +13,7 @@ from liwan.core.schemas import (
     OptionalLongText,
     OptionalName,
     Schema,
+    Update,
 )
 from liwan.rent.models import ChargeKind, PaymentMethod, ReceiptPurpose
 
@@ -39,11 +40,18 @@ class ReceiptInput(Input):
     notes: OptionalLongText = None
 
 
+class ReceiptUpdate(Update):
+    """The fields of a receipt that no entry or balance depends on."""
+
+    reference: OptionalIdentifier = None
+    notes: OptionalLongText = None
+
+
 class VoidInput(Input):
     reason: OptionalLongText = None
 
 
-class ChargeQuery(PageQuery):
+class ChargeQuery(SearchQuery):
     contract_id: uuid.UUID
 
 
@@ -85,6 +93,7 @@ class ReceiptSummary(Schema):
 
 
 class ReceiptResponse(ReceiptSummary):
+    version: int
     contract_number: int
     unit_code: str
     building_name: str
