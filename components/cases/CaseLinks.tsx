@@ -1,21 +1,20 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Assignee, AssigneeSheet } from '@/components/assignees/AssigneeSheet';
+import { AssigneeRow } from '@/components/assignees/AssigneeRow';
 import { formatContractNumber } from '@/components/contracts/contractTerm';
 import { PartyRow } from '@/components/parties/PartyRow';
-import { ListRow, RowGroup, useAction } from '@/components/ui';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { ListRow, RowGroup } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { type CaseResponse, useUpdateCaseMutation } from '@/store/api';
 
 /** The linked party, contract and cheque of a case, and its assignee. */
 export function CaseLinks({ legalCase }: { legalCase: CaseResponse }) {
-  const { partyId, partyName, partyKind, contractNumber, chequeNumber } = legalCase;
+  const { id, version, partyId, partyName, partyKind, contractNumber, chequeNumber } = legalCase;
   const { t } = useTranslation();
   const canViewContract = usePermission('contracts').canView;
   const canViewCheque = usePermission('cheques').canView;
+  const [updateCase] = useUpdateCaseMutation();
 
   return (
     <RowGroup>
@@ -41,46 +40,14 @@ export function CaseLinks({ legalCase }: { legalCase: CaseResponse }) {
           onPress={canViewCheque ? () => router.push(`/cheques/${legalCase.chequeId}`) : undefined}
         />
       )}
-      <AssigneeRow legalCase={legalCase} />
-    </RowGroup>
-  );
-}
-
-function AssigneeRow({ legalCase }: { legalCase: CaseResponse }) {
-  const { id, version, assigneeId, assigneeName } = legalCase;
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { canEdit } = usePermission('cases');
-  const { runAction } = useAction();
-  const [updateCase] = useUpdateCaseMutation();
-  const [isPicking, setIsPicking] = useState(false);
-
-  function assignCase(assignee: Assignee | null) {
-    const caseUpdate = { assigneeId: assignee?.id ?? null, version };
-    void runAction({
-      request: () => updateCase({ id, caseUpdate }).unwrap(),
-      successMessage: t('cases.saved'),
-    });
-  }
-
-  return (
-    <>
-      <ListRow
-        icon={assigneeId ? 'person-circle-outline' : 'person-add-outline'}
-        tone={assigneeId ? 'success' : 'neutral'}
-        title={assigneeName ?? t('cases.unassigned')}
-        subtitle={t('cases.fields.assigneeId')}
-        onPress={canEdit && isOnline ? () => setIsPicking(true) : undefined}
+      <AssigneeRow
+        record={legalCase}
+        screen="cases"
+        label={t('cases.fields.assigneeId')}
+        unassignedLabel={t('cases.unassigned')}
+        successMessage={t('cases.saved')}
+        onAssign={(assigneeId) => updateCase({ id, caseUpdate: { assigneeId, version } }).unwrap()}
       />
-      {isPicking && (
-        <AssigneeSheet
-          title={t('cases.fields.assigneeId')}
-          screen="cases"
-          selectedId={assigneeId}
-          onSelect={assignCase}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
+    </RowGroup>
   );
 }

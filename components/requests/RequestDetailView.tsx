@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AssigneeRow } from '@/components/assignees/AssigneeRow';
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { PartyRow } from '@/components/parties/PartyRow';
 import {
@@ -15,9 +16,8 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
-import type { RequestDetail } from '@/store/api';
+import { type RequestDetail, useUpdateRequestMutation } from '@/store/api';
 
-import { AssigneeRow } from './AssigneeRow';
 import { EditRequestSheet } from './EditRequestSheet';
 import { LocationRow } from './LocationRow';
 import { RequestComments } from './RequestComments';
@@ -37,11 +37,17 @@ interface RequestDetailViewProps {
 export function RequestDetailView({ request, query }: RequestDetailViewProps) {
   const { id, type, status, partyId, partyName } = request;
   const { t } = useTranslation();
+  const [updateRequest] = useUpdateRequestMutation();
   const { formatName } = useFormatter();
   const { isCustomer } = useMaintenanceAccess();
   const [tab, setTab] = useState<(typeof TABS)[number]>('progress');
   const [isEditing, setIsEditing] = useState(false);
   const actions = useRequestActions(request, () => setIsEditing(true));
+
+  function assignRequest(assigneeId: string | null) {
+    const requestUpdate = { assigneeId, version: request.version };
+    return updateRequest({ id: request.id, requestUpdate }).unwrap();
+  }
 
   return (
     <DetailScreen
@@ -67,7 +73,16 @@ export function RequestDetailView({ request, query }: RequestDetailViewProps) {
             subtitle={t('requests.visibleToTenant')}
           />
         )}
-        {!isCustomer && <AssigneeRow request={request} />}
+        {!isCustomer && (
+          <AssigneeRow
+            record={request}
+            screen="requests"
+            label={t('requests.assignee.label')}
+            unassignedLabel={t('requests.assignee.unassigned')}
+            successMessage={t('requests.assignee.success')}
+            onAssign={assignRequest}
+          />
+        )}
       </RowGroup>
       <SegmentedTabs
         options={TABS.map((value) => ({ value, label: t(`requests.tabs.${value}`) }))}
