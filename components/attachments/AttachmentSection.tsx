@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Action, Button, InlineList, SectionHeader } from '@/components/ui';
 import { UploadSummaryCard } from '@/components/uploads/UploadSummaryCard';
+import { isRetryableError } from '@/lib/http/apiError';
 import { useAppSelector } from '@/store/hooks';
 import { type AttachmentParent, isUnsent, selectOwnBatches } from '@/store/uploads/uploadsSlice';
 
@@ -28,13 +29,16 @@ export function AttachmentSection({
     (batch) => batch.parentId === parentId && batch.files.some(isUnsent),
   );
   const isEmpty = query.currentData?.length === 0;
+  // Files can be queued during an outage, but not for a record that is missing or forbidden.
+  const isParentUnavailable = !!query.error && !isRetryableError(query.error);
 
-  const addAction: Action | false = canUpload && {
-    label: t('attachments.add'),
-    icon: 'add',
-    isAvailableOffline: true,
-    onPress: () => router.push({ pathname: '/uploads/new', params: { parentType, parentId } }),
-  };
+  const addAction: Action | false = canUpload &&
+    !isParentUnavailable && {
+      label: t('attachments.add'),
+      icon: 'add',
+      isAvailableOffline: true,
+      onPress: () => router.push({ pathname: '/uploads/new', params: { parentType, parentId } }),
+    };
   // An empty list has the action in its empty state.
   const topAction = (!isEmpty || unfinishedBatches.length > 0) && addAction;
 

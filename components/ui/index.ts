@@ -74,6 +74,7 @@ export * from './states/OfflineBanner';
 export * from './states/QueryContent';
 export * from './states/RetryBanner';
 export * from './states/Skeleton';
+export * from './states/Spinner';
 export * from './StatusChip';
 export * from './SwitchRow';
 export * from './Text';

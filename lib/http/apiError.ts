@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
 import type { TFunction } from 'i18next';
 
 import { translateCode } from '@/lib/i18n';
@@ -32,6 +32,9 @@ export function parseApiError(status: number, body: string): ApiError {
 }
 
 export function toApiError(error: unknown): ApiError {
+  if (isAxiosError(error) && error.code === AxiosError.ECONNABORTED) {
+    return { ...createApiError('network_error'), params: { reason: 'timeout' } };
+  }
   const response = isAxiosError<Partial<ApiError> | undefined>(error) ? error.response : undefined;
   if (!response) return createApiError('network_error');
 
@@ -46,6 +49,10 @@ export function isApiError(error: unknown): error is ApiError {
 /** Returns true if the server was unreachable or failed, so that a retry may succeed. */
 export function isRetryableError(error: unknown): boolean {
   return !isApiError(error) || error.status === 0 || error.status >= 500;
+}
+
+export function isTimeoutError(error: unknown): boolean {
+  return isApiError(error) && error.code === 'network_error' && error.params.reason === 'timeout';
 }
 
 /** Prefers `errorReasons.<code>.<params.reason>` to the general `errorCodes.<code>`. */

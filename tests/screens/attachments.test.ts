@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { delay, http } from 'msw';
 import { createElement } from 'react';
 import { Text } from 'react-native';
 
-import { failNextRequest } from '@/tests/server';
+import { failNextRequest, server } from '@/tests/server';
 import { attachments } from '@/tests/server/handlers/attachments';
 import { journalEntries } from '@/tests/server/handlers/ledger';
 import { setMemberAccess } from '@/tests/server/handlers/session';
+import { API_URL } from '@/tests/server/http';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { createFakeAttachmentFiles } from '@/tests/support/fakeFiles';
 import { confirmDialog, press, pressMenuAction } from '@/tests/support/interactions';
@@ -26,6 +28,14 @@ describe('attachment list', () => {
     await renderScreen(PARTY_FILES);
 
     await screen.findByText('No files yet');
+    expect(screen.queryByRole('button', { name: 'Add files' })).toBeNull();
+  });
+
+  it('offers no upload for a record that is not found', async () => {
+    failNextRequest('get', '/attachments', 404, 'not_found');
+    await renderScreen(PARTY_FILES);
+
+    await screen.findByText('Not found');
     expect(screen.queryByRole('button', { name: 'Add files' })).toBeNull();
   });
 
@@ -83,6 +93,14 @@ describe('attachment list', () => {
 });
 
 describe('viewer', () => {
+  it('shows a spinner while it loads', async () => {
+    server.use(http.get(`${API_URL}/attachments`, () => delay('infinite')));
+
+    await renderScreen('/attachments/photo-1?parentType=party&parentId=party-1');
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
   it('steps through the photos', async () => {
     attachments.add();
     attachments.add();

@@ -8,7 +8,7 @@ import {
 } from '@/components/attachments/attachmentBatches';
 import { AttachmentViewer } from '@/components/attachments/AttachmentViewer';
 import { DarkTheme } from '@/components/attachments/DarkTheme';
-import { NotFoundState, QueryScreen, StackScreen } from '@/components/ui';
+import { NotFoundState, QueryScreen, Spinner, StackScreen } from '@/components/ui';
 import type { AttachmentResponse } from '@/store/api';
 import type { AttachmentParent } from '@/store/uploads/uploadsSlice';
 
@@ -35,7 +35,7 @@ export default function AttachmentScreen() {
 
   return (
     <DarkTheme>
-      <QueryScreen title={t('attachments.title')} query={query}>
+      <QueryScreen title={t('attachments.title')} query={query} loadingState={<Spinner />}>
         {renderViewer}
       </QueryScreen>
     </DarkTheme>

@@ -10,11 +10,12 @@ import { NotFoundState } from './NotFoundState';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
+  isRetrying?: boolean;
   isCompact?: boolean;
 }
 
 /** Replaces content that failed to load, and names the cause. */
-export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
+export function ErrorState({ error, onRetry, isRetrying, isCompact }: ErrorStateProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const code = isApiError(error) ? error.code : undefined;
@@ -38,7 +39,12 @@ export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps) {
       tone="danger"
       title={t('common.states.errorTitle')}
       message={getErrorMessage(t, error)}
-      action={{ label: t('common.actions.retry'), icon: 'refresh', onPress: onRetry }}
+      action={{
+        label: t('common.actions.retry'),
+        icon: 'refresh',
+        isLoading: isRetrying,
+        onPress: onRetry,
+      }}
       isCompact={isCompact}
     />
   );
