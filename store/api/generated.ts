@@ -431,6 +431,7 @@ const injectedRtkApi = api
           params: {
             limit: queryArg.limit,
             cursor: queryArg.cursor,
+            search: queryArg.search,
           },
         }),
         providesTags: ['DepositBatch'],
@@ -1907,6 +1908,7 @@ export type ListDepositBatchesApiResponse =
 export type ListDepositBatchesApiArg = {
   limit?: number;
   cursor?: string | null;
+  search?: string | null;
 };
 export type CreateDepositBatchApiResponse =
   /** status 201 Successful Response */ DepositBatchResponse;

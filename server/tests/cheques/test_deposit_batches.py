@@ -56,3 +56,16 @@ def test_slip_lists_the_cheques_with_the_iban_and_the_total(owner):
 
     text = "".join(PdfReader(BytesIO(response.content)).pages[0].extract_text().split())
     assert [part for part in ("000417", "000418", "KW81CBKU", "666.670") if part not in text] == []
+
+
+@pytest.mark.parametrize(
+    ("search", "expected_numbers"),
+    [("D-0002", [2]), ("d2", [2]), ("٢", [2]), ("3", []), ("NBK", []), ("", [2, 1])],
+)
+def test_batches_are_searched_by_number(owner, search, expected_numbers):
+    for number in ("1", "2"):
+        post_batch(owner, [create_cheque(owner, number=number)])
+
+    batches = owner.list_items("/deposit-batches", search=search)
+
+    assert [batch["number"] for batch in batches] == expected_numbers

@@ -8,10 +8,10 @@ from liwan.cheques.models import Cheque, DepositBatch
 from liwan.cheques.schemas import DepositBatchInput, TransitionInput
 from liwan.cheques.transitions import deposit_cheques
 from liwan.core.context import CompanyContext
-from liwan.core.counters import allocate_numbers
+from liwan.core.counters import allocate_numbers, parse_record_number
 from liwan.core.errors import InvalidFieldError
 from liwan.core.models import join_on, select_label
-from liwan.core.paging import PageQuery, RowPage, fetch_page
+from liwan.core.paging import RowPage, SearchQuery, fetch_page
 from liwan.core.records import fetch_record_row, insert_record
 
 IS_IN_BATCH = join_on(DepositBatch, Cheque, Cheque.deposit_batch_id)
@@ -27,8 +27,13 @@ SELECT_BATCHES = select(
 )
 
 
-async def list_deposit_batches(context: CompanyContext, query: PageQuery) -> RowPage:
+async def list_deposit_batches(context: CompanyContext, query: SearchQuery) -> RowPage:
     statement = SELECT_BATCHES.where(DepositBatch.company_id == context.company.id)
+    if query.search:
+        number = parse_record_number("deposit_batch", query.search)
+        if number is None:
+            return RowPage([], None)
+        statement = statement.where(DepositBatch.number == number)
     return await fetch_page(
         context.session, statement, query, order_by=[DepositBatch.number], descending=True
     )

@@ -23,7 +23,7 @@ from liwan.cheques.schemas import (
 )
 from liwan.companies.access import require_permission
 from liwan.core.context import CompanyContext
-from liwan.core.paging import Page, PageQuery
+from liwan.core.paging import Page, SearchQuery
 from liwan.core.routing import create_router
 from liwan.documents.reports import EXPORT_RESPONSES, export_report
 
@@ -129,7 +129,7 @@ async def dismiss_bounce(context: CanEdit, id: uuid.UUID) -> object:
 
 
 @batch_router.get("", response_model=Page[DepositBatchResponse])
-async def list_deposit_batches(context: CanView, query: Annotated[PageQuery, Query()]) -> object:
+async def list_deposit_batches(context: CanView, query: Annotated[SearchQuery, Query()]) -> object:
     return await deposit_batches.list_deposit_batches(context, query)
 
 
