@@ -27,7 +27,7 @@ from tests.support.rent import create_receipt
 import_all_models()
 INDEXED_MODELS = [
     model
-    for model in list_models()
+    for model in sorted(list_models(), key=lambda model: model.__name__)
     if f"{model.__tablename__}_search_index" in {index.name for index in model.__table__.indexes}
 ]
 NAME = "Zubair"
