@@ -8,7 +8,7 @@ ROWS = [HEADER, ["1120", "1,000", ""], ["2200", "", "450"], ["3100", "-", "550"]
 
 
 @pytest.fixture
-def accountant(fix_date, owner):
+def accountant(set_clock, owner):
     owner.create("/ledger/initialize", {"ledgerStartDate": "2027-01-01"})
     return owner
 

@@ -18,7 +18,7 @@ LEASE_CHEQUE = [*CHEQUE, "برج السالمية", "302"]
 
 
 @pytest.fixture(autouse=True)
-def import_lease(fix_date, owner):
+def import_lease(set_clock, owner):
     import_file(owner, "contracts", [LEASE_HEADER, LEASE])
 
 

@@ -19,7 +19,7 @@ def read_rows(content):
 
 
 @pytest.fixture
-def source(fix_date, owner):
+def source(set_clock, owner):
     """A company with a terminated, an active and a draft lease, and a contract without a unit."""
     terminated = create_lease(owner, partyIds=[create_party(owner, name="=1+1")["id"]])
     owner.create(f"/contracts/{terminated['id']}/terminate", {"terminationDate": "2026-12-01"})
