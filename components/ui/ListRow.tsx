@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // Yoga ignores the basis of a row's only flexible child if that child can also shrink.
+  texts: { flexGrow: 1, flexBasis: 120, maxWidth: '100%' },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%', marginStart: 'auto' },
   accessory: { marginEnd: spacing.sm },
 });
