@@ -22,7 +22,11 @@ export const connectivitySlice = createSlice({
       state.isOnline = isOnline;
       if (isOnline) state.savedAt = null;
     },
-    cachedResponseServed: (state, { payload: savedAt }: PayloadAction<number>) => {
+    cachedResponseServed: (
+      state,
+      action: PayloadAction<{ queryCacheKey: string; savedAt: number }>,
+    ) => {
+      const { savedAt } = action.payload;
       state.hasServerResponded = false;
       state.savedAt = Math.min(savedAt, state.savedAt ?? savedAt);
     },

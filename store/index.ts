@@ -13,6 +13,7 @@ import { api } from './api';
 import { connectivitySlice } from './connectivitySlice';
 import { createCacheOwnerMiddleware } from './offline/cacheOwner';
 import { pendingQueryMiddleware } from './offline/pendingQueryMiddleware';
+import { createRefetchMiddleware } from './offline/refetchMiddleware';
 import { preferencesSlice } from './preferencesSlice';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { sessionSlice } from './sessionSlice';
@@ -56,6 +57,7 @@ export function createAppStore(services: DeviceServices) {
         createSessionMiddleware(services),
         createCacheOwnerMiddleware(services),
         pendingQueryMiddleware,
+        createRefetchMiddleware(),
       ),
   });
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));

@@ -48,7 +48,7 @@ function showCachedResponseWhilePending(
     const response = await readResponse(owner, requestKey);
     if (!response || !isPending || selectCacheOwner(getState() as CacheState) !== owner) return;
     dispatch(cachedResponseLoaded({ queryCacheKey, data: response.data }));
-    if (hasBanner) dispatch(cachedResponseServed(response.savedAt));
+    if (hasBanner) dispatch(cachedResponseServed({ queryCacheKey, savedAt: response.savedAt }));
   }
 
   const { hasServerResponded } = (getState() as CacheState).connectivity;
@@ -66,6 +66,7 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
   queryApi,
   extraOptions,
 ) => {
+  const { queryCacheKey = '' } = queryApi;
   const getState = queryApi.getState as () => CacheState;
   const owner = selectCacheOwner(getState());
   if (!owner || !isCacheable(request)) return sendRequest(request, queryApi, extraOptions);
@@ -73,14 +74,15 @@ export const sendCachedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = asy
 
   const readCachedResult = async () => {
     const response = await readResponse(owner, requestKey);
-    if (response) queryApi.dispatch(cachedResponseServed(response.savedAt));
+    if (response)
+      queryApi.dispatch(cachedResponseServed({ queryCacheKey, savedAt: response.savedAt }));
     return response && { data: response.data };
   };
 
   const cachedResult = !getState().connectivity.isOnline && (await readCachedResult());
   if (cachedResult) return cachedResult;
 
-  const hasData = getState().api.queries[queryApi.queryCacheKey ?? '']?.data !== undefined;
+  const hasData = getState().api.queries[queryCacheKey]?.data !== undefined;
   const stopShowingCache = hasData
     ? undefined
     : showCachedResponseWhilePending(queryApi, owner, requestKey);

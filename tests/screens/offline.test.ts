@@ -84,6 +84,20 @@ describe('cold start', () => {
     expect(screen.queryByText(/Showing what was saved on/)).toBeNull();
   });
 
+  it('replaces stored data once the server answers another request', async () => {
+    await openPartyList();
+    await restartWithoutServer('/parties');
+    await screen.findByText('The server cannot be reached.');
+    parties.add({ name: 'Noor Clinic' });
+    server.resetHandlers();
+
+    await press(new RegExp(NAME));
+    await screen.findByText('778899');
+    act(() => router.back());
+
+    expect(await screen.findByText('Noor Clinic')).toBeVisible();
+  });
+
   it('shows the stored list at once while requests hang', async () => {
     await openPartyList();
     server.use(http.all('*', () => delay('infinite')));
