@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +35,9 @@ export function PermissionsForm({ member, matrix }: PermissionsFormProps) {
   const [replaceMatrix] = useReplacePermissionMatrixMutation();
   const form = useZodForm(matrixSchema, { items: matrix });
   const { value, onChange } = useController({ control: form.control, name: 'items' }).field;
+
+  // A matrix has no `version`, so saving an outdated one would restore revoked permissions.
+  useEffect(() => form.reset({ items: matrix }), [form, matrix]);
 
   async function saveMatrix(permissionMatrixInput: PermissionMatrixInput) {
     await replaceMatrix({ id: member.id, permissionMatrixInput }).unwrap();

@@ -11,6 +11,7 @@ import {
   press,
   pressChip,
   pressMenuAction,
+  setOnline,
 } from '@/tests/support/interactions';
 
 describe('team list', () => {
@@ -165,5 +166,17 @@ describe('permission matrix', () => {
 
     await screen.findByText('Permissions saved');
     expect(member.matrix).toEqual(createMatrix('cheques', 'accounting'));
+  });
+
+  it('shows a matrix that changed on the server after the form opened', async () => {
+    const member = memberships.add({ matrix: createMatrix('contracts') });
+    await renderScreen(`/team/${member.id}/permissions`);
+    await screen.findByRole('radio', { name: 'Accountant' });
+    member.matrix = createMatrix('cheques', 'accounting');
+
+    await setOnline(false);
+    await setOnline(true);
+
+    expect(await screen.findByRole('radio', { name: 'Accountant', checked: true })).toBeVisible();
   });
 });
