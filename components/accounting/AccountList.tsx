@@ -11,6 +11,7 @@ import {
   SearchField,
   SectionHeader,
 } from '@/components/ui';
+import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import type { AccountResponse } from '@/store/api';
 import { usePagedQuery } from '@/store/api/paging';
@@ -28,6 +29,7 @@ interface AccountListProps {
 export function AccountList({ header, createAction }: AccountListProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { canView } = usePermission('accounting');
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<AccountResponse['type'] | 'archived'>();
   const query = usePagedQuery('listAccounts', {
@@ -38,21 +40,26 @@ export function AccountList({ header, createAction }: AccountListProps) {
 
   return (
     <>
-      <ReportFilters>
-        <SearchField placeholder={t('accounting.account.searchPlaceholder')} onSearch={setSearch} />
-        <FilterChips
-          value={filter}
-          onChange={setFilter}
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...ACCOUNT_TYPES.map((value) => ({
-              value,
-              label: t(`accounting.account.groups.${value}`),
-            })),
-            { value: 'archived', label: t('accounting.account.archivedFilter') },
-          ]}
-        />
-      </ReportFilters>
+      {canView && (
+        <ReportFilters>
+          <SearchField
+            placeholder={t('accounting.account.searchPlaceholder')}
+            onSearch={setSearch}
+          />
+          <FilterChips
+            value={filter}
+            onChange={setFilter}
+            options={[
+              { value: undefined, label: t('common.all') },
+              ...ACCOUNT_TYPES.map((value) => ({
+                value,
+                label: t(`accounting.account.groups.${value}`),
+              })),
+              { value: 'archived', label: t('accounting.account.archivedFilter') },
+            ]}
+          />
+        </ReportFilters>
+      )}
       <PagedList
         query={query}
         isFiltered={Boolean(search || filter)}

@@ -12,7 +12,6 @@ export function AccountingMenu() {
   return (
     <MenuButton
       title={t('accounting.title')}
-
       actions={[
         {
           label: t('accounting.settings.title'),

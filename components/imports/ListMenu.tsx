@@ -27,7 +27,6 @@ export function ListMenu({ title, kind, filter, actions = [] }: ListMenuProps) {
     <>
       <MenuButton
         title={title}
-
         actions={[
           ...actions,
           {

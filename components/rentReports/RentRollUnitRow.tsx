@@ -11,7 +11,7 @@ import type { RentRollRow } from '@/store/api';
 export function RentRollUnitRow({ unit }: { unit: RentRollRow }) {
   const { contractId, tenantName, endDate, monthlyRent, balance } = unit;
   const { t } = useTranslation();
-  const { formatAmount, formatIdentifier, joinDetails } = useFormatter();
+  const { formatIdentifier, joinDetails } = useFormatter();
   const canViewUnit = usePermission('properties').canView;
   const unitName = `${t(`properties.unitTypes.${unit.unitType}`)} ${formatIdentifier(unit.unitCode)}`;
 
@@ -34,9 +34,8 @@ export function RentRollUnitRow({ unit }: { unit: RentRollRow }) {
           <AmountText amount={monthlyRent} hideCurrency />
           {!!balance && Big(balance).gt(0) && (
             <Text variant="caption" color="danger">
-              {t('rentReports.rentRoll.owes', {
-                amount: formatAmount(balance, { hideCurrency: true }),
-              })}
+              {t('rentReports.rentRoll.owes')}{' '}
+              <AmountText amount={balance} variant="caption" color="danger" hideCurrency />
             </Text>
           )}
         </>

@@ -45,7 +45,7 @@ export function TrialBalanceView({ report, query }: TrialBalanceViewProps) {
               <StatusChip label={t('accounting.balanced')} tone="success" />
             )}
           </Row>
-          <FigureGroup>
+          <FigureGroup style={styles.totals}>
             <Figure label={t('reports.trialBalance.closingDebits')}>
               <AmountText amount={totals.closingDebit} />
             </Figure>
@@ -89,6 +89,7 @@ export function TrialBalanceView({ report, query }: TrialBalanceViewProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  totals: { columnGap: spacing.xl },
   heading: { flexWrap: 'wrap', rowGap: 0 },
   accountName: { flexGrow: 1, flexBasis: 120 },
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

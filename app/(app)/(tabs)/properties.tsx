@@ -18,7 +18,7 @@ export default function PropertiesScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ status?: string }>();
   const status = UNIT_STATUSES.find((value) => value === params.status);
-  const { canCreate } = usePermission('properties');
+  const { canView, canCreate } = usePermission('properties');
   const { currentData: counts } = useGetUnitCountsQuery();
   const importAction = useImportAction('units');
   const [search, setSearch] = useState('');
@@ -57,7 +57,7 @@ export default function PropertiesScreen() {
         />
       }
     >
-      {(counts?.unitCount !== 0 || !!status || !!search) && (
+      {canView && (counts?.unitCount !== 0 || !!status || !!search) && (
         <UnitFilters
           counts={counts}
           status={status}
