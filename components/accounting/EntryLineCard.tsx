@@ -46,8 +46,8 @@ export function EntryLineCard({ control, index, onRemove }: EntryLineCardProps) 
           </View>
         )}
       </View>
-      <View style={styles.row}>
-        <View style={styles.column}>
+      <View style={styles.amounts}>
+        <View style={styles.amount}>
           <AmountField
             control={control}
             name={`lines.${index}.debit`}
@@ -56,7 +56,7 @@ export function EntryLineCard({ control, index, onRemove }: EntryLineCardProps) 
             unit=""
           />
         </View>
-        <View style={styles.column}>
+        <View style={styles.amount}>
           <AmountField
             control={control}
             name={`lines.${index}.credit`}
@@ -85,5 +85,7 @@ const styles = StyleSheet.create({
   cardWithBuilding: { paddingBottom: 0 },
   row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  amount: { flexGrow: 1, flexBasis: 130 },
   removeButton: { marginEnd: -spacing.md },
 });

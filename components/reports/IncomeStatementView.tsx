@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { Figure } from '@/components/accounting/Figure';
@@ -34,7 +35,11 @@ export function IncomeStatementView({ report, query, building }: IncomeStatement
       header={
         <Card>
           <Figure label={t(`reports.incomeStatement.${isLoss ? 'netLoss' : 'netProfit'}`)}>
-            <AmountText amount={netIncome} variant="title" color={isLoss ? 'danger' : 'success'} />
+            <AmountText
+              amount={Big(netIncome).abs().toFixed()}
+              variant="title"
+              color={isLoss ? 'danger' : 'success'}
+            />
           </Figure>
 
           <Text variant="caption" color="muted">
