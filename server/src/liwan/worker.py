@@ -2,9 +2,7 @@
 
 import asyncio
 import sys
-import tempfile
 from collections.abc import Callable
-from pathlib import Path
 
 import structlog
 from celery import Celery
@@ -52,11 +50,9 @@ def create_worker(settings: Settings, create_runtime: Callable[[], Runtime]) -> 
 
 
 def run_worker(celery_app: Celery, celery_arguments: list[str]) -> None:
-    with tempfile.TemporaryDirectory() as schedule_directory:
-        schedule_path = Path(schedule_directory) / "schedule"
-        celery_app.worker_main(
-            ["worker", "--beat", f"--schedule={schedule_path}", *celery_arguments]
-        )
+    # The default scheduler keeps its last run times in a file, which idempotent tasks do not need.
+    scheduler_option = "--scheduler=celery.beat:Scheduler"
+    celery_app.worker_main(["worker", "--beat", scheduler_option, *celery_arguments])
 
 
 def main() -> None:
