@@ -66,6 +66,11 @@ async def fetch_page(
     a deep page to cost the same as the first, an index must end with them.
     """
     rows = await fetch_rows(session, apply_page(statement, query, order_by, descending=descending))
+    return build_page(rows, query, order_by)
+
+
+def build_page(rows: list[dict[str, Any]], query: PageQuery, order_by: Sequence[Any]) -> RowPage:
+    """Build the page from the `rows` of a statement that `apply_page` restricted."""
     if len(rows) <= query.limit:
         return RowPage(rows, None)
     rows.pop()
@@ -107,12 +112,14 @@ def apply_page(
 
 
 async def fetch_rows(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    parameters: dict[str, Any] | None = None,
 ) -> list[dict[str, Any]]:
     """Fetch all rows of `statement` as dictionaries, without ORM processing."""
     await session.flush()
     connection = await session.connection()
-    result = await connection.execute(statement)
+    result = await connection.execute(statement, parameters)
     names = tuple(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result.all()]
 

@@ -19,6 +19,7 @@ from sqlalchemy import (
     Uuid,
     any_,
     bindparam,
+    case,
     cast,
     false,
     func,
@@ -26,10 +27,11 @@ from sqlalchemy import (
     select,
     true,
 )
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import QueryableAttribute
 
 from liwan.core.context import CompanyContext
-from liwan.core.text import build_search_condition, split_search_words
+from liwan.core.text import build_search_condition, build_words_condition, split_search_words
 
 ID_ARRAY = ARRAY(Uuid)
 EMPTY_ARRAY = "{}"
@@ -73,6 +75,35 @@ def build_id_condition(column: Any, ids: Select[*tuple[Any, ...]]) -> ColumnElem
 def build_search_call(model: Any, words: Any) -> Any:
     """Call the search function of `model`'s table with `words`, a text[] expression."""
     return getattr(func, f"search_{model.__tablename__}")(words, type_=ID_ARRAY)
+
+
+def build_array(statement: Select[*tuple[Any, ...]]) -> Any:
+    return func.array(statement.correlate(None).scalar_subquery())
+
+
+def list_word_parameters(word_count: int) -> list[Any]:
+    return [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
+
+
+def bind_words(words: Sequence[str]) -> dict[str, str]:
+    """Return the values of `list_word_parameters`."""
+    return {f"word_{index}": word for index, word in enumerate(words)}
+
+
+def build_matching_keys(model: Any, keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+    """Build an array of the `keys`, ordered and limited, whose row of `model` has all `words`.
+
+    It saves the round trip of `find_matches`, but is slow to build, so cache its statement.
+    """
+    lookup = (
+        select(build_search_call(model, array(words)).label("ids"))
+        .cte(f"{model.__tablename__}_lookup")
+        .prefix_with("MATERIALIZED")
+    )
+    ids = select(lookup.c.ids)
+    scanned_keys = build_array(keys.where(build_words_condition(model.search_text, words)))
+    indexed_keys = build_array(keys.where(build_id_condition(model.id, ids)))
+    return case((ids.scalar_subquery().is_(None), scanned_keys), else_=indexed_keys)
 
 
 @cache

@@ -4,6 +4,7 @@ from typing import Any
 from liwan.core.context import CompanyContext
 from liwan.core.permissions import Screen
 from liwan.core.schemas import PHONE_PATTERN, normalize_identifier
+from liwan.core.search_index import bind_words
 from liwan.core.text import split_search_words
 from liwan.occupancy.status import build_date_parameters
 from liwan.search.schemas import RecordSearchQuery, SearchGroup
@@ -65,7 +66,7 @@ async def search_records(context: CompanyContext, query: RecordSearchQuery) -> d
             "contract_number": parse_contract_number(search),
             "cheque_prefixes": prefixes,
             "cheque_upper_bounds": [prefix + LAST_CHARACTER for prefix in prefixes],
-            **{f"word_{index}": word for index, word in enumerate(words)},
+            **bind_words(words),
             **build_date_parameters(context.today),
         }
         statement = build_search_statement(groups, len(words), row_count + 1)

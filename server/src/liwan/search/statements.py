@@ -7,7 +7,6 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import ARRAY, Integer, Select, Text, bindparam, case, func, select, true
-from sqlalchemy.dialects.postgresql import array
 
 from liwan.cases.models import Case
 from liwan.cheques.models import Cheque
@@ -15,7 +14,12 @@ from liwan.contracts.models import Contract, ContractParty
 from liwan.contracts.queries import SELECT_SUMMARIES as SELECT_CONTRACTS
 from liwan.core.json_rows import limit_rows, select_json_rows
 from liwan.core.models import COMPANY_ID, select_label
-from liwan.core.search_index import build_id_condition, build_search_call
+from liwan.core.search_index import (
+    build_array,
+    build_id_condition,
+    build_matching_keys,
+    list_word_parameters,
+)
 from liwan.core.text import build_words_condition
 from liwan.occupancy.units import SELECT_UNITS
 from liwan.parties.models import Party
@@ -34,16 +38,12 @@ CHEQUE_UPPER_BOUNDS = bindparam("cheque_upper_bounds", type_=ARRAY(Text))
 MAX_PARTY_COUNT = 60
 
 
-def build_array(statement: Statement) -> Any:
-    return func.array(statement.correlate(None).scalar_subquery())
-
-
 class SearchStatements:
     """The statement of each group, for a search of `word_count` words."""
 
     def __init__(self, word_count: int, row_count: int) -> None:
         self.row_count = row_count
-        self.words = [bindparam(f"word_{index}", type_=Text) for index in range(word_count)]
+        self.words = list_word_parameters(word_count)
         # Parties and contracts share this search, which stops at MAX_PARTY_COUNT.
         party_ids = self.collect_matching_keys(
             Party, select(Party.id).order_by(Party.sort_key, Party.id), MAX_PARTY_COUNT
@@ -63,16 +63,8 @@ class SearchStatements:
 
     def collect_matching_keys(self, model: Any, keys: Statement, row_count: int) -> Any:
         """Build an array of the first `row_count` of `keys` whose row of `model` has the words."""
-        lookup = (
-            select(build_search_call(model, array(self.words)).label("ids"))
-            .cte(f"{model.__tablename__}_lookup")
-            .prefix_with("MATERIALIZED")
-        )
-        ids = select(lookup.c.ids)
         keys = limit_rows(keys.where(model.company_id == COMPANY_ID), row_count)
-        scanned_keys = build_array(keys.where(self.match_words(model.search_text)))
-        indexed_keys = build_array(keys.where(build_id_condition(model.id, ids)))
-        return case((ids.scalar_subquery().is_(None), scanned_keys), else_=indexed_keys)
+        return build_matching_keys(model, keys, self.words)
 
     def select_parties(self) -> Statement:
         ids = self.collect_keys(select(self.matching_parties.c.id))
