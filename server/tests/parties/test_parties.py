@@ -59,3 +59,11 @@ def test_party_of_a_contract_cannot_be_deleted(owner):
     error = owner.delete(f"/parties/{contract['tenantPartyId']}").json()
 
     assert (error["code"], error["params"]) == ("record_in_use", {"usedBy": "contract"})
+
+
+@pytest.mark.parametrize("search_parameters", [{}, {"search": "dana"}])
+def test_list_is_filtered_by_kind(owner, search_parameters):
+    person = create_party(owner, name="Dana Saleh", kind="person")
+    create_party(owner, name="Dana Trading", kind="company")
+
+    assert owner.list_items("/parties", kind="person", **search_parameters) == [person]
