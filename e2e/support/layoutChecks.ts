@@ -13,7 +13,7 @@ export function shrinkAmountsToFit(page: Page) {
   });
 }
 
-/** Lists the texts of the whole screen, scrolled out or not, that a user could not read in full. */
+/** Lists cut amounts, text outside the window and untranslated keys. A truncated name is no fault. */
 export function findLayoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const AMOUNT_PATTERN = /[\d٠-٩][\d٠-٩,٬]*[.٫][\d٠-٩]{2,3}/g;
