@@ -10,6 +10,7 @@ from psycopg.rows import dict_row
 from sqlalchemy import text
 from sqlalchemy.exc import ProgrammingError
 
+from liwan.contracts.service import expire_contracts
 from liwan.core.countries import DECIMALS_BY_CURRENCY
 from tests.support.cheques import create_cheque
 from tests.support.factories import create_contract, create_lease, create_unit, get_relative_date
@@ -28,6 +29,8 @@ INSERT INTO cheques (company_id, direction, number, bank, amount, due_date, purp
 SELECT id, 'in', number::text, 'FAB', number * 100, date '2027-01-01' + number / 2, 'other'
 FROM companies, generate_series(1, 5) number
 """
+EXPIRE_CONTRACTS = "UPDATE contracts SET status = 'expired' WHERE company_id = %s"
+COUNT_INSERTED_LEASE_TOTALS = "SELECT pg_stat_get_xact_tuples_inserted('lease_totals'::regclass)"
 SET_AMOUNT = "UPDATE cheques SET amount = %s WHERE id = %s"
 
 
@@ -73,6 +76,38 @@ def test_activated_draft_joins_the_totals(server, owner):
     owner.create(f"/contracts/{lease['id']}/activate")
 
     assert_summaries_match_rows(server.database, owner.company_id)
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [{"amount": "7000"}, {"endDate": get_relative_date(300)}, {"notes": "Keys handed over"}],
+)
+def test_edited_lease_keeps_the_totals_right(server, owner, changes):
+    lease, _ = create_lease(owner), create_lease(owner)
+
+    owner.patch(f"/contracts/{lease['id']}", changes).raise_for_status()
+
+    assert_summaries_match_rows(server.database, owner.company_id)
+
+
+def test_leases_that_expire_together_move_to_their_new_keys(server, owner, travel_to):
+    for day_count in (5, 5, 6, 30):
+        create_lease(owner, endDate=get_relative_date(day_count))
+    travel_to(get_relative_date(10))
+
+    server.call_service(owner, expire_contracts)
+
+    assert len(owner.list_items("/contracts", status="expired")) == 3
+    assert_summaries_match_rows(server.database, owner.company_id)
+
+
+def test_leases_that_expire_together_write_their_key_once(server, owner, open_transaction):
+    for _ in range(3):
+        create_lease(owner)
+
+    open_transaction.execute(EXPIRE_CONTRACTS, [owner.company_id])
+
+    assert open_transaction.execute(COUNT_INSERTED_LEASE_TOTALS).fetchone() == (1,)
 
 
 def test_contract_without_a_unit_is_no_lease(server, owner):
