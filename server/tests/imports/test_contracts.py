@@ -221,6 +221,18 @@ def import_company(server, content):
     return dashboard["rentedUnitCount"], dashboard["overdueAmount"], read_balances(owner)
 
 
+def test_import_of_several_batches_queues_one_posting_job(server, owner, monkeypatch):
+    monkeypatch.setattr("liwan.imports.contracts.WRITE_BATCH_SIZE", 1)
+    monkeypatch.setattr("liwan.leasing.creation.MAX_DIRECTLY_POSTED_LEASE_COUNT", 0)
+
+    import_file(owner, "contracts", [LEASE_HEADER, LEASE, build_lease(unit="303")])
+
+    jobs = server.database.execute(
+        "SELECT kind FROM jobs WHERE company_id = %s", [owner.company_id]
+    )
+    assert jobs.fetchall() == [{"kind": "ledger_backfill"}]
+
+
 def test_arabic_and_english_rent_rolls_give_the_same_company(server):
     rows = build_rent_roll()
     arabic_rows = [[cell.translate(ARABIC_DIGITS) for cell in row] for row in rows]

@@ -19,6 +19,7 @@ from liwan.rent.models import Charge
 
 # The entries of more leases are posted by a job, so that the ledger is never locked for long.
 MAX_DIRECTLY_POSTED_LEASE_COUNT = 200
+BACKFILL_JOB_KEY = "backfill_job"
 
 
 async def create_lease(context: CompanyContext, body: LeaseInput) -> Contract:
@@ -41,8 +42,14 @@ async def create_leases(
         return contracts
     await save_unposted_totals(context, leases)
     if context.user_id is not None:
-        await enqueue_job(context, BACKFILL_JOB.kind, {})
+        await enqueue_backfill(context)
     return contracts
+
+
+async def enqueue_backfill(context: CompanyContext) -> None:
+    """Queue one job per transaction. It posts every batch, and more would occupy every worker."""
+    if BACKFILL_JOB_KEY not in context.session.info:
+        context.session.info[BACKFILL_JOB_KEY] = await enqueue_job(context, BACKFILL_JOB.kind, {})
 
 
 async def insert_leases(
