@@ -1,21 +1,10 @@
 import uuid
+from dataclasses import replace
 from datetime import timedelta
+from functools import cache
 from typing import Any
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    Text,
-    Uuid,
-    any_,
-    bindparam,
-    case,
-    cast,
-    exists,
-    func,
-    or_,
-    select,
-)
+from sqlalchemy import Text, Uuid, any_, bindparam, case, cast, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from liwan.audit.changes import describe_events
@@ -25,13 +14,26 @@ from liwan.auth.models import User
 from liwan.cheques.models import Cheque
 from liwan.contracts.models import Contract, ContractParty
 from liwan.core.context import CompanyContext
+from liwan.core.lists import (
+    CALLER,
+    Condition,
+    ListDefinition,
+    build_equality_filters,
+    fetch_list_page,
+)
 from liwan.core.models import COMPANY_ID, list_audited_entities
-from liwan.core.paging import PageQuery, RowPage, fetch_page
+from liwan.core.paging import PageQuery, RowPage
 from liwan.core.records import get_record
 from liwan.maintenance.models import Visit
-from liwan.maintenance.visibility import build_visit_condition, is_restricted_technician
+from liwan.maintenance.visibility import (
+    Scope,
+    build_visit_scope_condition,
+    get_visit_scope,
+    is_restricted_technician,
+)
 
 CONTRACT_ID = bindparam("contract_id", type_=Uuid)
+RECORD_ID = bindparam("record_id", type_=Uuid)
 
 PARENT_EVENT = aliased(AuditEvent)
 PARENT_ENTITY = (
@@ -45,6 +47,7 @@ PARENT_ENTITY = (
 )
 # The entity whose screen shows the event. For an attachment, that is its parent.
 GOVERNING_ENTITY = case((AuditEvent.entity == "attachment", PARENT_ENTITY), else_=AuditEvent.entity)
+HAS_VISIBLE_ENTITY = GOVERNING_ENTITY.in_(bindparam("visible_entities", expanding=True))
 CHEQUE_DIRECTION = (
     select(Cheque.direction)
     .where(Cheque.company_id == AuditEvent.company_id, Cheque.id == AuditEvent.entity_id)
@@ -65,7 +68,19 @@ SELECT_EVENTS = select(
     AuditEvent.user_id,
     select(User.display_name).where(User.id == AuditEvent.user_id).label("user_name"),
     cast(AuditEvent.diff, Text).label("diff_json"),
-).where(AuditEvent.company_id == COMPANY_ID)
+)
+EVENT_LIST = ListDefinition(
+    AuditEvent,
+    SELECT_EVENTS,
+    order_by=[AuditEvent.at, AuditEvent.sequence_number],
+    descending=True,
+    filters={
+        **build_equality_filters(AuditEvent.entity, AuditEvent.entity_id, AuditEvent.user_id),
+        "record_id": (AuditEvent.entity_id == RECORD_ID) | (AuditEvent.parent_id == RECORD_ID),
+        "date_from": AuditEvent.at >= bindparam("start_time"),
+        "date_to": AuditEvent.at < bindparam("end_time"),
+    },
+)
 
 CONTRACT_PARTY_IDS = select(ContractParty.party_id).where(
     ContractParty.company_id == COMPANY_ID, ContractParty.contract_id == CONTRACT_ID
@@ -79,6 +94,7 @@ SELECT_CONTRACT_EVENTS = SELECT_EVENTS.where(
         & (AuditEvent.action == "update"),
     ),
 )
+CONTRACT_EVENT_LIST = replace(EVENT_LIST, statement=SELECT_CONTRACT_EVENTS, filters={})
 
 
 def list_visible_entities(context: CompanyContext) -> list[str]:
@@ -87,56 +103,48 @@ def list_visible_entities(context: CompanyContext) -> list[str]:
     return sorted(e.name for e in entities if e.screen and context.has_permission(e.screen))
 
 
-def build_hidden_visit_condition(context: CompanyContext) -> ColumnElement[bool]:
-    """Match the events of visits that the member may not see, and of the records under them."""
-    return exists().where(
-        Visit.company_id == context.company.id,
+@cache
+def exclude_hidden_visits(scope: Scope) -> Condition:
+    """Exclude the events of visits that the member may not see, and of the records under them."""
+    return ~exists().where(
+        Visit.company_id == COMPANY_ID,
         Visit.id.in_([AuditEvent.entity_id, AuditEvent.parent_id]),
-        build_visit_condition(context).is_not(True),
+        build_visit_scope_condition(scope, CALLER).is_not(True),
     )
 
 
 async def fetch_events(
-    context: CompanyContext, statement: Select[*tuple[Any, ...]], query: PageQuery
+    context: CompanyContext, definition: ListDefinition, query: PageQuery, **parameters: Any
 ) -> RowPage:
-    statement = statement.params(company_id=context.company.id)
+    conditions: list[Condition] = []
     if not context.is_owner_or_admin:
-        statement = statement.where(GOVERNING_ENTITY.in_(list_visible_entities(context)))
+        conditions.append(HAS_VISIBLE_ENTITY)
+        parameters["visible_entities"] = list_visible_entities(context)
     if is_restricted_technician(context):
-        statement = statement.where(~build_hidden_visit_condition(context))
-    order_by = [AuditEvent.at, AuditEvent.sequence_number]
-    page = await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
+        conditions.append(exclude_hidden_visits(get_visit_scope(context)))
+    page = await fetch_list_page(
+        context, definition, query, conditions=conditions, parameters=parameters
+    )
     await describe_events(context, page.items)
     return page
 
 
 async def list_audit_events(context: CompanyContext, query: AuditQuery) -> RowPage:
-    conditions = []
-    if query.entity:
-        conditions.append(AuditEvent.entity == query.entity)
-    if query.entity_id:
-        conditions.append(AuditEvent.entity_id == query.entity_id)
-    if query.record_id:
-        conditions.append(
-            or_(AuditEvent.entity_id == query.record_id, AuditEvent.parent_id == query.record_id)
-        )
-    if query.user_id:
-        conditions.append(AuditEvent.user_id == query.user_id)
-    if query.date_from:
-        start_time = context.company.get_day_start(query.date_from)
-        conditions.append(AuditEvent.at >= start_time)
-    if query.date_to:
-        last_day_start = context.company.get_day_start(query.date_to)
-        conditions.append(AuditEvent.at < last_day_start + timedelta(days=1))
-    return await fetch_events(context, SELECT_EVENTS.where(*conditions), query)
+    get_day_start = context.company.get_day_start
+    return await fetch_events(
+        context,
+        EVENT_LIST,
+        query,
+        start_time=query.date_from and get_day_start(query.date_from),
+        end_time=query.date_to and get_day_start(query.date_to) + timedelta(days=1),
+    )
 
 
 async def list_contract_activity(
     context: CompanyContext, contract_id: uuid.UUID, query: PageQuery
 ) -> RowPage:
     """List the events of the contract, of the records under it, and edits of its parties."""
-    statement = SELECT_CONTRACT_EVENTS.params(contract_id=contract_id)
-    page = await fetch_events(context, statement, query)
+    page = await fetch_events(context, CONTRACT_EVENT_LIST, query, contract_id=contract_id)
     if not page.items:
         # Raises `not_found` if the contract is missing.
         await get_record(context, Contract, contract_id)

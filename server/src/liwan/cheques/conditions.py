@@ -1,6 +1,6 @@
 """SQL conditions on `Cheque` for lists and counts. Each can use an index."""
 
-from datetime import date, timedelta
+from datetime import date
 from typing import Any
 
 from sqlalchemy import (
@@ -101,10 +101,6 @@ def build_due_between_condition(
         build_payable_condition(source),
         source.due_date.between(first_date, last_date),
     )
-
-
-def build_due_soon_condition(today: date, source: ChequeSource = Cheque) -> ColumnElement[bool]:
-    return build_due_between_condition(today, today + timedelta(days=DUE_SOON_DAY_COUNT), source)
 
 
 def build_to_deposit_condition(

@@ -1,17 +1,11 @@
 """Reads of cheques, with the labels of their party, contract and accounts."""
 
 import uuid
+from dataclasses import replace
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    bindparam,
-    case,
-    func,
-    select,
-)
+from sqlalchemy import Date, Select, bindparam, case, func, select, true
 from sqlalchemy.orm import aliased
 
 from liwan.bank_accounts.banks import find_bank, list_bank_aliases
@@ -23,9 +17,17 @@ from liwan.cheques.schemas import ChequeFilter, ChequeQuery, DuplicateQuery
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.errors import NotFoundError
+from liwan.core.lists import (
+    TODAY,
+    Condition,
+    Filters,
+    ListDefinition,
+    build_equality_filters,
+    fetch_list_page,
+    select_list_rows,
+)
 from liwan.core.models import join_on, select_label
-from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_rows
-from liwan.core.search_index import resolve_search_condition
+from liwan.core.paging import RowPage, fetch_rows
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 
@@ -33,7 +35,6 @@ MAX_DUPLICATE_COUNT = 10
 MAX_BANK_COUNT = 200
 
 LIST_ORDER = [Cheque.due_date, Cheque.number, Cheque.id]
-REFERENCE_FILTERS = {"contract_id", "party_id", "deposit_batch_id"}
 
 
 def select_contract_label(column: Any, reference: Any) -> Any:
@@ -97,45 +98,54 @@ SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
 ).where(Cheque.company_id == bindparam("company_id"), Cheque.id == bindparam("cheque_id"))
 
 
-def list_key_conditions(
-    context: CompanyContext, query: ChequeFilter, source: conditions.ChequeSource
-) -> list[ColumnElement[bool]]:
-    """List the conditions of `query` on the columns that `Cheque` shares with its totals."""
-    filters = [source.company_id == context.company.id]
-    if query.direction:
-        filters.append(source.direction == query.direction)
-    if query.status:
-        filters.append(source.status == query.status)
-    if query.state == "due_soon":
-        filters.append(conditions.build_due_soon_condition(context.today, source))
-    if query.state == "to_deposit":
-        filters.append(conditions.build_to_deposit_condition(context.today, source))
-    if query.due_from:
-        filters.append(source.due_date >= query.due_from)
-    if query.due_to:
-        filters.append(source.due_date <= query.due_to)
-    return filters
+def build_state_conditions(source: conditions.ChequeSource) -> dict[str, Condition]:
+    last_date = bindparam("last_due_date", type_=Date)
+    return {
+        "due_soon": conditions.build_due_between_condition(TODAY, last_date, source),
+        "to_deposit": conditions.build_to_deposit_condition(TODAY, source),
+    }
 
 
-async def list_filter_conditions(
-    context: CompanyContext, query: ChequeFilter
-) -> list[ColumnElement[bool]]:
-    references = query.model_dump(include=REFERENCE_FILTERS, exclude_none=True)
-    filters = list_key_conditions(context, query, Cheque)
-    filters += [getattr(Cheque, name) == value for name, value in references.items()]
-    if query.search:
-        filters.append(await resolve_search_condition(context, Cheque, query.search))
-    if query.state == "open":
-        filters.append(conditions.IS_OUTSTANDING)
-    if query.state == "needs_action":
-        filters.append(conditions.NEEDS_ACTION)
-    if query.bank:
-        filters.append(Cheque.bank.in_(list_bank_aliases(context.company.country, query.bank)))
-    return filters
+def build_key_filters(source: conditions.ChequeSource) -> Filters:
+    """Build the filters on the columns that `Cheque` shares with its totals."""
+    return {
+        **build_equality_filters(source.direction, source.status),
+        "state": {**build_state_conditions(source), "open": true()},
+        "due_from": source.due_date >= bindparam("due_from"),
+        "due_to": source.due_date <= bindparam("due_to"),
+    }
+
+
+ASCENDING_LIST = ListDefinition(
+    Cheque,
+    SELECT_SUMMARIES,
+    order_by=LIST_ORDER,
+    filters={
+        **build_key_filters(Cheque),
+        **build_equality_filters(Cheque.contract_id, Cheque.party_id, Cheque.deposit_batch_id),
+        "state": {
+            **build_state_conditions(Cheque),
+            "open": conditions.IS_OUTSTANDING,
+            "needs_action": conditions.NEEDS_ACTION,
+        },
+        "bank": Cheque.bank.in_(bindparam("bank_aliases", expanding=True)),
+    },
+)
+DESCENDING_LIST = replace(ASCENDING_LIST, descending=True)
+
+
+def build_filter_parameters(context: CompanyContext, query: ChequeFilter) -> dict[str, Any]:
+    return {
+        "last_due_date": context.today + timedelta(days=conditions.DUE_SOON_DAY_COUNT),
+        "bank_aliases": query.bank and list_bank_aliases(context.company.country, query.bank),
+    }
 
 
 async def select_cheques(context: CompanyContext, query: ChequeFilter) -> Select[*tuple[Any, ...]]:
-    return SELECT_SUMMARIES.where(*await list_filter_conditions(context, query))
+    parameters = build_filter_parameters(context, query)
+    return await select_list_rows(
+        context, ASCENDING_LIST, query, search=query.search, parameters=parameters
+    )
 
 
 def get_due_group(due_date: date, today: date, query: ChequeFilter) -> str:
@@ -152,15 +162,12 @@ def get_due_group(due_date: date, today: date, query: ChequeFilter) -> str:
 
 
 async def list_cheques(context: CompanyContext, query: ChequeQuery) -> RowPage:
-    statement = await select_cheques(context, query)
-    descending = query.order == "desc"
-    if query.search:
-        is_on_page = build_page_condition(
-            statement, query, Cheque.id, order_by=LIST_ORDER, descending=descending
-        )
-        statement = SELECT_SUMMARIES.where(Cheque.company_id == context.company.id, is_on_page)
-    page = await fetch_page(
-        context.session, statement, query, order_by=LIST_ORDER, descending=descending
+    page = await fetch_list_page(
+        context,
+        DESCENDING_LIST if query.order == "desc" else ASCENDING_LIST,
+        query,
+        search=query.search,
+        parameters=build_filter_parameters(context, query),
     )
     for row in page.items:
         row["due_group"] = get_due_group(row["due_date"], context.today, query)

@@ -7,9 +7,16 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, func, literal_colu
 
 from liwan.cheques.conditions import NEEDS_ACTION
 from liwan.cheques.models import Cheque, ChequeTotal
-from liwan.cheques.queries import get_due_group, list_filter_conditions, list_key_conditions
+from liwan.cheques.queries import (
+    build_filter_parameters,
+    build_key_filters,
+    get_due_group,
+    select_cheques,
+)
 from liwan.cheques.schemas import ChequeFilter
 from liwan.core.context import CompanyContext
+from liwan.core.lists import bind_context, list_active_filters
+from liwan.core.models import COMPANY_ID
 from liwan.core.money import ZERO
 from liwan.core.paging import fetch_rows
 
@@ -17,6 +24,8 @@ Addends = Select[*tuple[Any, ...]] | CompoundSelect[*tuple[Any, ...]]
 
 # The fields of `ChequeFilter` that `ChequeTotal` can answer.
 KEY_FILTER_NAMES = {"direction", "status", "state", "due_from", "due_to"}
+STORED_FILTERS = build_key_filters(ChequeTotal)
+CHEQUE_FILTERS = build_key_filters(Cheque)
 
 SELECT_STORED_ADDENDS = select(ChequeTotal.due_date, ChequeTotal.cheque_count, ChequeTotal.amount)
 SELECT_CHEQUE_ADDENDS: Select[*tuple[Any, ...]] = select(
@@ -31,14 +40,18 @@ async def select_addends(context: CompanyContext, query: ChequeFilter) -> Addend
     """Select from the stored totals where possible. Whether a bounce needs action is not stored."""
     filter_names = query.model_dump(exclude_none=True).keys()
     if query.state == "needs_action" or not filter_names <= KEY_FILTER_NAMES:
-        return SELECT_CHEQUE_ADDENDS.where(*await list_filter_conditions(context, query))
-    stored = SELECT_STORED_ADDENDS.where(*list_key_conditions(context, query, ChequeTotal))
-    if query.state != "open":
-        return stored
-    bounces = SELECT_CHEQUE_ADDENDS.where(
-        *list_key_conditions(context, query, Cheque), NEEDS_ACTION
+        cheques = await select_cheques(context, query)
+        return cheques.with_only_columns(*SELECT_CHEQUE_ADDENDS.selected_columns)
+    parameters = {**vars(query), **bind_context(context), **build_filter_parameters(context, query)}
+    stored = SELECT_STORED_ADDENDS.where(
+        ChequeTotal.company_id == COMPANY_ID, *list_active_filters(STORED_FILTERS, query)
     )
-    return stored.where(IS_UNPAID).union_all(bounces)
+    if query.state != "open":
+        return stored.params(parameters)
+    bounces = SELECT_CHEQUE_ADDENDS.where(
+        Cheque.company_id == COMPANY_ID, *list_active_filters(CHEQUE_FILTERS, query), NEEDS_ACTION
+    )
+    return stored.where(IS_UNPAID).union_all(bounces).params(parameters)
 
 
 def sum_totals(totals: list[dict[str, Any]]) -> dict[str, Any]:

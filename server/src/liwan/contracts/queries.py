@@ -3,16 +3,21 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import Select, null, select
+from sqlalchemy import Select, bindparam, null, select
 from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract, ContractParty, build_successor_condition
 from liwan.contracts.schemas import ContractFilter, ContractQuery
 from liwan.core.context import CompanyContext
-from liwan.core.models import join_on, select_label
-from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_rows
+from liwan.core.lists import (
+    ListDefinition,
+    build_equality_filters,
+    fetch_list_page,
+    select_list_rows,
+)
+from liwan.core.models import COMPANY_ID, join_on, select_label
+from liwan.core.paging import RowPage, fetch_rows
 from liwan.core.records import fetch_record_row
-from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
 from liwan.properties.floors import select_floor_label
 from liwan.properties.models import Building, Unit
@@ -53,39 +58,30 @@ SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
     select_floor_label(Contract.unit_id),
 )
 
+PARTY_CONTRACT_IDS = select(ContractParty.contract_id).filter_by(
+    company_id=COMPANY_ID, party_id=bindparam("party_id")
+)
+CONTRACT_LIST = ListDefinition(
+    Contract,
+    SELECT_SUMMARIES,
+    order_by=[Contract.number],
+    descending=True,
+    filters={
+        **build_equality_filters(Contract.status, Contract.unit_id, Contract.building_id),
+        "is_lease": {True: Contract.unit_id.is_not(None), False: Contract.unit_id.is_(None)},
+        "party_id": Contract.id.in_(PARTY_CONTRACT_IDS),
+    },
+)
+
 
 async def select_contracts(
     context: CompanyContext, query: ContractFilter
 ) -> Select[*tuple[Any, ...]]:
-    statement = SELECT_SUMMARIES.where(Contract.company_id == context.company.id)
-    if query.search:
-        statement = statement.where(await resolve_search_condition(context, Contract, query.search))
-    if query.status:
-        statement = statement.where(Contract.status == query.status)
-    if query.unit_id:
-        statement = statement.where(Contract.unit_id == query.unit_id)
-    if query.is_lease is not None:
-        statement = statement.where(Contract.unit_id.is_not(None) == query.is_lease)
-    if query.building_id:
-        statement = statement.where(Contract.building_id == query.building_id)
-    if query.party_id:
-        contract_ids = select(ContractParty.contract_id).filter_by(
-            company_id=context.company.id, party_id=query.party_id
-        )
-        statement = statement.where(Contract.id.in_(contract_ids))
-    return statement
+    return await select_list_rows(context, CONTRACT_LIST, query, search=query.search)
 
 
 async def list_contracts(context: CompanyContext, query: ContractQuery) -> RowPage:
-    statement = await select_contracts(context, query)
-    if query.search:
-        is_on_page = build_page_condition(
-            statement, query, Contract.number, order_by=[Contract.number], descending=True
-        )
-        statement = SELECT_SUMMARIES.where(Contract.company_id == context.company.id, is_on_page)
-    return await fetch_page(
-        context.session, statement, query, order_by=[Contract.number], descending=True
-    )
+    return await fetch_list_page(context, CONTRACT_LIST, query, search=query.search)
 
 
 async def get_contract(context: CompanyContext, contract_id: uuid.UUID) -> dict[str, Any]:

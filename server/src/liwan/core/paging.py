@@ -8,17 +8,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import (
-    BigInteger,
-    ColumnElement,
-    Integer,
-    Select,
-    any_,
-    func,
-    literal,
-    literal_column,
-    tuple_,
-)
+from sqlalchemy import BigInteger, Integer, Select, bindparam, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liwan.core.errors import InvalidFieldError
@@ -65,50 +55,37 @@ async def fetch_page(
     `order_by` lists non-null columns that together are unique and that `statement` selects. For
     a deep page to cost the same as the first, an index must end with them.
     """
-    rows = await fetch_rows(session, apply_page(statement, query, order_by, descending=descending))
+    page = restrict_to_page(
+        statement, order_by, query.limit, descending=descending, has_cursor=query.cursor is not None
+    )
+    rows = await fetch_rows(session, page, bind_cursor(query.cursor, order_by))
     return build_page(rows, query, order_by)
 
 
 def build_page(rows: list[dict[str, Any]], query: PageQuery, order_by: Sequence[Any]) -> RowPage:
-    """Build the page from the `rows` of a statement that `apply_page` restricted."""
+    """Build the page from the `rows` of a statement from `restrict_to_page`."""
     if len(rows) <= query.limit:
         return RowPage(rows, None)
     rows.pop()
     return RowPage(rows, encode_cursor([rows[-1][column.key] for column in order_by]))
 
 
-def build_page_condition(
+def restrict_to_page(
     statement: Select[*tuple[Any, ...]],
-    query: PageQuery,
-    key: Any,
-    *,
     order_by: Sequence[Any],
-    descending: bool,
-) -> ColumnElement[bool]:
-    """Match the unique column `key` of the rows on the page of `statement`.
-
-    Selecting only `key` lets a search pass over rows in a covering index, without table reads.
-    """
-    keys = apply_page(statement.with_only_columns(key), query, order_by, descending=descending)
-    condition: ColumnElement[bool] = key == any_(func.array(keys.correlate(None).scalar_subquery()))
-    return condition
-
-
-def apply_page(
-    statement: Select[*tuple[Any, ...]],
-    query: PageQuery,
-    order_by: Sequence[Any],
+    limit: int,
     *,
     descending: bool,
+    has_cursor: bool,
 ) -> Select[*tuple[Any, ...]]:
     """Restrict `statement` to the page, plus one row that shows whether another page follows."""
-    if query.cursor is not None:
+    if has_cursor:
         key = tuple_(*order_by)
-        last_key = tuple_(*decode_cursor(query.cursor, order_by))
+        last_key = tuple_(*(bindparam(f"cursor_{c.key}", type_=c.type) for c in order_by))
         statement = statement.where(key < last_key if descending else key > last_key)
     statement = statement.order_by(*(c.desc() if descending else c for c in order_by))
     # With a literal LIMIT, PostgreSQL reuses the prepared plan and skips planning.
-    return statement.limit(literal_column(str(query.limit + 1)))
+    return statement.limit(literal_column(str(limit + 1)))
 
 
 async def fetch_rows(
@@ -128,15 +105,23 @@ def encode_cursor(values: list[Any]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
-def decode_cursor(cursor: str, columns: Sequence[Any]) -> list[Any]:
+def bind_cursor(cursor: str | None, columns: Sequence[Any]) -> dict[str, Any]:
+    """Decode `cursor` into the values of the bind parameters that `restrict_to_page` adds."""
+    if cursor is None:
+        return {}
+    values = decode_cursor(cursor, columns)
+    return {f"cursor_{column.key}": value for column, value in zip(columns, values, strict=True)}
+
+
+def decode_cursor(cursor: str, columns: Sequence[Any]) -> tuple[Any, ...]:
     adapter = build_cursor_adapter(tuple(column.type for column in columns))
     try:
-        values = adapter.validate_json(base64.urlsafe_b64decode(cursor))
+        values: tuple[Any, ...] = adapter.validate_json(base64.urlsafe_b64decode(cursor))
     except ValueError as error:
         raise InvalidFieldError(
             "cursor", "invalid", "cursor is not a nextCursor of this list"
         ) from error
-    return [literal(value, column.type) for value, column in zip(values, columns, strict=True)]
+    return values
 
 
 @cache

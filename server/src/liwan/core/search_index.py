@@ -64,11 +64,11 @@ class Matches:
 
 
 def build_id_condition(column: Any, ids: Select[*tuple[Any, ...]]) -> ColumnElement[bool]:
-    """Match `column` against the uuid[] that `ids` selects.
+    """Match `column` against the array that `ids` selects.
 
     The planner cannot see the length of a subquery's array, so it always looks the ids up.
     """
-    condition: ColumnElement[bool] = column == any_(cast(ids.scalar_subquery(), ID_ARRAY))
+    condition: ColumnElement[bool] = column == any_(cast(ids.scalar_subquery(), ARRAY(column.type)))
     return condition
 
 
@@ -95,14 +95,33 @@ def build_matching_keys(model: Any, keys: Select[*tuple[Any, ...]], words: Seque
 
     It saves the round trip of `find_matches`, but is slow to build, so cache its statement.
     """
-    lookup = (
-        select(build_search_call(model, array(words)).label("ids"))
-        .cte(f"{model.__tablename__}_lookup")
-        .prefix_with("MATERIALIZED")
-    )
-    ids = select(lookup.c.ids)
-    scanned_keys = build_array(keys.where(build_words_condition(model.search_text, words)))
-    indexed_keys = build_array(keys.where(build_id_condition(model.id, ids)))
+    has_words = build_words_condition(model.search_text, words)
+    return build_lookup_or_scan(keys, model.id, build_search_call(model, array(words)), has_words)
+
+
+def build_matching_keys_by_reference(
+    model: Any,
+    keys: Select[*tuple[Any, ...]],
+    words: Sequence[Any],
+    *,
+    reference: Any,
+    copied_text: Any,
+) -> Any:
+    """Build an array of the `keys` whose `reference` points at a row of `model` with all `words`.
+
+    `copied_text` holds that row's `search_text`, so that a scan needs no join.
+    """
+    has_words = build_words_condition(copied_text, words)
+    return build_lookup_or_scan(keys, reference, build_search_call(model, array(words)), has_words)
+
+
+def build_lookup_or_scan(
+    keys: Select[*tuple[Any, ...]], column: Any, search_call: Any, has_words: ColumnElement[bool]
+) -> Any:
+    """Look `column` up in the ids of `search_call`. If that is NULL, scan for `has_words`."""
+    ids = select(select(search_call.label("ids")).cte().prefix_with("MATERIALIZED").c.ids)
+    scanned_keys = build_array(keys.where(has_words))
+    indexed_keys = build_array(keys.where(build_id_condition(column, ids)))
     return case((ids.scalar_subquery().is_(None), scanned_keys), else_=indexed_keys)
 
 

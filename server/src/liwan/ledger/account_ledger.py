@@ -126,7 +126,7 @@ async def list_ledger_rows(
 ) -> list[dict[str, Any]]:
     position: tuple[Any, ...] = (scope.date_from, 0, 0)
     if cursor is not None:
-        position = max(position, tuple(key.value for key in decode_cursor(cursor, CURSOR_COLUMNS)))
+        position = max(position, decode_cursor(cursor, CURSOR_COLUMNS))
     cursor_date, cursor_number, cursor_index = position
     parameters = asdict(scope) | {
         "company_id": context.company.id,

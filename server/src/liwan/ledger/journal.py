@@ -2,18 +2,20 @@
 
 import re
 import uuid
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, bindparam, false, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from liwan.core.context import CompanyContext
 from liwan.core.countries import Locale
 from liwan.core.errors import NotFoundError
+from liwan.core.lists import ListDefinition, build_equality_filters, fetch_list_page
 from liwan.core.models import select_label
-from liwan.core.paging import RowPage, fetch_page
-from liwan.core.search_index import resolve_search_condition
+from liwan.core.paging import RowPage
+from liwan.core.search_index import build_array, build_matching_keys
 from liwan.core.text import convert_to_western_digits
 from liwan.ledger.models import Account, JournalEntry, JournalLine
 from liwan.ledger.schemas import JournalEntryQuery
@@ -23,6 +25,7 @@ from liwan.properties.models import Building
 ENTRY_NUMBER_PATTERN = re.compile(
     r"(?P<prefix>(?:je|#)[ -]?)?(?P<number>\d{1,9})", re.ASCII | re.IGNORECASE
 )
+HAS_NUMBER = JournalEntry.number == bindparam("number")
 
 
 @cache
@@ -72,31 +75,40 @@ def select_entry_lines(locale: Locale) -> Select[*tuple[Any, ...]]:
     )
 
 
-async def resolve_entry_search_condition(
-    context: CompanyContext, search: str
-) -> ColumnElement[bool]:
-    """Match "JE-42" as a number, "42" as a number or in the memo, and other text in the memo."""
-    match = ENTRY_NUMBER_PATTERN.fullmatch(convert_to_western_digits(search))
-    number_condition = JournalEntry.number == int(match["number"]) if match else false()
-    if match and match["prefix"]:
-        return number_condition
-    return number_condition | await resolve_search_condition(context, JournalEntry, search)
+def build_entry_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+    by_number = build_array(keys.where(HAS_NUMBER))
+    return func.array_cat(by_number, build_matching_keys(JournalEntry, keys, words))
+
+
+@cache
+def define_entry_list(locale: Locale) -> ListDefinition:
+    return ListDefinition(
+        JournalEntry,
+        select_entries(locale),
+        order_by=[JournalEntry.date, JournalEntry.sort_number, JournalEntry.id],
+        descending=True,
+        filters={
+            "date_from": JournalEntry.date >= bindparam("date_from"),
+            "date_to": JournalEntry.date <= bindparam("date_to"),
+            "posted": {True: JournalEntry.posted.expression, False: ~JournalEntry.posted},
+            **build_equality_filters(JournalEntry.source_id),
+        },
+        build_search=build_entry_search,
+    )
 
 
 async def list_entries(context: CompanyContext, query: JournalEntryQuery) -> RowPage:
-    statement = select_entries(context.locale).where(JournalEntry.company_id == context.company.id)
-    if query.date_from:
-        statement = statement.where(JournalEntry.date >= query.date_from)
-    if query.date_to:
-        statement = statement.where(JournalEntry.date <= query.date_to)
-    if query.posted is not None:
-        statement = statement.where(JournalEntry.posted if query.posted else ~JournalEntry.posted)
-    if query.source_id:
-        statement = statement.where(JournalEntry.source_id == query.source_id)
-    if query.search:
-        statement = statement.where(await resolve_entry_search_condition(context, query.search))
-    order_by = [JournalEntry.date, JournalEntry.sort_number, JournalEntry.id]
-    return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
+    """Match "JE-42" as a number, "42" as a number or in the memo, and other text in the memo."""
+    match = ENTRY_NUMBER_PATTERN.fullmatch(convert_to_western_digits(query.search or ""))
+    is_number_search = bool(match and match["prefix"])
+    return await fetch_list_page(
+        context,
+        define_entry_list(context.locale),
+        query,
+        search=None if is_number_search else query.search,
+        conditions=[HAS_NUMBER] if is_number_search else [],
+        parameters={"number": int(match["number"]) if match else 0},
+    )
 
 
 async def get_entry(context: CompanyContext, entry_id: uuid.UUID) -> dict[str, Any]:

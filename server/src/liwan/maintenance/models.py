@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Literal
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, FetchedValue, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.models import (
@@ -63,6 +63,8 @@ class ServiceRequest(Versioned, CompanyRecord):
     started_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
     search_text: Mapped[str] = build_search_column(FORMATTED_NUMBER, "description")
+    # Triggers copy it from the `search_text` of the unit, or else of the building.
+    location_text: Mapped[str] = mapped_column(Text(collation="C"), FetchedValue(), deferred=True)
 
 
 class RequestComment(CompanyRecord):

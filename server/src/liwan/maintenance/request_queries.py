@@ -1,25 +1,29 @@
 """Reads of requests and their comments."""
 
 import uuid
-from typing import Any
+from collections.abc import Sequence
+from typing import Any, get_args
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import Select, func, select
 
 from liwan.auth.models import User
 from liwan.companies.staff import select_member_name
 from liwan.core.context import CompanyContext
+from liwan.core.lists import CALLER, ListDefinition, build_equality_filters, fetch_list_page
 from liwan.core.models import select_label
 from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import fetch_record_row
-from liwan.core.search_index import find_matches
+from liwan.core.search_index import build_matching_keys, build_matching_keys_by_reference
 from liwan.maintenance.models import RequestComment, ServiceRequest
 from liwan.maintenance.schemas import RequestQuery
-from liwan.maintenance.targets import (
-    build_location_search_condition,
-    filter_by_location,
-    list_location_columns,
+from liwan.maintenance.targets import list_location_columns
+from liwan.maintenance.visibility import (
+    Scope,
+    build_comment_condition,
+    build_request_condition,
+    build_request_scope_condition,
+    get_request_scope,
 )
-from liwan.maintenance.visibility import build_comment_condition, build_request_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 
@@ -55,31 +59,49 @@ SELECT_COMMENTS = select(
 )
 
 
-async def resolve_request_search_condition(
-    context: CompanyContext, search: str
-) -> ColumnElement[bool]:
-    """Match the request's number and description, or the name of its building or unit."""
-    models = [ServiceRequest, Unit, Building]
-    requests, units, buildings = await find_matches(context, models, search)
-    return or_(
-        requests.build_condition(),
-        build_location_search_condition(ServiceRequest, units, buildings),
+def build_request_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+    """Match the request's number and description, or the name of its unit or building."""
+    by_description = build_matching_keys(ServiceRequest, keys, words)
+    by_unit = build_matching_keys_by_reference(
+        Unit,
+        keys,
+        words,
+        reference=ServiceRequest.unit_id,
+        copied_text=ServiceRequest.location_text,
     )
+    by_building = build_matching_keys_by_reference(
+        Building,
+        keys.where(ServiceRequest.unit_id.is_(None)),
+        words,
+        reference=ServiceRequest.building_id,
+        copied_text=ServiceRequest.location_text,
+    )
+    return func.array_cat(by_description, func.array_cat(by_unit, by_building))
+
+
+REQUEST_LIST = ListDefinition(
+    ServiceRequest,
+    SELECT_SUMMARIES,
+    order_by=[ServiceRequest.number],
+    descending=True,
+    filters=build_equality_filters(
+        ServiceRequest.unit_id,
+        ServiceRequest.building_id,
+        ServiceRequest.status,
+        ServiceRequest.type,
+        ServiceRequest.assignee_id,
+    ),
+    build_search=build_request_search,
+)
+CONDITION_BY_SCOPE = {
+    scope: build_request_scope_condition(scope, CALLER) for scope in get_args(Scope)
+}
 
 
 async def list_requests(context: CompanyContext, query: RequestQuery) -> RowPage:
-    statement = SELECT_SUMMARIES.where(build_request_condition(context))
-    statement = filter_by_location(statement, ServiceRequest, query)
-    if query.search:
-        statement = statement.where(await resolve_request_search_condition(context, query.search))
-    if query.status:
-        statement = statement.where(ServiceRequest.status == query.status)
-    if query.type:
-        statement = statement.where(ServiceRequest.type == query.type)
-    if query.assignee_id:
-        statement = statement.where(ServiceRequest.assignee_id == query.assignee_id)
-    return await fetch_page(
-        context.session, statement, query, order_by=[ServiceRequest.number], descending=True
+    conditions = [CONDITION_BY_SCOPE[get_request_scope(context)]]
+    return await fetch_list_page(
+        context, REQUEST_LIST, query, search=query.search, conditions=conditions
     )
 
 

@@ -3,11 +3,16 @@
 Each condition includes the company and the screen's permission, so it is all that a query needs.
 """
 
+from typing import Literal
+
 from sqlalchemy import ColumnElement, exists, false
 from sqlalchemy.orm import aliased
 
 from liwan.core.context import CompanyContext
+from liwan.core.lists import Caller, get_caller
 from liwan.maintenance.models import RequestComment, ServiceRequest, Visit
+
+Scope = Literal["company", "party", "assigned", "none"]
 
 ASSIGNED_VISIT = aliased(Visit, name="assigned_visits")
 
@@ -20,34 +25,60 @@ def is_restricted_technician(context: CompanyContext) -> bool:
     return member.is_technician and not member.is_supervisor
 
 
-def build_visit_condition(context: CompanyContext) -> ColumnElement[bool]:
-    is_in_company = Visit.company_id == context.company.id
+def get_visit_scope(context: CompanyContext) -> Scope:
     if context.is_customer:
-        return is_in_company & (Visit.party_id == context.get_member().party_id)
+        return "party"
     if not context.has_permission("visits"):
-        return false()
-    if is_restricted_technician(context):
-        return is_in_company & (Visit.technician_id == context.get_member().id)
-    return is_in_company
+        return "none"
+    return "assigned" if is_restricted_technician(context) else "company"
+
+
+def get_request_scope(context: CompanyContext) -> Scope:
+    """Without the `requests` permission, a member reads the requests of their assigned visits."""
+    if context.is_customer:
+        return "party"
+    if context.has_permission("requests"):
+        return "company"
+    return "assigned" if context.has_permission("visits") else "none"
+
+
+def build_visit_scope_condition(scope: Scope, caller: Caller) -> ColumnElement[bool]:
+    is_in_company = Visit.company_id == caller.company_id
+    match scope:
+        case "company":
+            return is_in_company
+        case "party":
+            return is_in_company & (Visit.party_id == caller.party_id)
+        case "assigned":
+            return is_in_company & (Visit.technician_id == caller.member_id)
+        case "none":
+            return false()
+
+
+def build_request_scope_condition(scope: Scope, caller: Caller) -> ColumnElement[bool]:
+    is_in_company = ServiceRequest.company_id == caller.company_id
+    match scope:
+        case "company":
+            return is_in_company
+        case "party":
+            return is_in_company & (ServiceRequest.party_id == caller.party_id)
+        case "assigned":
+            return is_in_company & exists().where(
+                ASSIGNED_VISIT.company_id == ServiceRequest.company_id,
+                ASSIGNED_VISIT.request_id == ServiceRequest.id,
+                ASSIGNED_VISIT.technician_id == caller.member_id,
+            )
+        case "none":
+            return false()
+
+
+def build_visit_condition(context: CompanyContext) -> ColumnElement[bool]:
+    return build_visit_scope_condition(get_visit_scope(context), get_caller(context))
 
 
 def build_request_condition(context: CompanyContext) -> ColumnElement[bool]:
-    """Match the requests whose text and files the member may read.
-
-    Without the `requests` permission, these are the requests of the member's assigned visits.
-    """
-    is_in_company = ServiceRequest.company_id == context.company.id
-    if context.is_customer:
-        return is_in_company & (ServiceRequest.party_id == context.get_member().party_id)
-    if context.has_permission("requests"):
-        return is_in_company
-    if not context.has_permission("visits"):
-        return false()
-    return is_in_company & exists().where(
-        ASSIGNED_VISIT.company_id == ServiceRequest.company_id,
-        ASSIGNED_VISIT.request_id == ServiceRequest.id,
-        ASSIGNED_VISIT.technician_id == context.get_member().id,
-    )
+    """Match the requests whose text and files the member may read."""
+    return build_request_scope_condition(get_request_scope(context), get_caller(context))
 
 
 def build_comment_condition(context: CompanyContext) -> ColumnElement[bool]:

@@ -1,21 +1,12 @@
 import uuid
-from functools import lru_cache
-from typing import Any
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import select, update
 
 from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
-from liwan.core.models import COMPANY_ID
-from liwan.core.paging import PageQuery, RowPage, apply_page, build_page, fetch_rows
+from liwan.core.lists import ListDefinition, build_equality_filters, fetch_list_page
+from liwan.core.paging import RowPage
 from liwan.core.records import delete_record, get_record, insert_record, update_record
-from liwan.core.search_index import (
-    bind_words,
-    build_id_condition,
-    build_matching_keys,
-    list_word_parameters,
-)
-from liwan.core.text import split_search_words
 from liwan.parties.models import Party
 from liwan.parties.schemas import PartyInput, PartyQuery, PartyUpdate
 
@@ -29,30 +20,16 @@ SELECT_PARTIES = select(
     Party.version,
     Party.sort_key,
 )
-LIST_ORDER = [Party.sort_key, Party.id]
-
-
-@lru_cache
-def select_party_page(
-    kind: str | None, word_count: int, limit: int, cursor: str | None
-) -> Select[*tuple[Any, ...]]:
-    """Build a page's statement. Pickers search while the user types, so it is cached."""
-    page = PageQuery(limit=limit, cursor=cursor)
-    statement = SELECT_PARTIES.where(Party.company_id == COMPANY_ID)
-    if kind:
-        statement = statement.where(Party.kind == kind)
-    if word_count:
-        ids = apply_page(statement.with_only_columns(Party.id), page, LIST_ORDER, descending=False)
-        matching_ids = build_matching_keys(Party, ids, list_word_parameters(word_count))
-        statement = statement.where(build_id_condition(Party.id, select(matching_ids)))
-    return apply_page(statement, page, LIST_ORDER, descending=False)
+PARTY_LIST = ListDefinition(
+    Party,
+    SELECT_PARTIES,
+    order_by=[Party.sort_key, Party.id],
+    filters=build_equality_filters(Party.kind),
+)
 
 
 async def list_parties(context: CompanyContext, query: PartyQuery) -> RowPage:
-    words = split_search_words(query.search)
-    statement = select_party_page(query.kind, len(words), query.limit, query.cursor)
-    parameters = {"company_id": context.company.id, **bind_words(words)}
-    return build_page(await fetch_rows(context.session, statement, parameters), query, LIST_ORDER)
+    return await fetch_list_page(context, PARTY_LIST, query, search=query.search)
 
 
 async def get_party(context: CompanyContext, party_id: uuid.UUID) -> Party:

@@ -3,7 +3,7 @@ import uuid
 from decimal import Decimal
 from typing import Literal
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, text
+from sqlalchemy import CheckConstraint, FetchedValue, ForeignKey, Index, Numeric, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liwan.core.models import (
@@ -63,9 +63,9 @@ class Receipt(Versioned, CompanyRecord):
         build_choice_check("payment_method", PaymentMethod),
         build_choice_check("purpose", ReceiptPurpose),
         CheckConstraint("amount > 0", name="amount"),
-        Index(None, "company_id", "number", unique=True),
+        Index(None, "company_id", "number", unique=True, postgresql_include=["search_text"]),
         Index(None, "company_id", "contract_id", "number"),
-        Index(None, "company_id", "date", "number"),
+        Index(None, "company_id", "date", "number", postgresql_include=["search_text"]),
         build_reference_index("bank_account_id"),
         build_reference_index("account_id"),
         Index(
@@ -93,6 +93,8 @@ class Receipt(Versioned, CompanyRecord):
     notes: Mapped[str | None]
     voided_at: Mapped[datetime.datetime | None]
     void_reason: Mapped[str | None]
+    # Triggers copy it from the contract.
+    search_text: Mapped[str] = mapped_column(Text(collation="C"), FetchedValue(), deferred=True)
 
 
 class SettlementItem(CompanyRecord):

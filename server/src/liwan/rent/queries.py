@@ -1,20 +1,31 @@
 """Reads of charges and receipts. A customer reads only those of their own current leases."""
 
 import uuid
+from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.counters import parse_record_number
 from liwan.core.errors import NotFoundError
-from liwan.core.models import join_on, select_label
-from liwan.core.paging import RowPage, build_page_condition, fetch_page, fetch_rows
+from liwan.core.lists import (
+    CALLER,
+    TODAY,
+    Condition,
+    ListDefinition,
+    bind_context,
+    build_equality_filters,
+    fetch_list_page,
+)
+from liwan.core.models import COMPANY_ID, join_on, select_label
+from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
-from liwan.core.search_index import find_matches
+from liwan.core.search_index import build_matching_keys_by_reference
 from liwan.core.text import build_unindexed_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
@@ -72,19 +83,36 @@ SELECT_RECEIPT_DETAIL = SELECT_RECEIPTS.join(
     select_label(Unit.code, Contract.unit_id).label("unit_code"),
     select_label(Building.name, Contract.building_id).label("building_name"),
 )
+SELECT_CUSTOMER_LEASE_IDS = (
+    select(Contract.id)
+    .filter_by(company_id=COMPANY_ID, tenant_party_id=CALLER.party_id, status="active")
+    .where(Contract.start_date <= TODAY, Contract.end_date >= TODAY)
+    .correlate(None)
+)
+IS_CUSTOMER_RECEIPT = Receipt.contract_id.in_(SELECT_CUSTOMER_LEASE_IDS)
+HAS_RECEIPT_NUMBER = Receipt.number == bindparam("number")
 
 
-def select_customer_lease_ids(context: CompanyContext) -> Select[uuid.UUID]:
-    return (
-        select(Contract.id)
-        .filter_by(
-            company_id=context.company.id,
-            tenant_party_id=context.get_member().party_id,
-            status="active",
-        )
-        .where(Contract.start_date <= context.today, Contract.end_date >= context.today)
-        .correlate(None)
+def build_receipt_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+    return build_matching_keys_by_reference(
+        Contract, keys, words, reference=Receipt.contract_id, copied_text=Receipt.search_text
     )
+
+
+RECEIPTS_BY_NUMBER = ListDefinition(
+    Receipt,
+    SELECT_RECEIPTS,
+    order_by=[Receipt.number],
+    descending=True,
+    filters={
+        **build_equality_filters(Receipt.contract_id, Receipt.cheque_id),
+        "state": {"collected": IS_COLLECTED_RENT},
+        "date_from": Receipt.date >= bindparam("date_from"),
+        "date_to": Receipt.date <= bindparam("date_to"),
+    },
+    build_search=build_receipt_search,
+)
+RECEIPTS_BY_DATE = replace(RECEIPTS_BY_NUMBER, order_by=[Receipt.date, Receipt.number])
 
 
 def restrict_to_caller(
@@ -92,14 +120,15 @@ def restrict_to_caller(
 ) -> Select[*tuple[Any, ...]]:
     statement = statement.where(model.company_id == context.company.id)
     if context.is_customer:
-        return statement.where(model.contract_id.in_(select_customer_lease_ids(context)))
+        statement = statement.where(model.contract_id.in_(SELECT_CUSTOMER_LEASE_IDS))
+        return statement.params(bind_context(context))
     return statement
 
 
 async def check_customer_lease(context: CompanyContext, contract_id: uuid.UUID | None) -> None:
     if context.is_customer and contract_id is not None:
-        statement = select_customer_lease_ids(context).where(Contract.id == contract_id)
-        if await context.session.scalar(statement) is None:
+        statement = SELECT_CUSTOMER_LEASE_IDS.where(Contract.id == contract_id)
+        if await context.session.scalar(statement, bind_context(context)) is None:
             raise NotFoundError("contract", contract_id)
 
 
@@ -152,38 +181,21 @@ async def get_charge(context: CompanyContext, charge_id: uuid.UUID) -> dict[str,
     return charge
 
 
-async def resolve_receipt_search_condition(
-    context: CompanyContext, search: str
-) -> ColumnElement[bool]:
-    """Match a receipt's number, or else a party or the number of its contract."""
-    if (number := parse_record_number("receipt", search)) is not None:
-        return Receipt.number == number
-    [contracts] = await find_matches(context, [Contract], search)
-    return contracts.build_condition(Receipt.contract_id)
-
-
 async def list_receipts(context: CompanyContext, query: ReceiptQuery) -> RowPage:
+    """Match `query.search` as a receipt's number, or else as a party or number of its contract."""
     await check_customer_lease(context, query.contract_id)
-    statement = restrict_to_caller(context, SELECT_RECEIPTS, Receipt)
-    if query.contract_id:
-        statement = statement.where(Receipt.contract_id == query.contract_id)
-    if query.cheque_id:
-        statement = statement.where(Receipt.cheque_id == query.cheque_id)
-    if query.state == "collected":
-        statement = statement.where(IS_COLLECTED_RENT)
-    if query.date_from:
-        statement = statement.where(Receipt.date >= query.date_from)
-    if query.date_to:
-        statement = statement.where(Receipt.date <= query.date_to)
-    has_period = query.date_from or query.date_to
-    order_by = [Receipt.date, Receipt.number] if has_period else [Receipt.number]
-    if query.search:
-        statement = statement.where(await resolve_receipt_search_condition(context, query.search))
-        is_on_page = build_page_condition(
-            statement, query, Receipt.number, order_by=order_by, descending=True
-        )
-        statement = SELECT_RECEIPTS.where(Receipt.company_id == context.company.id, is_on_page)
-    return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
+    conditions: list[Condition] = [IS_CUSTOMER_RECEIPT] if context.is_customer else []
+    number = parse_record_number("receipt", query.search or "")
+    if number is not None:
+        conditions.append(HAS_RECEIPT_NUMBER)
+    return await fetch_list_page(
+        context,
+        RECEIPTS_BY_DATE if query.date_from or query.date_to else RECEIPTS_BY_NUMBER,
+        query,
+        search=query.search if number is None else None,
+        conditions=conditions,
+        parameters={"number": number},
+    )
 
 
 async def get_receipt(context: CompanyContext, receipt_id: uuid.UUID) -> dict[str, Any]:

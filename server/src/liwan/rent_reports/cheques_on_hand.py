@@ -3,7 +3,7 @@
 from itertools import groupby
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import func
 
 from liwan.cheques import labels as cheque_labels
 from liwan.cheques import queries
@@ -36,8 +36,8 @@ async def list_cheques_on_hand(context: CompanyContext, query: ChequesOnHandQuer
 
 
 async def count_rows(context: CompanyContext, query: ChequesOnHandQuery) -> int:
-    conditions = await queries.list_filter_conditions(context, build_cheque_query(query))
-    return await context.session.scalar(select(func.count(Cheque.id)).where(*conditions)) or 0
+    cheques = await queries.select_cheques(context, build_cheque_query(query))
+    return await context.session.scalar(cheques.with_only_columns(func.count(Cheque.id))) or 0
 
 
 def build_cheque_row(locale: Locale, cheque: dict[str, Any]) -> Row:
