@@ -40,6 +40,20 @@ def test_pages_run_from_the_largest_amount(owner, lease):
     ]
 
 
+@pytest.mark.parametrize("params", [{}, {"dateTo": "2027-03-15"}])
+def test_pages_of_one_row_give_the_rows_of_one_page(owner, lease, params):
+    for amount in ("12000", "12000", "1200"):
+        create_lease(owner, amount=amount, startDate="2027-01-01", endDate="2027-12-31")
+    expected_rows = owner.read("/reports/ageing", **params)["items"]
+
+    pages = [owner.read("/reports/ageing", limit=1, **params)]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(owner.read("/reports/ageing", limit=1, cursor=cursor, **params))
+
+    assert len(pages) == 4
+    assert [row for page in pages for row in page["items"]] == expected_rows
+
+
 def test_totals_cover_only_the_chosen_building(owner, lease):
     create_lease(owner, amount="12000", startDate="2027-01-01", endDate="2027-12-31")
 
