@@ -14,6 +14,7 @@ def cheque_owner(server):
         create_cheque(owner, status, direction=direction, amount=str(2**index))
     create_cheque(owner, amount="0.1", purpose="guarantee")
     create_cheque(owner, amount="0.2", dueDate=get_relative_date(-40), bank="NBK")
+    create_cheque(owner, amount="0.05", bank="بنك الخليج")
     create_cheque(owner, amount="0.4", dueDate=get_relative_date(40))
     return owner
 
@@ -32,6 +33,10 @@ def cheque_owner(server):
         {"state": "needs_action"},
         {"dueTo": get_relative_date(-1)},
         {"state": "open", "bank": "NBK"},
+        {"state": "open", "bank": "Gulf Bank"},
+        {"state": "to_deposit", "bank": "Gulf Bank"},
+        {"bank": "Gulf Bank", "direction": "out", "status": "cleared"},
+        {"bank": "بنك الخليج"},
     ],
 )
 def test_totals_equal_the_sums_of_the_list(cheque_owner, params):

@@ -54,6 +54,14 @@ def test_edited_cheque_moves_to_its_new_key(server, owner):
     assert_summaries_match_rows(server.database, owner.company_id)
 
 
+def test_cheque_moves_to_the_totals_of_its_new_bank(server, owner):
+    cheque = create_cheque(owner)
+
+    owner.patch(f"/cheques/{cheque['id']}", {"bank": "NBK"}).raise_for_status()
+
+    assert_summaries_match_rows(server.database, owner.company_id)
+
+
 @pytest.mark.parametrize(
     ("path", "create_record"),
     [

@@ -12,6 +12,7 @@ from tests.support.factories import create_party
 UNAUDITED_TABLES = {
     "account_totals",
     "audit_events",
+    "cheque_bank_totals",
     "cheque_totals",
     "counters",
     "daily_task_runs",

@@ -11,6 +11,10 @@ COLUMN_NAMES_BY_TABLE = {
     "unit_totals": ((), ("unit_count",)),
     "lease_totals": (("last_date", "start_date", "is_active"), ("lease_count", "monthly_rent")),
     "cheque_totals": (("direction", "status", "due_date", "purpose"), ("cheque_count", "amount")),
+    "cheque_bank_totals": (
+        ("bank", "direction", "status", "due_date", "purpose"),
+        ("cheque_count", "amount"),
+    ),
 }
 
 
@@ -60,10 +64,12 @@ def recompute_summaries(database, company_id):
         fetch_company_rows(database, name, company_id) for name in ("units", "contracts", "cheques")
     )
     leases = [row for row in contracts if row["unit_id"] and row["status"] != "draft"]
+    cheque_addends = [cheque | {"cheque_count": 1} for cheque in cheques]
     return sum_by_key(
         {
             "unit_totals": [{"unit_count": len(units)}],
             "lease_totals": map(build_lease_addend, leases),
-            "cheque_totals": [cheque | {"cheque_count": 1} for cheque in cheques],
+            "cheque_totals": cheque_addends,
+            "cheque_bank_totals": cheque_addends,
         }
     )

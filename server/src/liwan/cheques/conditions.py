@@ -15,13 +15,13 @@ from sqlalchemy import (
     select,
 )
 
-from liwan.cheques.models import IS_OPEN, IS_UNRESOLVED_BOUNCE, Cheque, ChequeTotal
+from liwan.cheques.models import IS_OPEN, IS_UNRESOLVED_BOUNCE, Cheque, ChequeSummaryRow
 from liwan.contracts.models import Contract
 from liwan.core.models import select_label
 from liwan.rent.models import Receipt, UnpaidItem
 
 DateValue = date | BindParameter[date]
-ChequeSource = type[Cheque] | type[ChequeTotal]
+ChequeSource = type[Cheque] | type[ChequeSummaryRow]
 
 DUE_SOON_DAY_COUNT = 7
 

@@ -124,8 +124,8 @@ class Cheque(Versioned, CompanyRecord):
     search_text: Mapped[str] = mapped_column(Text(collation="C"), FetchedValue(), deferred=True)
 
 
-class ChequeTotal(SummaryRow):
-    __tablename__ = "cheque_totals"
+class ChequeSummaryRow(SummaryRow):
+    __abstract__ = True
 
     direction: Mapped[ChequeDirection] = mapped_column(primary_key=True)
     status: Mapped[ChequeStatus] = mapped_column(primary_key=True)
@@ -133,6 +133,18 @@ class ChequeTotal(SummaryRow):
     purpose: Mapped[ChequePurpose] = mapped_column(primary_key=True)
     cheque_count: Mapped[int]
     amount: Mapped[Decimal] = mapped_column(Numeric(24, 3))
+
+
+class ChequeTotal(ChequeSummaryRow):
+    __tablename__ = "cheque_totals"
+
+
+class ChequeBankTotal(ChequeSummaryRow):
+    """A table of its own, so that the totals of all banks need not read a row for each bank."""
+
+    __tablename__ = "cheque_bank_totals"
+
+    bank: Mapped[str] = mapped_column(primary_key=True)
 
 
 class DepositBatch(CompanyRecord):

@@ -12,7 +12,7 @@ from liwan.bank_accounts.banks import find_bank, list_bank_aliases
 from liwan.bank_accounts.models import BankAccount
 from liwan.bank_accounts.service import select_account_labels
 from liwan.cheques import conditions
-from liwan.cheques.models import Cheque, DepositBatch
+from liwan.cheques.models import Cheque, ChequeBankTotal, DepositBatch
 from liwan.cheques.schemas import ChequeFilter, ChequeQuery, DuplicateQuery
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
@@ -116,6 +116,10 @@ def build_key_filters(source: conditions.ChequeSource) -> Filters:
     }
 
 
+def build_bank_filter(source: type[Cheque] | type[ChequeBankTotal]) -> Filters:
+    return {"bank": source.bank.in_(bindparam("bank_aliases", expanding=True))}
+
+
 ASCENDING_LIST = ListDefinition(
     Cheque,
     SELECT_SUMMARIES,
@@ -128,7 +132,7 @@ ASCENDING_LIST = ListDefinition(
             "open": conditions.IS_OUTSTANDING,
             "needs_action": conditions.NEEDS_ACTION,
         },
-        "bank": Cheque.bank.in_(bindparam("bank_aliases", expanding=True)),
+        **build_bank_filter(Cheque),
     },
 )
 DESCENDING_LIST = replace(ASCENDING_LIST, descending=True)

@@ -3,11 +3,12 @@
 from itertools import groupby
 from typing import Any
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, func, literal_column, select
+from sqlalchemy import CompoundSelect, Select, func, literal_column, select
 
 from liwan.cheques.conditions import NEEDS_ACTION
-from liwan.cheques.models import Cheque, ChequeTotal
+from liwan.cheques.models import Cheque, ChequeBankTotal, ChequeSummaryRow, ChequeTotal
 from liwan.cheques.queries import (
+    build_bank_filter,
     build_filter_parameters,
     build_key_filters,
     get_due_group,
@@ -15,25 +16,25 @@ from liwan.cheques.queries import (
 )
 from liwan.cheques.schemas import ChequeFilter
 from liwan.core.context import CompanyContext
-from liwan.core.lists import bind_context, list_active_filters
+from liwan.core.lists import Filters, bind_context, list_active_filters
 from liwan.core.models import COMPANY_ID
 from liwan.core.money import ZERO
 from liwan.core.paging import fetch_rows
 
 Addends = Select[*tuple[Any, ...]] | CompoundSelect[*tuple[Any, ...]]
 
-# The fields of `ChequeFilter` that `ChequeTotal` can answer.
-KEY_FILTER_NAMES = {"direction", "status", "state", "due_from", "due_to"}
-STORED_FILTERS = build_key_filters(ChequeTotal)
-CHEQUE_FILTERS = build_key_filters(Cheque)
+# The fields of `ChequeFilter` that the stored totals can answer.
+KEY_FILTER_NAMES = {"bank", "direction", "status", "state", "due_from", "due_to"}
+FILTERS_BY_TABLE: dict[type[ChequeSummaryRow], Filters] = {
+    ChequeTotal: build_key_filters(ChequeTotal),
+    ChequeBankTotal: {**build_key_filters(ChequeBankTotal), **build_bank_filter(ChequeBankTotal)},
+}
+CHEQUE_FILTERS = {**build_key_filters(Cheque), **build_bank_filter(Cheque)}
 
-SELECT_STORED_ADDENDS = select(ChequeTotal.due_date, ChequeTotal.cheque_count, ChequeTotal.amount)
 SELECT_CHEQUE_ADDENDS: Select[*tuple[Any, ...]] = select(
     Cheque.due_date, literal_column("1").label("cheque_count"), Cheque.amount
 )
-IS_UNPAID: ColumnElement[bool] = ChequeTotal.status.in_(
-    [literal_column("'pending'"), literal_column("'deposited'")]
-)
+UNPAID_STATUSES: list[Any] = [literal_column("'pending'"), literal_column("'deposited'")]
 
 
 async def select_addends(context: CompanyContext, query: ChequeFilter) -> Addends:
@@ -43,15 +44,16 @@ async def select_addends(context: CompanyContext, query: ChequeFilter) -> Addend
         cheques = await select_cheques(context, query)
         return cheques.with_only_columns(*SELECT_CHEQUE_ADDENDS.selected_columns)
     parameters = {**vars(query), **bind_context(context), **build_filter_parameters(context, query)}
-    stored = SELECT_STORED_ADDENDS.where(
-        ChequeTotal.company_id == COMPANY_ID, *list_active_filters(STORED_FILTERS, query)
+    table = ChequeTotal if query.bank is None else ChequeBankTotal
+    stored = select(table.due_date, table.cheque_count, table.amount).where(
+        table.company_id == COMPANY_ID, *list_active_filters(FILTERS_BY_TABLE[table], query)
     )
     if query.state != "open":
         return stored.params(parameters)
     bounces = SELECT_CHEQUE_ADDENDS.where(
         Cheque.company_id == COMPANY_ID, *list_active_filters(CHEQUE_FILTERS, query), NEEDS_ACTION
     )
-    return stored.where(IS_UNPAID).union_all(bounces).params(parameters)
+    return stored.where(table.status.in_(UNPAID_STATUSES)).union_all(bounces).params(parameters)
 
 
 def sum_totals(totals: list[dict[str, Any]]) -> dict[str, Any]:
