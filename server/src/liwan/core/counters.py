@@ -41,7 +41,6 @@ async def allocate_numbers(context: CompanyContext, name: str, count: int = 1) -
     The counter's row stays locked until the transaction ends, so a rollback leaves no gap.
     """
     parameters = {"company_id": context.company.id, "name": name, "count": count}
-    await context.session.flush()
     result = await context.session.execute(INCREMENT_COUNTER, parameters)
     last_number = result.scalar_one()
     return range(last_number - count + 1, last_number + 1)

@@ -12,11 +12,10 @@ from sqlalchemy import bindparam, select, text
 from sqlalchemy.dialects.postgresql import JSONB
 
 from liwan.core.context import CompanyContext
-from liwan.core.counters import allocate_numbers
 from liwan.core.money import ZERO
 from liwan.ledger.chart import BANK, CASH, INPUT_VAT, OPENING_BALANCES, OUTPUT_VAT, SystemCode
 from liwan.ledger.models import RESULT_ACCOUNT_TYPES, Account, LedgerSettings
-from liwan.ledger.periods import ENTRY_COUNTER_NAME, PERIOD_COLUMNS, LedgerPeriods, lock_ledger
+from liwan.ledger.periods import PERIOD_COLUMNS, LedgerPeriods, lock_ledger
 from liwan.ledger.reversals import build_reversals
 from liwan.ledger.writer import NewEntry, NewLine, insert_entries
 
@@ -159,12 +158,9 @@ async def write_automatic_entries(
             new_entries.append(build_entry(entry, lines, source_hash, revision))
 
     postings = await build_reversals(context, list(obsolete_ids.values())) + new_entries
-    if postings:
-        numbers = await allocate_numbers(context, ENTRY_COUNTER_NAME, len(postings))
-        for posting, number in zip(postings, numbers, strict=True):
-            posting.number = number
-            posting.date = ledger.periods.get_open_date(posting.date)
-        await insert_entries(context, postings)
+    for posting in postings:
+        posting.date = ledger.periods.get_open_date(posting.date)
+    await insert_entries(context, postings, is_posted=True)
     return len(postings)
 
 

@@ -41,11 +41,11 @@ async def create_entry(context: CompanyContext, body: JournalEntryInput) -> uuid
     entry = NewEntry(date=body.date, memo=body.memo, lines=convert_lines(body.lines))
     if body.posted:
         context.check_permission("accounting", "edit")
-        entry.number = await allocate_entry_number(context)
+        await lock_ledger(context)
         await check_postable(context, entry.date, entry.lines)
     else:
         await check_lines(context, entry.lines)
-    await insert_entries(context, [entry])
+    await insert_entries(context, [entry], is_posted=body.posted)
     return entry.id
 
 
@@ -72,7 +72,7 @@ async def post_draft(context: CompanyContext, entry_id: uuid.UUID, version: int 
     entry = await lock_draft(context, entry_id)
     check_version(entry, version)
     await check_postable(context, entry.date, await load_lines(context, entry.id))
-    number = await allocate_entry_number(context)
+    [number] = await allocate_numbers(context, ENTRY_COUNTER_NAME)
     parameters = {"company_id": context.company.id, "entry_id": entry.id, "number": number}
     await context.session.execute(POST_DRAFT, parameters)
 
@@ -81,7 +81,7 @@ async def reverse_entry(
     context: CompanyContext, entry_id: uuid.UUID, reversal_date: date | None
 ) -> uuid.UUID:
     """Post the reversal, by default today, and return its id."""
-    number = await allocate_entry_number(context)
+    await lock_ledger(context)
     entry = await get_record(context, JournalEntry, entry_id)
     if not entry.posted:
         raise InvalidTransitionError("journal_entry", "draft", "reverse")
@@ -98,15 +98,8 @@ async def reverse_entry(
     await check_period_open(context, reversal_date)
     [reversal] = await build_reversals(context, [entry.id])
     reversal.date = reversal_date
-    reversal.number = number
-    await insert_entries(context, [reversal])
+    await insert_entries(context, [reversal], is_posted=True)
     return reversal.id
-
-
-async def allocate_entry_number(context: CompanyContext) -> int:
-    """Take the ledger's lock and the next number. A later error rolls the number back."""
-    [number] = await allocate_numbers(context, ENTRY_COUNTER_NAME)
-    return number
 
 
 async def lock_draft(context: CompanyContext, entry_id: uuid.UUID) -> JournalEntry:

@@ -28,7 +28,7 @@ SELECT_ORIGINAL_LINES = text("""
 async def build_reversals(
     context: CompanyContext, entry_ids: Sequence[uuid.UUID]
 ) -> list[NewEntry]:
-    """Return one unnumbered reversal for each posted entry, dated like the original."""
+    """Return one reversal for each posted entry, dated like the original."""
     if not entry_ids:
         return []
     parameters = {"company_id": context.company.id, "entry_ids": list(entry_ids)}

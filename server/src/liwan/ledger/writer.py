@@ -12,22 +12,30 @@ from sqlalchemy import text
 from liwan.core.bulk import discard_plans_before_bulk_write
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
+from liwan.ledger.periods import ENTRY_COUNTER_NAME
 
 ENTRIES_PER_STATEMENT = 2000
 
 INSERT_ENTRIES = text("""
-    WITH entry AS (
-        SELECT * FROM jsonb_to_recordset(CAST(:entries AS jsonb)) AS entry (
-            id uuid, number int, date date, memo text, memo_ar text, amount numeric,
-            reversed_entry_id uuid, source_type text, source_id uuid, source_key text,
-            source_revision int, source_hash text, group_id uuid, lines jsonb
-        )
+    WITH counter AS (
+        UPDATE counters SET last_number = last_number + :entry_count
+        WHERE company_id = :company_id AND name = :counter_name AND :is_posted
+        RETURNING last_number - :entry_count AS previous_number
+    ), entry AS (
+        SELECT *, (SELECT previous_number FROM counter) + ordinality AS number
+        FROM ROWS FROM (
+            jsonb_to_recordset(CAST(:entries AS jsonb)) AS (
+                id uuid, date date, memo text, memo_ar text, amount numeric,
+                reversed_entry_id uuid, source_type text, source_id uuid, source_key text,
+                source_revision int, source_hash text, group_id uuid, lines jsonb
+            )
+        ) WITH ORDINALITY
     ), inserted_entries AS (
         INSERT INTO journal_entries (
             company_id, id, number, posted, date, memo, memo_ar, amount, reversed_entry_id,
             source_type, source_id, source_key, source_revision, source_hash, group_id
         )
-        SELECT :company_id, id, number, number IS NOT NULL, date, memo, memo_ar, amount,
+        SELECT :company_id, id, number, :is_posted, date, memo, memo_ar, amount,
             reversed_entry_id, source_type, source_id, source_key, source_revision, source_hash,
             group_id
         FROM entry
@@ -36,7 +44,7 @@ INSERT_ENTRIES = text("""
         company_id, entry_id, entry_number, entry_date, line_index, account_id, debit, credit,
         building_id, party_id, subledger_id
     )
-    SELECT :company_id, entry.id, entry.number, CASE WHEN entry.number > 0 THEN entry.date END,
+    SELECT :company_id, entry.id, entry.number, CASE WHEN :is_posted THEN entry.date END,
         line.ordinality - 1, account_id, debit, credit, building_id, party_id, subledger_id
     FROM entry, ROWS FROM (
         jsonb_to_recordset(entry.lines) AS (
@@ -59,13 +67,10 @@ class NewLine:
 
 @dataclass(slots=True)
 class NewEntry:
-    """An entry with a `number` is written as posted, and one without as a draft."""
-
     date: datetime.date
     memo: str
     lines: list[NewLine]
     memo_ar: str | None = None
-    number: int | None = None
     reversed_entry_id: uuid.UUID | None = None
     source_type: str | None = None
     source_id: uuid.UUID | None = None
@@ -80,10 +85,18 @@ class NewEntry:
         self.amount = sum((line.debit for line in self.lines), ZERO)
 
 
-async def insert_entries(context: CompanyContext, entries: Sequence[NewEntry]) -> None:
-    await context.session.flush()
+async def insert_entries(
+    context: CompanyContext, entries: Sequence[NewEntry], *, is_posted: bool
+) -> None:
+    """With `is_posted`, number `entries` in order; the caller must hold the ledger's lock."""
     for start_index in range(0, len(entries), ENTRIES_PER_STATEMENT):
         batch = entries[start_index : start_index + ENTRIES_PER_STATEMENT]
         await discard_plans_before_bulk_write(context, len(batch))
-        parameters = {"company_id": context.company.id, "entries": to_json(batch).decode()}
+        parameters = {
+            "company_id": context.company.id,
+            "counter_name": ENTRY_COUNTER_NAME,
+            "is_posted": is_posted,
+            "entry_count": len(batch),
+            "entries": to_json(batch).decode(),
+        }
         await context.session.execute(INSERT_ENTRIES, parameters)
