@@ -75,9 +75,9 @@ def find_next_entry_date(history: LeaseHistory, today: date) -> date | None:
     return min((entry_date for entry_date in dates if entry_date > today), default=None)
 
 
-def list_lease_earning_dates(lease: Contract) -> list[date]:
+def list_lease_earning_dates(lease: Contract) -> tuple[date, ...]:
     if lease.status == "draft" or not lease.is_lease:
-        return []
+        return ()
     return list_earning_dates(lease.start_date, lease.last_charged_date)
 
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
 from fractions import Fraction
+from functools import lru_cache
 from itertools import count, takewhile
 
 from dateutil.relativedelta import relativedelta
@@ -12,6 +13,8 @@ from liwan.core.money import ZERO, round_amount
 
 ONE_DAY = timedelta(days=1)
 DAYS_PER_MONTH = 30
+# Each change to a lease derives all of its entries again, and many leases share their dates.
+MAX_CACHED_TERM_COUNT = 4096
 
 
 @dataclass(frozen=True, slots=True)
@@ -24,6 +27,7 @@ def add_months(start_date: date, month_count: int) -> date:
     return start_date + relativedelta(months=month_count)
 
 
+@lru_cache(MAX_CACHED_TERM_COUNT)
 def count_months(start_date: date, last_date: date) -> Fraction:
     """Count the months from `start_date` through `last_date`; part of one by 30E/360."""
     next_date = last_date + ONE_DAY
@@ -80,9 +84,10 @@ def calculate_earned_rent(
     return multiply_amount(amount, elapsed_months / count_months(start_date, end_date))
 
 
-def list_earning_dates(start_date: date, last_date: date) -> list[date]:
+@lru_cache(MAX_CACHED_TERM_COUNT)
+def list_earning_dates(start_date: date, last_date: date) -> tuple[date, ...]:
     """List the month ends from `start_date` to before `last_date`, then `last_date`."""
     if last_date < start_date:
-        return []
+        return ()
     month_ends = (start_date + relativedelta(months=index, day=31) for index in count())
-    return [*takewhile(lambda month_end: month_end < last_date, month_ends), last_date]
+    return (*takewhile(lambda month_end: month_end < last_date, month_ends), last_date)
