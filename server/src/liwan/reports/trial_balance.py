@@ -30,7 +30,7 @@ async def compute_trial_balance(context: CompanyContext, query: PeriodQuery) -> 
     )
     # An income or expense account with an earlier year's balance shows that it opens at zero.
     rows = [
-        TrialBalanceRow.model_validate(activity)
+        TrialBalanceRow.model_validate(activity, by_alias=False, by_name=True)
         for activity in activities
         if activity.opening_balance or activity.line_count or activity.earlier_years_balance
     ]
