@@ -41,9 +41,13 @@ async def run_daily_tasks(runtime: Runtime, company_id: uuid.UUID | None = None)
                 logger.exception("daily_task_failed", company_id=str(company.id), task=task.name)
 
 
+def build_daily_lock_key(company_id: uuid.UUID, task_name: str) -> str:
+    return f"daily:{company_id}:{task_name}"
+
+
 async def run_daily_task(runtime: Runtime, company_id: uuid.UUID, task: DailyTask) -> None:
     async with open_system_context(runtime, company_id) as context:
-        if not await try_acquire_lock(context.session, f"daily:{company_id}:{task.name}"):
+        if not await try_acquire_lock(context.session, build_daily_lock_key(company_id, task.name)):
             return
         claimed_date = await context.session.scalar(
             insert(DailyTaskRun)

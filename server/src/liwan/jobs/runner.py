@@ -13,8 +13,10 @@ from liwan.core.error_handlers import convert_exception
 from liwan.core.errors import ApiError
 from liwan.core.locks import try_acquire_lock
 from liwan.core.runtime import Runtime
+from liwan.core.task_registry import list_tasks
+from liwan.jobs.daily import build_daily_lock_key
 from liwan.jobs.models import Job
-from liwan.jobs.service import get_job_file_path, get_job_handler
+from liwan.jobs.service import JobHandler, get_job_file_path, get_job_handler
 
 logger = structlog.get_logger()
 
@@ -30,8 +32,15 @@ async def run_pending_jobs(runtime: Runtime) -> None:
     for job in jobs:
         # The lock marks the job as running. PostgreSQL releases it if this process dies.
         async with runtime.begin_transaction() as lock_session:
-            if await try_acquire_lock(lock_session, f"job:{job.id}"):
+            if await try_acquire_lock(lock_session, build_lock_key(job)):
                 await attempt_job(runtime, job)
+
+
+def build_lock_key(job: Job) -> str:
+    for handler in list_tasks(JobHandler):
+        if handler.kind == job.kind and handler.daily_task:
+            return build_daily_lock_key(job.company_id, handler.daily_task.name)
+    return f"job:{job.id}"
 
 
 async def attempt_job(runtime: Runtime, job: Job) -> None:

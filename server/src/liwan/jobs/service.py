@@ -12,7 +12,7 @@ from liwan.core.permissions import Screen
 from liwan.core.records import get_record, insert_record
 from liwan.core.runtime import notify_worker_after_commit
 from liwan.core.settings import Settings
-from liwan.core.task_registry import list_tasks
+from liwan.core.task_registry import DailyTask, list_tasks
 from liwan.jobs.models import Job
 from liwan.jobs.schemas import AcceptedJob
 
@@ -41,11 +41,14 @@ class JobHandler:
 
     The handler's writes commit together with the job's result, so a repeated run doubles nothing.
     `screens` are those that the requester must still be able to view to read the output.
+    `daily_task` does the same work, so a company runs only it or one such job at a time. The
+    others stay pending, and occupy no worker.
     """
 
     kind: str
     run: Callable[[CompanyContext, dict[str, Any], ProgressReporter], Awaitable[JobOutput]]
     screens: tuple[Screen, ...] = ()
+    daily_task: DailyTask | None = None
 
 
 def get_job_handler(kind: str) -> JobHandler:

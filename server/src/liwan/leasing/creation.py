@@ -47,7 +47,7 @@ async def create_leases(
 
 
 async def enqueue_backfill(context: CompanyContext) -> None:
-    """Queue one job per transaction. It posts every batch, and more would occupy every worker."""
+    """Queue one job per transaction, because that job posts the leases of every call."""
     if BACKFILL_JOB_KEY not in context.session.info:
         context.session.info[BACKFILL_JOB_KEY] = await enqueue_job(context, BACKFILL_JOB.kind, {})
 

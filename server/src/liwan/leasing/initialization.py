@@ -14,6 +14,7 @@ from liwan.ledger.chart import initialize_ledger
 from liwan.rent.backfill import list_due_lease_ids, post_due_entries
 from liwan.rent.leases import lock_contracts, synchronize_leases
 from liwan.rent.models import Charge, Receipt
+from liwan.rent.tasks import POSTING_TASK
 
 # Up to this many charges, receipts and cheques, the backfill runs within the request.
 MAX_DIRECT_RECORD_COUNT = 1000
@@ -49,4 +50,6 @@ async def run_backfill(
     return JobOutput()
 
 
-BACKFILL_JOB = JobHandler("ledger_backfill", run_backfill, screens=("accounting",))
+BACKFILL_JOB = JobHandler(
+    "ledger_backfill", run_backfill, screens=("accounting",), daily_task=POSTING_TASK
+)
