@@ -2,17 +2,17 @@
 
 import datetime
 import uuid
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
+from pydantic_core import to_json
 from sqlalchemy import text
 
 from liwan.contracts.models import Contract
-from liwan.core.bulk import insert_rows
+from liwan.core.bulk import discard_plans_before_bulk_write
 from liwan.core.context import CompanyContext
-from liwan.core.counters import allocate_numbers
+from liwan.core.counters import INCREMENT_COUNTER
 from liwan.core.errors import ApiError, InvalidFieldError, InvalidTransitionError
 from liwan.core.models import get_current_time
 from liwan.core.records import apply_changes, check_version, get_changed_values, get_record
@@ -23,11 +23,32 @@ from liwan.rent.models import PaymentMethod, Receipt, ReceiptPurpose
 from liwan.rent.periods import check_event_dates
 from liwan.rent.schemas import ReceiptUpdate
 
-ADD_TO_COLLECTION = text("""
+# Follows a WITH query `changed`, the receipts to add (`sign` 1) or to subtract (`sign` -1).
+UPDATE_COLLECTIONS_SQL = """
     INSERT INTO monthly_collections AS stored (company_id, month, amount)
-    VALUES (:company_id, :month, :amount)
+    SELECT :company_id, date_trunc('month', date::timestamp), :sign * sum(amount) FROM changed
+    WHERE purpose = 'rent' AND payment_method <> 'opening'
+    GROUP BY 2 ORDER BY 2
     ON CONFLICT (company_id, month) DO UPDATE SET amount = stored.amount + excluded.amount
-""")
+"""
+INSERT_RECEIPTS = text(f"""
+    WITH counter AS ({INCREMENT_COUNTER.text}), changed AS (
+        INSERT INTO receipts (
+            company_id, created_at, number, id, contract_id, date, amount, payment_method, purpose,
+            cheque_id, bank_account_id, account_id, reference, notes
+        )
+        SELECT :company_id, :created_at, last_number - :count + ordinality, id, contract_id, date,
+            amount, payment_method, purpose, cheque_id, bank_account_id, account_id, reference,
+            notes
+        FROM counter, json_populate_recordset(NULL::receipts, CAST(:rows AS json)) WITH ORDINALITY
+        RETURNING date, amount, payment_method, purpose
+    )
+    {UPDATE_COLLECTIONS_SQL}
+""").bindparams(name="receipt", sign=1)
+SUBTRACT_FROM_COLLECTIONS = text(f"""
+    WITH changed AS (SELECT * FROM receipts WHERE company_id = :company_id AND id = :receipt_id)
+    {UPDATE_COLLECTIONS_SQL}
+""").bindparams(sign=-1)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -71,14 +92,19 @@ async def insert_receipts(
 ) -> list[uuid.UUID]:
     """Store `receipts`. The caller holds the locks of their leases and synchronizes them."""
     await check_event_dates(context, [r.date for r in receipts if r.payment_method != "opening"])
-    numbers = await allocate_numbers(context, "receipt", len(receipts))
     receipt_ids = [uuid.uuid4() for _ in receipts]
     rows = [
-        {"id": receipt_id, "number": number, **vars(receipt)}
-        for receipt_id, number, receipt in zip(receipt_ids, numbers, receipts, strict=True)
+        {"id": receipt_id, **vars(receipt)}
+        for receipt_id, receipt in zip(receipt_ids, receipts, strict=True)
     ]
-    await insert_rows(context, Receipt, rows)
-    await add_to_collections(context, receipts, sign=1)
+    parameters = {
+        "company_id": context.company.id,
+        "created_at": get_current_time(),
+        "count": len(rows),
+        "rows": to_json(rows).decode(),
+    }
+    await discard_plans_before_bulk_write(context, len(rows))
+    await context.session.execute(INSERT_RECEIPTS, parameters)
     return receipt_ids
 
 
@@ -118,21 +144,10 @@ async def void_receipt(
 
     receipt.voided_at = get_current_time()
     receipt.void_reason = reason
-    await add_to_collections(context, [receipt], sign=-1)
+    await context.session.execute(
+        SUBTRACT_FROM_COLLECTIONS, {"company_id": context.company.id, "receipt_id": receipt.id}
+    )
     if receipt.purpose == "deposit":
         contracts = await plan_deposit_moves(context, contracts)
     await synchronize_leases(context, contracts)
     return receipt
-
-
-async def add_to_collections(
-    context: CompanyContext, receipts: Iterable[NewReceipt | Receipt], *, sign: int
-) -> None:
-    amounts_by_month: dict[datetime.date, Decimal] = defaultdict(Decimal)
-    for receipt in receipts:
-        if receipt.purpose == "rent" and receipt.payment_method != "opening":
-            amounts_by_month[receipt.date.replace(day=1)] += sign * receipt.amount
-    for month, amount in sorted(amounts_by_month.items()):
-        await context.session.execute(
-            ADD_TO_COLLECTION, {"company_id": context.company.id, "month": month, "amount": amount}
-        )
