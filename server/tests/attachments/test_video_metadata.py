@@ -1,8 +1,10 @@
+import struct
 import tracemalloc
 
 import pytest
 
-from liwan.attachments.video_metadata import MAX_BOX_COUNT, erase_video_metadata
+from liwan.attachments.iso_boxes import MAX_BOX_COUNT, UnsupportedVideoError
+from liwan.attachments.video_metadata import erase_iso_metadata
 from tests.support.actor import get_error
 from tests.support.attachments import create_attachment, post_file
 from tests.support.factories import create_party
@@ -33,7 +35,7 @@ def erase_metadata(tmp_path):
     def erase_content(content):
         path = tmp_path / "video"
         path.write_bytes(content)
-        erase_video_metadata(path)
+        erase_iso_metadata(path)
         return path.read_bytes()
 
     return erase_content
@@ -84,7 +86,7 @@ def test_large_box_is_erased_in_bounded_memory(tmp_path):
     path.write_bytes(MP4_HEADER + build_box(b"udta", bytes(20_000_000)))
 
     tracemalloc.start()
-    erase_video_metadata(path)
+    erase_iso_metadata(path)
     _, peak_bytes = tracemalloc.get_traced_memory()
     tracemalloc.stop()
 
@@ -97,3 +99,114 @@ def test_video_with_too_many_boxes_is_refused(owner):
     response = post_file(owner, "party", create_party(owner)["id"], content)
 
     assert get_error(response) == (415, "unsupported_media_type")
+
+
+def build_full_box(box_type, field_format, *values, flags=0):
+    return build_box(box_type, struct.pack(f">I{field_format}", flags, *values))
+
+
+def build_track(handler_type, *sample_tables, track_id=1):
+    handler = build_full_box(b"hdlr", "I4s", 0, handler_type)
+    media = build_box(b"mdia", handler, build_box(b"minf", build_box(b"stbl", *sample_tables)))
+    return build_box(b"trak", build_full_box(b"tkhd", "III", 0, 0, track_id), media)
+
+
+FRAME = b"video frame"
+INTERLEAVED_SAMPLES = build_box(b"mdat", LOCATION * 2, FRAME, LOCATION, FRAME)
+ERASED_SAMPLES = INTERLEAVED_SAMPLES.replace(LOCATION, bytes(len(LOCATION)))
+FIRST_OFFSET = len(MP4_HEADER) + 8
+SECOND_OFFSET = FIRST_OFFSET + len(LOCATION * 2 + FRAME)
+SAMPLE_COUNTS = build_full_box(b"stsc", "7I", 2, 1, 2, 1, 2, 1, 1)
+SAMPLE_SIZES = build_full_box(b"stsz", "5I", 0, 3, *[len(LOCATION)] * 3)
+CHUNK_OFFSETS = build_full_box(b"stco", "3I", 2, FIRST_OFFSET, SECOND_OFFSET)
+SAMPLE_TABLES = [SAMPLE_COUNTS, SAMPLE_SIZES, CHUNK_OFFSETS]
+
+
+def build_video(track):
+    return MP4_HEADER + INTERLEAVED_SAMPLES + build_box(b"moov", track)
+
+
+@pytest.mark.parametrize(
+    "track",
+    [
+        build_track(b"meta", *SAMPLE_TABLES),
+        build_track(b"camm", *SAMPLE_TABLES),
+        build_track(
+            b"meta", SAMPLE_COUNTS, build_full_box(b"stsz", "II", len(LOCATION), 3), CHUNK_OFFSETS
+        ),
+        build_track(
+            b"meta",
+            SAMPLE_COUNTS,
+            SAMPLE_SIZES,
+            build_full_box(b"co64", "I3Q", 3, FIRST_OFFSET, SECOND_OFFSET, 2**64 - 1),
+        ),
+    ],
+    ids=["meta", "camm", "uniform-size", "64-bit-offsets-past-the-end"],
+)
+def test_only_the_samples_of_a_metadata_track_are_zeroed(erase_metadata, track):
+    content = erase_metadata(build_video(track))
+
+    assert content == MP4_HEADER + ERASED_SAMPLES + build_box(b"moov", track)
+
+
+@pytest.mark.parametrize("handler_type", [b"vide", b"soun", b"sbtl"])
+def test_samples_of_other_tracks_are_kept(erase_metadata, handler_type):
+    content = build_video(build_track(handler_type, *SAMPLE_TABLES))
+
+    assert erase_metadata(content) == content
+
+
+@pytest.mark.parametrize(
+    "sample_tables",
+    [
+        [SAMPLE_COUNTS, CHUNK_OFFSETS],
+        [SAMPLE_COUNTS, SAMPLE_SIZES, build_full_box(b"stco", "I", 2**32 - 1)],
+        [SAMPLE_COUNTS, build_full_box(b"stsz", "II", 2**32 - 1, 3), CHUNK_OFFSETS],
+    ],
+    ids=["missing-table", "truncated-table", "overlapping-chunks"],
+)
+def test_malformed_metadata_track_is_unsupported(erase_metadata, sample_tables):
+    with pytest.raises(UnsupportedVideoError):
+        erase_metadata(build_video(build_track(b"meta", *sample_tables)))
+
+
+EMPTY_SAMPLE_TABLES = [
+    build_full_box(b"stsc", "I", 0),
+    build_full_box(b"stsz", "II", 0, 0),
+    build_full_box(b"stco", "I", 0),
+]
+FRAGMENTED_MOVIE = build_box(
+    b"moov",
+    build_track(b"vide", *EMPTY_SAMPLE_TABLES, track_id=1),
+    build_track(b"meta", *EMPTY_SAMPLE_TABLES, track_id=2),
+    build_box(b"mvex", build_full_box(b"trex", "5I", 2, 1, 0, len(LOCATION), 0)),
+)
+FRAGMENT_SAMPLES = build_box(b"mdat", FRAME, LOCATION * 2, FRAME)
+VIDEO_FRAGMENT = build_box(
+    b"traf",
+    build_full_box(b"tfhd", "IQ", 1, FIRST_OFFSET, flags=0x1),
+    build_full_box(b"trun", "III", 1, 0, len(FRAME), flags=0x204),
+)
+OFFSET_FROM_FRAGMENT = -len(LOCATION * 2 + FRAME + FRAGMENTED_MOVIE)
+
+
+@pytest.mark.parametrize(
+    ("header", "run"),
+    [
+        (build_full_box(b"tfhd", "I", 2), build_full_box(b"trun", "I", 2)),
+        (
+            build_full_box(b"tfhd", "4I", 2, 1, 30, len(LOCATION * 2), flags=0x1A),
+            build_full_box(b"trun", "I", 1),
+        ),
+        (
+            build_full_box(b"tfhd", "I", 2, flags=0x20000),
+            build_full_box(b"trun", "Ii4I", 2, OFFSET_FROM_FRAGMENT, 1, 30, 1, 6, flags=0x301),
+        ),
+    ],
+    ids=["track-defaults", "fragment-defaults", "explicit-offset-and-sizes"],
+)
+def test_only_the_metadata_samples_of_a_fragment_are_zeroed(erase_metadata, header, run):
+    fragment = build_box(b"moof", VIDEO_FRAGMENT, build_box(b"traf", header, run))
+    content = MP4_HEADER + FRAGMENT_SAMPLES + FRAGMENTED_MOVIE + fragment
+
+    assert erase_metadata(content) == content.replace(LOCATION, bytes(len(LOCATION)))

@@ -12,7 +12,8 @@ from anyio import CapacityLimiter, to_thread
 from PIL import Image, ImageOps
 
 from liwan.attachments import office
-from liwan.attachments.video_metadata import TooManyBoxesError, erase_video_metadata
+from liwan.attachments.iso_boxes import UnsupportedVideoError
+from liwan.attachments.video_metadata import erase_iso_metadata, erase_webm_metadata
 
 # The first extension is added to a name that has none of them.
 EXTENSIONS_BY_MIME = {
@@ -75,11 +76,13 @@ def process_content(path: Path) -> FileContent:
     mime = read_mime(path)
     if mime not in EXTENSIONS_BY_MIME:
         return FileContent(None, None)
-    if mime in ISO_MEDIA_MIMES:
-        try:
-            erase_video_metadata(path)
-        except TooManyBoxesError:
-            return FileContent(None, None)
+    try:
+        if mime in ISO_MEDIA_MIMES:
+            erase_iso_metadata(path)
+        elif mime == "video/webm":
+            erase_webm_metadata(path)
+    except UnsupportedVideoError:
+        return FileContent(None, None)
     return FileContent(mime, render_thumbnail(path) if mime.startswith("image/") else None)
 
 

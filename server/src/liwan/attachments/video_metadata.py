@@ -1,79 +1,84 @@
-"""Erases the metadata of an ISO base media file (MP4, MOV, M4V or 3GP) in place.
+"""Erases the parts of a video that can hold its location.
 
-Such a file is a tree of boxes, each headed by its size and its type. An erased box becomes a
-zero-filled `free` box of the same size, so the offsets of the samples stay valid.
+Each part is overwritten in place, so the offsets of the video and audio samples stay valid.
 """
 
-import os
-from collections.abc import Iterator
-from dataclasses import dataclass
 from itertools import islice
 from pathlib import Path
 from typing import BinaryIO
 
+from liwan.attachments.iso_boxes import Box, UnsupportedVideoError, read_boxes
+from liwan.attachments.metadata_tracks import iterate_metadata_ranges
+from liwan.attachments.webm_elements import Element, iterate_elements
+
 # Android writes the location to `udta`, Apple to `meta` or `udta`, and editors to XMP in `uuid`.
 # The padding boxes can hold a superseded copy of any of them.
 METADATA_BOX_TYPES = {b"udta", b"meta", b"uuid", b"free", b"skip"}
-CONTAINER_BOX_TYPES = {b"moov", b"trak", b"mdia", b"minf", b"moof", b"traf"}
-# A fragmented file has about 10 boxes for each second. The limit bounds the time of one file.
-MAX_BOX_COUNT = 100_000
+
+# A converter copies the location of an MP4 file to WebM's tags. `Void` is WebM's padding.
+TAGS_ID = 0x1254C367
+VOID_ID = 0xEC
+VOID_HEADER_BYTES = 9
+
+# An hour at 60 frames a second has up to 216,000 chunks in each track, and twice as many elements.
+# The limits bound the time of one file.
+MAX_RANGE_COUNT = 500_000
+MAX_ELEMENT_COUNT = 1_000_000
 WRITE_CHUNK_BYTES = 1024 * 1024
 
 
-class TooManyBoxesError(ValueError):
-    pass
-
-
-@dataclass(frozen=True)
-class Box:
-    type: bytes
-    offset: int
-    payload_offset: int
-    end_offset: int
-
-
-def erase_video_metadata(path: Path) -> None:
+def erase_iso_metadata(path: Path) -> None:
+    """Erase the metadata boxes and the metadata tracks of an MP4, MOV, M4V or 3GP file."""
     with path.open("r+b") as file:
-        boxes = iterate_boxes(file)
-        for box in islice(boxes, MAX_BOX_COUNT):
+        root, *boxes = read_boxes(file)
+        erase_metadata_samples(file, root)
+        for box in boxes:
             if box.type in METADATA_BOX_TYPES:
                 erase_box(file, box)
-        if next(boxes, None):
-            raise TooManyBoxesError(f"the file has more than {MAX_BOX_COUNT} boxes")
 
 
-def iterate_boxes(file: BinaryIO) -> Iterator[Box]:
-    """Yield the top-level boxes, and the descendants of those in `CONTAINER_BOX_TYPES`."""
-    ranges = [(0, file.seek(0, os.SEEK_END))]
-    while ranges:
-        offset, end_offset = ranges.pop()
-        while box := read_box(file, offset, end_offset):
-            yield box
-            if box.type in CONTAINER_BOX_TYPES:
-                ranges.append((box.payload_offset, box.end_offset))
-            offset = box.end_offset
-
-
-def read_box(file: BinaryIO, offset: int, parent_end_offset: int) -> Box | None:
-    """Return None if no box starts at `offset`. A truncated box ends with its parent."""
-    file.seek(offset)
-    size, box_type = int.from_bytes(file.read(4)), file.read(4)
-    payload_offset = offset + 8
-    # Size 1 announces a 64-bit size, and size 0 extends the box to the end.
-    if size == 1:
-        size = int.from_bytes(file.read(8))
-        payload_offset += 8
-    elif size == 0:
-        size = parent_end_offset - offset
-    end_offset = min(offset + size, parent_end_offset)
-    if end_offset < payload_offset:
-        return None
-    return Box(box_type, offset, payload_offset, end_offset)
+def erase_metadata_samples(file: BinaryIO, root: Box) -> None:
+    """Zero the samples but keep their tracks, to which other boxes can refer."""
+    file_size = root.end_offset
+    erased_byte_count = 0
+    for index, byte_range in enumerate(iterate_metadata_ranges(file, root)):
+        # The tables of a truncated file point past its end.
+        offset, end_offset = max(byte_range.start, 0), min(byte_range.stop, file_size)
+        erased_byte_count += max(end_offset - offset, 0)
+        if index >= MAX_RANGE_COUNT:
+            raise UnsupportedVideoError(f"metadata tracks have more than {MAX_RANGE_COUNT} chunks")
+        if erased_byte_count > file_size:
+            raise UnsupportedVideoError(f"metadata samples exceed {file_size=}")
+        write_zeros(file, offset, end_offset)
 
 
 def erase_box(file: BinaryIO, box: Box) -> None:
     file.seek(box.offset + 4)
     file.write(b"free")
-    file.seek(box.payload_offset)
-    for offset in range(box.payload_offset, box.end_offset, WRITE_CHUNK_BYTES):
-        file.write(bytes(min(WRITE_CHUNK_BYTES, box.end_offset - offset)))
+    write_zeros(file, box.payload_offset, box.end_offset)
+
+
+def erase_webm_metadata(path: Path) -> None:
+    with path.open("r+b") as file:
+        elements = iterate_elements(file)
+        for element in islice(elements, MAX_ELEMENT_COUNT):
+            if element.id in (TAGS_ID, VOID_ID):
+                erase_element(file, element)
+        if next(elements, None):
+            raise UnsupportedVideoError(f"the file has more than {MAX_ELEMENT_COUNT} elements")
+
+
+def erase_element(file: BinaryIO, element: Element) -> None:
+    """Replace `element` with a `Void` element, unless it is too short to hold a location."""
+    payload_size = element.end_offset - element.offset - VOID_HEADER_BYTES
+    if payload_size > 0:
+        file.seek(element.offset)
+        # The byte 1 starts a size of 8 bytes.
+        file.write(bytes([VOID_ID, 1]) + payload_size.to_bytes(7))
+        write_zeros(file, element.offset + VOID_HEADER_BYTES, element.end_offset)
+
+
+def write_zeros(file: BinaryIO, offset: int, end_offset: int) -> None:
+    for chunk_offset in range(offset, end_offset, WRITE_CHUNK_BYTES):
+        file.seek(chunk_offset)
+        file.write(bytes(min(WRITE_CHUNK_BYTES, end_offset - chunk_offset)))
