@@ -16,7 +16,8 @@ import {
 } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
-import { type BuildingResponse, useDeleteBuildingMutation } from '@/store/api';
+import { type BuildingResponse, type GridFloor, useDeleteBuildingMutation } from '@/store/api';
+import type { PagedQuery } from '@/store/api/paging';
 
 import { EditBuildingSheet } from './EditBuildingSheet';
 import { FloorBatchSheet } from './FloorBatchSheet';
@@ -25,14 +26,15 @@ import { FloorSheet } from './FloorSheet';
 import { FloorUnits } from './FloorUnits';
 import { OccupancyCard } from './OccupancyCard';
 import type { UnitStatus } from './unitStatus';
-import { useBuildingFloors } from './useBuildingFloors';
+import { useFloorSlices } from './useBuildingFloors';
 
 interface BuildingDetailProps {
   building: BuildingResponse;
   query: QueryResult<BuildingResponse>;
+  floorsQuery: PagedQuery<GridFloor>;
 }
 
-export function BuildingDetail({ building, query }: BuildingDetailProps) {
+export function BuildingDetail({ building, query, floorsQuery }: BuildingDetailProps) {
   const { id, name, address, unitCount } = building;
   const { t } = useTranslation();
   const { joinDetails } = useFormatter();
@@ -41,8 +43,8 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
   const historyAction = useHistoryAction('building', id);
   const [status, setStatus] = useState<UnitStatus>();
   const [openSheet, setOpenSheet] = useState<'building' | 'floor' | 'batch' | null>(null);
-  const floorsQuery = useBuildingFloors(id, status);
-  const topLevel = Math.max(floorsQuery.currentData?.[0]?.floor.level ?? 0, 0);
+  const slices = useFloorSlices(floorsQuery.currentData, status);
+  const topLevel = Math.max(floorsQuery.currentData?.[0]?.level ?? 0, 0);
   const [deleteBuilding] = useDeleteBuildingMutation();
   const closeSheet = () => setOpenSheet(null);
 
@@ -90,6 +92,7 @@ export function BuildingDetail({ building, query }: BuildingDetailProps) {
       <PagedList
         query={{
           ...floorsQuery,
+          currentData: slices,
           refetch: () => Promise.all([query.refetch(), floorsQuery.refetch()]),
         }}
         isFiltered={status !== undefined}

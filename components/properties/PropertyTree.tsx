@@ -17,7 +17,7 @@ import { usePagedQuery } from '@/store/api/paging';
 
 import { FloorUnits } from './FloorUnits';
 import type { UnitStatus } from './unitStatus';
-import { type FloorSlice, useBuildingFloors } from './useBuildingFloors';
+import { type FloorSlice, useBuildingFloors, useFloorSlices } from './useBuildingFloors';
 
 type TreeRow = { id: string; buildingId: string } & (
   | { type: 'building'; building: BuildingResponse }
@@ -40,14 +40,15 @@ export function PropertyTree({ status, ...listProps }: PropertyTreeProps) {
     chosenId === null
       ? undefined
       : (buildings?.find(({ id }) => id === chosenId) ?? buildings?.[0])?.id;
-  const floorsQuery = useBuildingFloors(expandedId, status);
+  const floorsQuery = useBuildingFloors(expandedId);
+  const slices = useFloorSlices(floorsQuery.currentData, status);
 
   const rows = buildings?.flatMap((building): TreeRow[] => {
     const buildingId = building.id;
     const buildingRow: TreeRow = { type: 'building', id: buildingId, buildingId, building };
     if (buildingId !== expandedId) return [buildingRow];
 
-    const floorRows = (floorsQuery.currentData ?? []).map((slice): TreeRow => ({
+    const floorRows = (slices ?? []).map((slice): TreeRow => ({
       type: 'floor',
       id: slice.id,
       buildingId,

@@ -1200,6 +1200,17 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/units`, method: 'POST', body: queryArg.unitInput }),
         invalidatesTags: ['Unit'],
       }),
+      listGridFloors: build.query<ListGridFloorsApiResponse, ListGridFloorsApiArg>({
+        query: (queryArg) => ({
+          url: `/units/grid`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            buildingId: queryArg.buildingId,
+          },
+        }),
+        providesTags: ['Unit'],
+      }),
       getUnitCounts: build.query<GetUnitCountsApiResponse, GetUnitCountsApiArg>({
         query: () => ({ url: `/units/counts` }),
         providesTags: ['Unit'],
@@ -2440,6 +2451,12 @@ export type ListUnitsApiArg = {
 export type CreateUnitApiResponse = /** status 201 Successful Response */ UnitResponse;
 export type CreateUnitApiArg = {
   unitInput: UnitInput;
+};
+export type ListGridFloorsApiResponse = /** status 200 Successful Response */ PageGridFloor;
+export type ListGridFloorsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+  buildingId: string;
 };
 export type GetUnitCountsApiResponse = /** status 200 Successful Response */ UnitCounts;
 export type GetUnitCountsApiArg = void;
@@ -4156,6 +4173,24 @@ export type UnitInput = {
   code: string;
   type: 'flat' | 'villa' | 'office' | 'shop' | 'warehouse' | 'other';
 };
+export type GridUnit = {
+  id: string;
+  code: string;
+  status: 'vacant' | 'rented' | 'renewing';
+};
+export type GridFloor = {
+  id: string;
+  buildingId: string;
+  label: string;
+  level: number;
+  unitCount: number;
+  version: number;
+  units: GridUnit[];
+};
+export type PageGridFloor = {
+  items: GridFloor[];
+  nextCursor: string | null;
+};
 export type UnitCounts = {
   unitCount: number;
   vacantUnitCount: number;
@@ -4490,6 +4525,8 @@ export type ScreenPermission = {
 };
 export type PermissionMatrix = {
   items: ScreenPermission[];
+  /** The membership's version, which each PUT increments. */
+  version: number;
 };
 export type ScreenPermissionInput = {
   screen:
@@ -4511,6 +4548,7 @@ export type ScreenPermissionInput = {
 export type PermissionMatrixInput = {
   /** A screen that is absent loses its permissions. */
   items: ScreenPermissionInput[];
+  version?: number | null;
 };
 export type PermissionPresetResponse = {
   name: 'basic' | 'leasing' | 'accountant' | 'legal' | 'maintenance' | 'technician';
@@ -4787,6 +4825,8 @@ export const {
   useListUnitsQuery,
   useLazyListUnitsQuery,
   useCreateUnitMutation,
+  useListGridFloorsQuery,
+  useLazyListGridFloorsQuery,
   useGetUnitCountsQuery,
   useLazyGetUnitCountsQuery,
   useGetUnitQuery,

@@ -10,7 +10,7 @@ import { renderScreen } from '@/tests/server/renderScreen';
 /** The test viewport and its draw distance hold about 42 items. */
 const MAX_MOUNTED_ITEM_COUNT = 45;
 const UNIT_COUNT = 2000;
-const UNIT_PAGE_SIZE = 200;
+const FLOOR_PAGE_SIZE = 50;
 
 async function countMounted(text: string | RegExp): Promise<number> {
   return (await screen.findAllByText(text)).length;
@@ -27,10 +27,11 @@ it.each([
     for (let index = 0; index < UNIT_COUNT; index++) {
       units.add({ code: `U${index}`, floorId: floorIds[index % floorCount] });
     }
-    const pageRequests = recordRequests('get', '/units');
+    const pageCount = Math.ceil(floorCount / FLOOR_PAGE_SIZE);
+    const pageRequests = recordRequests('get', '/units/grid');
     await renderScreen(path);
 
-    await waitFor(() => expect(pageRequests).toHaveLength(UNIT_COUNT / UNIT_PAGE_SIZE), {
+    await waitFor(() => expect(pageRequests).toHaveLength(pageCount), {
       timeout: 60_000,
     });
 

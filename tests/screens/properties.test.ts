@@ -22,11 +22,14 @@ describe('property tree', () => {
     expect(await screen.findByRole('button', { name: 'Unit 101, Renewing' })).toBeVisible();
   });
 
-  it('loads the units beyond the first page', async () => {
-    Array.from({ length: 201 }, () => units.add());
+  it('loads the floors beyond the first page', async () => {
+    units.add({ code: '101', status: 'vacant' });
+    Array.from({ length: 50 }, () => floors.add());
     await renderScreen('/properties');
 
-    expect(await screen.findByText('301')).toBeVisible();
+    await pressChip('Vacant 1');
+
+    expect(await screen.findByText('101')).toBeVisible();
   });
 
   it('filters units by status', async () => {

@@ -52,6 +52,7 @@ STORED_PARAMETERS = {
     "/companies/{company_id}": "company_id FROM memberships",
     "/reports/account-statement": 'account_id "accountId" FROM journal_lines',
     "/reports/tenant-statement": 'tenant_party_id "partyId" FROM contracts',
+    "/units/grid": 'building_id "buildingId" FROM floors',
     "/visits/conflicts": "start FROM visits",
 }
 

@@ -3,7 +3,7 @@ import { http, HttpResponse } from 'msw';
 import type { BuildingResponse, FloorResponse, UnitCounts, UnitResponse } from '@/store/api';
 
 import { createCollection, createResourceHandlers, getCompanyId } from '../collection';
-import { API_URL } from '../http';
+import { API_URL, createPageResponse } from '../http';
 
 export const buildings = createCollection<BuildingResponse>(() => ({
   name: 'Salmiya Tower',
@@ -56,6 +56,16 @@ export function countUnits(request: Request): UnitCounts {
 }
 
 export const handlers = [
+  http.get(`${API_URL}/units/grid`, ({ request }) => {
+    const buildingId = new URL(request.url).searchParams.get('buildingId');
+    const companyUnits = units.list(getCompanyId(request));
+    const gridFloors = floors
+      .list(getCompanyId(request))
+      .filter((floor) => floor.buildingId === buildingId)
+      .sort((first, second) => second.level - first.level)
+      .map((floor) => ({ ...floor, units: companyUnits.filter(({ floorId }) => floorId === floor.id) }));
+    return createPageResponse(request, gridFloors);
+  }),
   http.get(`${API_URL}/units/counts`, ({ request }) => HttpResponse.json(countUnits(request))),
   http.post(`${API_URL}/buildings/:id/floor-batches`, ({ params }) => HttpResponse.json(buildings.get(params.id))),
   ...createResourceHandlers('/buildings', buildings),

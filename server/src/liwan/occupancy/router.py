@@ -5,10 +5,12 @@ from fastapi import Query
 
 from liwan.core.paging import Page
 from liwan.core.routing import create_router
-from liwan.occupancy import buildings, units
+from liwan.occupancy import buildings, grid, units
 from liwan.occupancy.schemas import (
     BuildingQuery,
     BuildingResponse,
+    GridFloor,
+    GridQuery,
     UnitCounts,
     UnitQuery,
     UnitResponse,
@@ -64,6 +66,12 @@ async def create_floor_batch(context: CanCreate, id: uuid.UUID, body: FloorBatch
 @unit_router.get("", response_model=Page[UnitResponse])
 async def list_units(context: CanView, query: Annotated[UnitQuery, Query()]) -> object:
     return await units.list_units(context, query)
+
+
+@unit_router.get("/grid", response_model=Page[GridFloor])
+async def list_grid_floors(context: CanView, query: Annotated[GridQuery, Query()]) -> object:
+    """List a building's floors from the top down, each with all of its units."""
+    return await grid.list_grid_floors(context, query)
 
 
 @unit_router.get("/counts")

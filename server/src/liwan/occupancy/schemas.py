@@ -7,6 +7,7 @@ from pydantic import Field
 from liwan.core.paging import PageQuery, SearchQuery
 from liwan.core.schemas import Schema, SearchText
 from liwan.properties.models import UnitType
+from liwan.properties.schemas import FloorResponse
 
 UnitStatus = Literal["vacant", "rented", "renewing"]
 
@@ -60,3 +61,17 @@ class UnitResponse(Schema):
     tenant_name: str | None
     next_lease_start_date: date | None = Field(description="Set only while the unit is vacant.")
     version: int
+
+
+class GridQuery(PageQuery):
+    building_id: uuid.UUID
+
+
+class GridUnit(Schema):
+    id: uuid.UUID
+    code: str
+    status: UnitStatus
+
+
+class GridFloor(FloorResponse):
+    units: list[GridUnit]
