@@ -12,8 +12,8 @@ import {
 } from '@/components/ui';
 import {
   type MembershipResponse,
+  type PermissionMatrix,
   type PermissionMatrixInput,
-  type ScreenPermission,
   useListPermissionPresetsQuery,
   useReplacePermissionMatrixMutation,
 } from '@/store/api';
@@ -25,7 +25,7 @@ import { matrixSchema } from './teamSchemas';
 
 interface PermissionsFormProps {
   member: MembershipResponse;
-  matrix: ScreenPermission[];
+  matrix: PermissionMatrix;
 }
 
 export function PermissionsForm({ member, matrix }: PermissionsFormProps) {
@@ -33,11 +33,15 @@ export function PermissionsForm({ member, matrix }: PermissionsFormProps) {
   const { showSuccess } = useSnackbar();
   const presets = useListPermissionPresetsQuery().currentData?.items ?? [];
   const [replaceMatrix] = useReplacePermissionMatrixMutation();
-  const form = useZodForm(matrixSchema, { items: matrix });
-  const { value, onChange } = useController({ control: form.control, name: 'items' }).field;
+  const form = useZodForm(matrixSchema, matrix);
+  const { field, fieldState } = useController({ control: form.control, name: 'items' });
+  const { value, onChange } = field;
+  const { isDirty } = fieldState;
 
-  // A matrix has no `version`, so saving an outdated one would restore revoked permissions.
-  useEffect(() => form.reset({ items: matrix }), [form, matrix]);
+  // An edited form keeps its `version`, so that the server refuses it after a concurrent change.
+  useEffect(() => {
+    if (!isDirty) form.reset(matrix);
+  }, [form, isDirty, matrix]);
 
   async function saveMatrix(permissionMatrixInput: PermissionMatrixInput) {
     await replaceMatrix({ id: member.id, permissionMatrixInput }).unwrap();

@@ -41,6 +41,7 @@ export const matrixSchema = z.object({
       canDelete: z.boolean(),
     }),
   ),
+  version: z.number(),
 });
 
 export type RoleFormInput = z.input<typeof roleSchema>;

@@ -179,4 +179,36 @@ describe('permission matrix', () => {
 
     expect(await screen.findByRole('radio', { name: 'Accountant', checked: true })).toBeVisible();
   });
+
+  it('saves with the version of a matrix that refreshed before the first edit', async () => {
+    const member = memberships.add();
+    await renderScreen(`/team/${member.id}/permissions`);
+    await screen.findByRole('radio', { name: 'Accountant' });
+    Object.assign(member, { matrix: createMatrix('contracts'), version: 2 });
+    await setOnline(false);
+    await setOnline(true);
+    await screen.findByRole('checkbox', { name: 'Contracts: View', checked: true });
+
+    await press('Cheques: View', 'checkbox');
+    await press('Save');
+
+    await screen.findByText('Permissions saved');
+    expect(member.version).toBe(3);
+  });
+
+  it('keeps the edits and refuses to save them over a concurrent change', async () => {
+    const member = memberships.add({ matrix: createMatrix('contracts') });
+    await renderScreen(`/team/${member.id}/permissions`);
+    await press('Cheques: View', 'checkbox');
+    Object.assign(member, { matrix: createMatrix(), version: 2, displayName: 'Huda' });
+    await setOnline(false);
+    await setOnline(true);
+    await screen.findByText('Huda');
+
+    await press('Save');
+
+    expect(await screen.findByText(/Someone changed this record/)).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: 'Cheques: View' })).toBeChecked();
+    expect(member.matrix).toEqual(createMatrix());
+  });
 });

@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 from tests.support.actor import get_error, get_field_errors
 from tests.support.server import generate_email
 from tests.support.team import invite
@@ -5,8 +7,12 @@ from tests.support.team import invite
 FLAG_NAMES = ("canView", "canCreate", "canEdit", "canDelete")
 
 
-def put_matrix(actor, member, *items):
-    return actor.put(f"/memberships/{member.membership_id}/permissions", {"items": items})
+def put_matrix(actor, member, *items, **fields):
+    return actor.put(f"/memberships/{member.membership_id}/permissions", {"items": items, **fields})
+
+
+def read_version(actor, member):
+    return actor.read(f"/memberships/{member.membership_id}/permissions")["version"]
 
 
 def read_grants(actor, membership_id):
@@ -58,3 +64,41 @@ def test_admin_cannot_set_the_matrix_of_an_admin(server, owner):
     response = put_matrix(server.add_member(owner, "admin"), server.add_member(owner, "admin"))
 
     assert get_error(response) == (403, "permission_denied")
+
+
+def test_stale_version_cannot_restore_a_revoked_permission(server, owner):
+    member = server.add_member(owner, permissions={"cases": ["view"]})
+    version = read_version(owner, member)
+    put_matrix(owner, member)
+
+    response = put_matrix(owner, member, {"screen": "cases", "canView": True}, version=version)
+
+    assert get_error(response) == (409, "stale_version")
+    assert read_grants(owner, member.membership_id) == {}
+
+
+def test_version_of_a_write_response_is_current(server, owner):
+    member = server.add_member(owner)
+    version = put_matrix(owner, member).json()["version"]
+
+    assert put_matrix(owner, member, version=version).status_code == 200
+
+
+def test_matrix_reset_by_a_role_change_makes_the_version_stale(server, owner):
+    member = server.add_member(owner)
+    version = read_version(owner, member)
+    for role in ("admin", "member"):
+        owner.patch(f"/memberships/{member.membership_id}", {"role": role})
+
+    assert get_error(put_matrix(owner, member, version=version)) == (409, "stale_version")
+
+
+def test_one_of_two_concurrent_writes_succeeds(server, owner):
+    admins = [server.add_member(owner, "admin") for _ in range(2)]
+    member = server.add_member(owner)
+    version = read_version(owner, member)
+
+    with ThreadPoolExecutor() as executor:
+        responses = executor.map(lambda admin: put_matrix(admin, member, version=version), admins)
+
+    assert sorted(response.status_code for response in responses) == [200, 409]

@@ -4,7 +4,7 @@ import type { PermissionScreen } from '@/lib/permissions';
 import type { MembershipResponse, ScreenPermission } from '@/store/api';
 
 import { createCollection, createResourceHandlers, createTransitionHandler, DEFAULT_COMPANY_ID } from '../collection';
-import { API_URL, createPageResponse } from '../http';
+import { API_URL, createErrorResponse, createPageResponse } from '../http';
 import { user } from './session';
 
 const SCREENS: PermissionScreen[] = ['contracts', 'cheques', 'accounting', 'audit'];
@@ -44,11 +44,16 @@ export const handlers = [
     Object.assign(memberships.get(params.id) ?? {}, { status: 'removed' });
     return new HttpResponse(null, { status: 204 });
   }),
-  http.get(`${API_URL}/memberships/:id/permissions`, ({ params }) => HttpResponse.json({ items: memberships.get(params.id).matrix })),
+  http.get(`${API_URL}/memberships/:id/permissions`, ({ params }) => {
+    const { matrix, version } = memberships.get(params.id);
+    return HttpResponse.json({ items: matrix, version });
+  }),
   http.put(`${API_URL}/memberships/:id/permissions`, async ({ request, params }) => {
-    const { items } = await request.json();
-    memberships.get(params.id).matrix = items;
-    return HttpResponse.json({ items });
+    const { items, version } = await request.json();
+    const membership = memberships.get(params.id);
+    if (version !== membership.version) return createErrorResponse(409, 'stale_version');
+    Object.assign(membership, { matrix: items, version: version + 1 });
+    return HttpResponse.json({ items, version: membership.version });
   }),
   http.get(`${API_URL}/permission-presets`, ({ request }) =>
     createPageResponse(request, [{ name: 'accountant', permissions: createMatrix('cheques', 'accounting') }]),

@@ -17,7 +17,7 @@ export default function PermissionsScreen() {
       {(member) =>
         member.role === 'member' ? (
           <QueryScreen title={title} query={matrixQuery}>
-            {({ items }) => <PermissionsForm member={member} matrix={items} />}
+            {(matrix) => <PermissionsForm member={member} matrix={matrix} />}
           </QueryScreen>
         ) : (
           <NoAccessScreen title={title} />

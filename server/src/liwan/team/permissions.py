@@ -4,25 +4,28 @@ import uuid
 from collections.abc import Sequence
 
 from sqlalchemy import select
+from sqlalchemy.orm.attributes import flag_modified
 
 from liwan.companies.members import GRANTED_ACTIONS, build_member, list_permissions
 from liwan.companies.models import Membership, Permission
 from liwan.companies.schemas import ScreenPermission
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError
-from liwan.core.records import get_record
+from liwan.core.records import check_version, get_record
 from liwan.team.rules import begin_team_change, check_manages_role, check_not_removed
 from liwan.team.schemas import PermissionMatrix, PermissionMatrixInput, ScreenPermissionInput
 
 
 async def get_matrix(context: CompanyContext, membership_id: uuid.UUID) -> PermissionMatrix:
+    # The version is read first, so that a concurrent write cannot pair it with older grants.
     membership = await get_record(context, Membership, membership_id)
     granted_actions = await context.session.scalar(
         select(GRANTED_ACTIONS)
         .select_from(Membership)
         .where(Membership.company_id == context.company.id, Membership.id == membership_id)
     )
-    return PermissionMatrix(items=list_permissions(build_member(membership, granted_actions)))
+    items = list_permissions(build_member(membership, granted_actions))
+    return PermissionMatrix(items=items, version=membership.version)
 
 
 async def replace_matrix(
@@ -32,10 +35,13 @@ async def replace_matrix(
     membership = await get_record(context, Membership, membership_id, for_update=True)
     check_manages_role(caller_role, membership.role)
     check_not_removed(membership)
+    check_version(membership, body.version)
     if membership.role != "member":
         raise InvalidFieldError("items", "not_allowed", f"role={membership.role} has no matrix")
     if len({item.screen for item in body.items}) < len(body.items):
         raise InvalidFieldError("items", "duplicate", "items must name each screen at most once")
+    # The matrix shares the membership's version, because a change of role also replaces it.
+    flag_modified(membership, "role")
     await write_matrix(context, membership.id, body.items)
     return await get_matrix(context, membership.id)
 

@@ -68,10 +68,12 @@ class PermissionMatrixInput(Input):
     items: list[ScreenPermissionInput] = Field(
         max_length=len(SCREENS), description="A screen that is absent loses its permissions."
     )
+    version: int | None = None
 
 
 class PermissionMatrix(Schema):
     items: list[ScreenPermission]
+    version: int = Field(description="The membership's version, which each PUT increments.")
 
 
 class PermissionPresetResponse(Schema):
