@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { useHistoryAction } from '@/components/audit/useHistoryAction';
-import { ContractSection } from '@/components/contracts/ContractSection';
+import { ContractScrollList } from '@/components/contracts/ContractScrollList';
 import { useInviteCustomerAction } from '@/components/team/useInviteCustomerAction';
 import {
   type Action,
-  DetailScreen,
   goBack,
   KeyValueRow,
   type QueryResult,
   RecordHeader,
   RowGroup,
+  StackScreen,
   useDeleteAction,
 } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
@@ -66,9 +66,8 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
   });
 
   return (
-    <DetailScreen
+    <StackScreen
       title={t('parties.detailTitle')}
-      query={query}
       menuActions={[
         canEdit && editAction,
         canViewCheques && chequesAction,
@@ -92,28 +91,32 @@ export function PartyDetail({ party, query }: PartyDetailProps) {
         },
       ]}
     >
-      <RowGroup>
-        <RecordHeader
-          icon={PARTY_ICONS[kind]}
-          tone="accent"
-          title={name}
-          subtitle={t(`parties.kinds.${kind}`)}
-        />
-        {!!phone && (
-          <KeyValueRow label={t('parties.fields.phone')} value={formatIdentifier(phone)} />
-        )}
-        {!!email && (
-          <KeyValueRow label={t('parties.fields.email')} value={formatIdentifier(email)} />
-        )}
-        {!!idNumber && (
-          <KeyValueRow
-            label={t(`parties.fields.idNumber.${kind}`)}
-            value={formatIdentifier(idNumber)}
+      <ContractScrollList
+        filter={{ partyId: id }}
+        query={query}
+        footer={<AttachmentSection parentType="party" parentId={id} />}
+      >
+        <RowGroup>
+          <RecordHeader
+            icon={PARTY_ICONS[kind]}
+            tone="accent"
+            title={name}
+            subtitle={t(`parties.kinds.${kind}`)}
           />
-        )}
-      </RowGroup>
-      <ContractSection filter={{ partyId: id }} />
-      <AttachmentSection parentType="party" parentId={id} />
-    </DetailScreen>
+          {!!phone && (
+            <KeyValueRow label={t('parties.fields.phone')} value={formatIdentifier(phone)} />
+          )}
+          {!!email && (
+            <KeyValueRow label={t('parties.fields.email')} value={formatIdentifier(email)} />
+          )}
+          {!!idNumber && (
+            <KeyValueRow
+              label={t(`parties.fields.idNumber.${kind}`)}
+              value={formatIdentifier(idNumber)}
+            />
+          )}
+        </RowGroup>
+      </ContractScrollList>
+    </StackScreen>
   );
 }

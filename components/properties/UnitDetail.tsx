@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentSection } from '@/components/attachments/AttachmentSection';
 import { useHistoryAction } from '@/components/audit/useHistoryAction';
-import { ContractSection } from '@/components/contracts/ContractSection';
+import { ContractScrollList } from '@/components/contracts/ContractScrollList';
 import { describeEndDate, isEndingSoon } from '@/components/contracts/contractTerm';
 import { PartyRow } from '@/components/parties/PartyRow';
 import { RequestSection } from '@/components/requests/RequestSection';
 import {
-  DetailScreen,
   goBack,
   ListRow,
   Notice,
   type QueryResult,
   RecordHeader,
   RowGroup,
+  StackScreen,
   useDeleteAction,
 } from '@/components/ui';
 import { useActiveCompany } from '@/hooks/useActiveCompany';
@@ -51,9 +51,8 @@ export function UnitDetail({ unit, query }: UnitDetailProps) {
   });
 
   return (
-    <DetailScreen
+    <StackScreen
       title={t('properties.unit.named', { code })}
-      query={query}
       menuActions={[
         canEdit && {
           label: t('properties.unit.edit'),
@@ -64,45 +63,53 @@ export function UnitDetail({ unit, query }: UnitDetailProps) {
         canDelete && deleteAction,
       ]}
     >
-      <RowGroup>
-        <RecordHeader
-          icon="key-outline"
-          tone={UNIT_STATUS_TONES[status]}
-          title={`${t(`properties.unitTypes.${unit.type}`)} ${formatter.formatIdentifier(code)}`}
-          subtitle={formatFloorLabel(t, formatter, unit.floorLabel)}
-          trailing={<UnitStatusChip status={status} />}
-        />
-        <ListRow
-          icon="business-outline"
-          title={unit.buildingName}
-          subtitle={t('properties.building.title')}
-          onPress={() => router.push(`/buildings/${unit.buildingId}`)}
-        />
-        {!!tenantPartyId && !!tenantName && (
-          <PartyRow
-            party={{ id: tenantPartyId, name: tenantName }}
-            subtitle={t('contracts.tenant')}
-          />
-        )}
-        {!!contractEndDate && (
-          <ListRow
-            icon="time-outline"
+      <ContractScrollList
+        filter={{ unitId: id }}
+        query={query}
+        footer={
+          <>
+            <RequestSection unitId={id} />
+            <AttachmentSection parentType="unit" parentId={id} />
+          </>
+        }
+      >
+        <RowGroup>
+          <RecordHeader
+            icon="key-outline"
             tone={UNIT_STATUS_TONES[status]}
-            title={describeEndDate(t, contractEndDate, today)}
-            subtitle={formatter.joinDetails(
-              t('properties.unit.currentContract'),
-              isEndingSoon(contractEndDate, today) ? formatter.formatDate(contractEndDate) : null,
-            )}
-            onPress={canViewContracts ? () => router.push(`/contracts/${contractId}`) : undefined}
+            title={`${t(`properties.unitTypes.${unit.type}`)} ${formatter.formatIdentifier(code)}`}
+            subtitle={formatFloorLabel(t, formatter, unit.floorLabel)}
+            trailing={<UnitStatusChip status={status} />}
           />
+          <ListRow
+            icon="business-outline"
+            title={unit.buildingName}
+            subtitle={t('properties.building.title')}
+            onPress={() => router.push(`/buildings/${unit.buildingId}`)}
+          />
+          {!!tenantPartyId && !!tenantName && (
+            <PartyRow
+              party={{ id: tenantPartyId, name: tenantName }}
+              subtitle={t('contracts.tenant')}
+            />
+          )}
+          {!!contractEndDate && (
+            <ListRow
+              icon="time-outline"
+              tone={UNIT_STATUS_TONES[status]}
+              title={describeEndDate(t, contractEndDate, today)}
+              subtitle={formatter.joinDetails(
+                t('properties.unit.currentContract'),
+                isEndingSoon(contractEndDate, today) ? formatter.formatDate(contractEndDate) : null,
+              )}
+              onPress={canViewContracts ? () => router.push(`/contracts/${contractId}`) : undefined}
+            />
+          )}
+        </RowGroup>
+        {!!unit.nextLeaseStartDate && (
+          <Notice message={t('properties.unit.nextLease', { date: unit.nextLeaseStartDate })} />
         )}
-      </RowGroup>
-      {!!unit.nextLeaseStartDate && (
-        <Notice message={t('properties.unit.nextLease', { date: unit.nextLeaseStartDate })} />
-      )}
-      <ContractSection filter={{ unitId: id }} />
-      <RequestSection unitId={id} />
-      <AttachmentSection parentType="unit" parentId={id} />
-    </DetailScreen>
+      </ContractScrollList>
+    </StackScreen>
   );
 }

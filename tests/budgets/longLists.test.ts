@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { recordRequests } from '@/tests/server';
+import { contractEvents, contracts } from '@/tests/server/handlers/contracts';
 import { accounts, createJournalLine, journalEntries } from '@/tests/server/handlers/ledger';
 import { visits } from '@/tests/server/handlers/maintenance';
 import { parties } from '@/tests/server/handlers/parties';
 import { buildings, floors, units } from '@/tests/server/handlers/properties';
 import { renderScreen } from '@/tests/server/renderScreen';
+import { press, pressTab } from '@/tests/support/interactions';
 
 /** The test viewport and its draw distance hold about 42 items. */
 const MAX_MOUNTED_ITEM_COUNT = 45;
@@ -14,6 +16,16 @@ const FLOOR_PAGE_SIZE = 50;
 
 async function countMounted(text: string | RegExp): Promise<number> {
   return (await screen.findAllByText(text)).length;
+}
+
+/** Presses "Show more" until `requests` has all `pageCount` pages of a section. */
+async function loadPages(requests: Request[], pageCount: number) {
+  while (requests.length < pageCount) {
+    const requestCount = requests.length;
+    await press('Show more');
+    await waitFor(() => expect(requests.length).toBeGreaterThan(requestCount));
+  }
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull());
 }
 
 it.each([
@@ -57,6 +69,14 @@ it('mounts only the visible lines of a journal entry', async () => {
   expect(await countMounted('Rent')).toBeLessThanOrEqual(MAX_MOUNTED_ITEM_COUNT);
 });
 
+it('mounts only the visible lines of the entry form', async () => {
+  const line = createJournalLine({ accountId: accounts.add({ name: 'Rent' }).id, debit: '1' });
+  const entry = journalEntries.add({ posted: false, lines: Array(1000).fill(line) });
+  await renderScreen(`/journal-entries/${entry.id}/edit`);
+
+  expect(await countMounted(/Rent/)).toBeLessThanOrEqual(MAX_MOUNTED_ITEM_COUNT);
+});
+
 it("mounts only the visible visits of the calendar's day", async () => {
   Array.from({ length: 200 }, () => visits.add({ technicianName: 'Ravi' }));
   await renderScreen('/visits');
@@ -69,4 +89,29 @@ it('mounts only the visible rows of a paged list', async () => {
   await renderScreen('/parties');
 
   expect(await countMounted('Dana Trading')).toBeLessThanOrEqual(MAX_MOUNTED_ITEM_COUNT);
+});
+
+it('mounts only the visible contracts of a party', async () => {
+  const { id } = parties.add();
+  Array.from({ length: 70 }, () => contracts.add({ tenantName: 'Noor Clinic' }));
+  const pageRequests = recordRequests('get', '/contracts');
+  await renderScreen(`/parties/${id}`);
+  await screen.findAllByText(/Noor Clinic/);
+
+  await loadPages(pageRequests, 7);
+
+  expect(await countMounted(/Noor Clinic/)).toBeLessThanOrEqual(MAX_MOUNTED_ITEM_COUNT);
+});
+
+it("mounts only the visible events of a contract's activity", async () => {
+  const { id } = contracts.add();
+  Array.from({ length: 100 }, () => contractEvents.add({ userName: 'Huda' }));
+  const pageRequests = recordRequests('get', '/contracts/:id/activity');
+  await renderScreen(`/contracts/${id}`);
+  await pressTab('Activity');
+  await screen.findAllByText(/Huda/);
+
+  await loadPages(pageRequests, 2);
+
+  expect(await countMounted(/Huda/)).toBeLessThanOrEqual(MAX_MOUNTED_ITEM_COUNT);
 });

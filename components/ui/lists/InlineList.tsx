@@ -11,7 +11,8 @@ import { QueryContent } from '../states/QueryContent';
 interface InlineListProps<Item> {
   query: PagedQuery<Item>;
   emptyState: EmptyStateProps;
-  children: (items: Item[]) => ReactNode;
+  /** Absent in the footer of a `ScrollList` that draws the items. */
+  children?: (items: Item[]) => ReactNode;
 }
 
 /** A keyset list inside a scrolling screen. A button loads the next page. */
@@ -27,7 +28,7 @@ export function InlineList<Item>({ query, emptyState, children }: InlineListProp
           </Card>
         ) : (
           <>
-            {children(items)}
+            {children?.(items)}
             {query.hasNextPage && (
               <Button
                 variant="text"
