@@ -9,6 +9,7 @@ import {
   DateField,
   FormScreen,
   goBack,
+  Notice,
   TextField,
   useSnackbar,
   useZodForm,
@@ -29,6 +30,7 @@ import {
   createEntrySchema,
   EMPTY_LINE,
   type EntryValues,
+  MAX_LINE_COUNT,
   toLineInput,
 } from './entrySchema';
 import { EntryTotals } from './EntryTotals';
@@ -50,11 +52,18 @@ export function EntryForm({ draft, template = draft }: EntryFormProps) {
   const [updateEntry] = useUpdateJournalEntryMutation();
   const [postEntry] = usePostJournalEntryMutation();
   const [version, setVersion] = useState(draft?.version);
-  const form = useZodForm(createEntrySchema(company.currencyDecimals), {
-    date: draft?.date ?? today,
-    memo: template?.memo ?? '',
-    lines: template?.lines.map((line) => toLineInput(formatter, line)) ?? [EMPTY_LINE, EMPTY_LINE],
-  });
+  const form = useZodForm(
+    createEntrySchema(company.currencyDecimals),
+    {
+      date: draft?.date ?? today,
+      memo: template?.memo ?? '',
+      lines: template?.lines.map((line) => toLineInput(formatter, line)) ?? [
+        EMPTY_LINE,
+        EMPTY_LINE,
+      ],
+    },
+    { shouldFocusError: false },
+  );
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
 
@@ -78,6 +87,36 @@ export function EntryForm({ draft, template = draft }: EntryFormProps) {
     onSubmit: (values: EntryValues) => saveEntry(values, { posted: false }),
   };
 
+  // The keyboard's own "next" follows the order of the views, which a virtualised list shuffles.
+  function focusLine(index: number) {
+    form.setFocus(`lines.${index}.debit`);
+  }
+
+  function renderLine(index: number) {
+    return (
+      <EntryLineCard
+        control={control}
+        index={index}
+        onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        onNext={() => focusLine(index + 1)}
+      />
+    );
+  }
+
+  const addButton =
+    fields.length < MAX_LINE_COUNT ? (
+      <Button
+        variant="text"
+        icon="add-circle-outline"
+        label={t('accounting.entry.addLine')}
+        isAvailableOffline
+        onPress={() => append(createBalancingLine(form.getValues('lines')))}
+        style={styles.addButton}
+      />
+    ) : (
+      <Notice message={t('accounting.entry.lineLimit', { limit: MAX_LINE_COUNT })} />
+    );
+
   return (
     <FormScreen
       title={t(draft ? 'accounting.entry.edit' : 'accounting.entry.new')}
@@ -86,24 +125,14 @@ export function EntryForm({ draft, template = draft }: EntryFormProps) {
       onSubmit={(values) => saveEntry(values, { posted: canPost })}
       secondarySubmit={canPost && draftSubmit}
       summary={<EntryTotals form={form} />}
+      rows={{ name: 'lines', fields, renderRow: renderLine, footer: addButton }}
     >
       <DateField control={control} name="date" label={t('accounting.entry.fields.date')} />
-      <TextField control={control} name="memo" label={t('accounting.entry.fields.memo')} />
-      {fields.map((field, index) => (
-        <EntryLineCard
-          key={field.id}
-          control={control}
-          index={index}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
-        />
-      ))}
-      <Button
-        variant="text"
-        icon="add-circle-outline"
-        label={t('accounting.entry.addLine')}
-        isAvailableOffline
-        onPress={() => append(createBalancingLine(form.getValues('lines')))}
-        style={styles.addButton}
+      <TextField
+        control={control}
+        name="memo"
+        label={t('accounting.entry.fields.memo')}
+        onSubmitEditing={() => focusLine(0)}
       />
     </FormScreen>
   );

@@ -15,9 +15,11 @@ interface EntryLineCardProps {
   index: number;
   /** Absent for the only line. */
   onRemove?: () => void;
+  /** Runs on the return key of the line's last input. */
+  onNext: () => void;
 }
 
-export function EntryLineCard({ control, index, onRemove }: EntryLineCardProps) {
+export function EntryLineCard({ control, index, onRemove, onNext }: EntryLineCardProps) {
   const { t } = useTranslation();
   const accountSource = useAccountSource();
   const canViewBuildings = usePermission('properties').canView;
@@ -62,6 +64,7 @@ export function EntryLineCard({ control, index, onRemove }: EntryLineCardProps) 
             name={`lines.${index}.credit`}
             label={t('accounting.credit')}
             aria-label={t('accounting.entry.lineCredit', { number })}
+            onSubmitEditing={onNext}
             unit=""
           />
         </View>

@@ -17,6 +17,7 @@ import type { JournalLineResponse } from '@/store/api';
 import { formatAccountLabel } from './labels';
 
 const MAX_MEMO_LENGTH = 500;
+export const MAX_LINE_COUNT = 1000;
 
 function parseAmount(text: string): Big {
   return Big(parseDecimalInput(text) ?? 0);

@@ -8,7 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { filterActions } from '../Action';
 import { Notice } from '../Notice';
-import { FormScrollView } from './FormScrollView';
+import { FormList, type FormRows } from './FormList';
+import { FormScrollView, getBottomOffset } from './FormScrollView';
 import { InteractionBlocker } from './InteractionBlocker';
 import { useKeyboardSubmit } from './keyboardSubmit';
 import { useDiscardConfirm } from './useDiscardConfirm';
@@ -35,7 +36,10 @@ interface FormFooterProps<Input extends FieldValues, Output> {
 }
 
 interface FormScreenProps<Input extends FieldValues, Output>
-  extends FormFooterProps<Input, Output>, Omit<StackScreenProps, 'footer' | 'footerActions'> {}
+  extends FormFooterProps<Input, Output>, Omit<StackScreenProps, 'footer' | 'footerActions'> {
+  /** A long field array below `children`. Create its form with `shouldFocusError: false`. */
+  rows?: FormRows;
+}
 
 /** A pushed form. Its footer stays above the keyboard, and leaving it with input asks first. */
 export function FormScreen<Input extends FieldValues, Output>({
@@ -44,6 +48,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   hasBackButton,
   headerActions,
   menuActions,
+  rows,
   ...footerProps
 }: FormScreenProps<Input, Output>) {
   const [footerHeight, setFooterHeight] = useState<number>();
@@ -56,7 +61,13 @@ export function FormScreen<Input extends FieldValues, Output>({
       menuActions={menuActions}
       footer={<FormFooter {...footerProps} onHeightChange={setFooterHeight} />}
     >
-      <FormScrollView footerHeight={footerHeight}>{children}</FormScrollView>
+      {rows ? (
+        <FormList form={footerProps.form} rows={rows} bottomOffset={getBottomOffset(footerHeight)}>
+          {children}
+        </FormList>
+      ) : (
+        <FormScrollView footerHeight={footerHeight}>{children}</FormScrollView>
+      )}
     </StackScreen>
   );
 }

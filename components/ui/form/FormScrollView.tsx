@@ -13,16 +13,18 @@ import { ScrollToFieldContext, useScrollToField } from './useScrollToField';
 const FIELD_CLEARANCE = 48;
 const DEFAULT_FOOTER_HEIGHT = 72;
 
+/** Returns the space to keep between the focused input and the keyboard. */
+export function getBottomOffset(footerHeight = DEFAULT_FOOTER_HEIGHT): number {
+  return footerHeight + FIELD_CLEARANCE;
+}
+
 interface FormScrollViewProps {
   children: ReactNode;
   /** The height of the footer that rises with the keyboard. */
   footerHeight?: number;
 }
 
-export function FormScrollView({
-  children,
-  footerHeight = DEFAULT_FOOTER_HEIGHT,
-}: FormScrollViewProps) {
+export function FormScrollView({ children, footerHeight }: FormScrollViewProps) {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const scrollToField = useScrollToField(scrollViewRef, contentRef);
@@ -30,7 +32,7 @@ export function FormScrollView({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={footerHeight + FIELD_CLEARANCE}
+      bottomOffset={getBottomOffset(footerHeight)}
       keyboardShouldPersistTaps="handled"
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -8,9 +8,11 @@ export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, un
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<Input>,
+  { shouldFocusError = true } = {},
 ): ZodForm<Input, Output> {
   return useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
+    shouldFocusError,
   });
 }
