@@ -9,6 +9,7 @@ import { usePeriod } from '@/components/reports/usePeriod';
 import { AmountText, Chip, ListRow, PagedList, Row, SearchField, Text } from '@/components/ui';
 import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
+import { preventSerialNumberBreaks } from '@/lib/format/serialNumber';
 import { usePagedQuery } from '@/store/api/paging';
 
 import { EntryStatusChip } from './EntryStatusChip';
@@ -60,7 +61,7 @@ export function JournalList() {
       )}
       renderItem={(entry) => (
         <ListRow
-          title={formatName(entry.memo) || t('accounting.entry.noMemo')}
+          title={formatName(preventSerialNumberBreaks(entry.memo)) || t('accounting.entry.noMemo')}
           subtitle={joinDetails(
             entry.number !== null && formatIdentifier(formatEntryNumber(entry.number)),
             entry.sourceType && t('accounting.entry.automatic'),

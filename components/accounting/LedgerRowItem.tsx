@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row, Text, Touchable } from '@/components/ui';
 import { useFormatter } from '@/lib/format';
+import { preventSerialNumberBreaks } from '@/lib/format/serialNumber';
 import { spacing } from '@/lib/theme';
 import type { LedgerRow } from '@/store/api';
 
@@ -17,20 +18,22 @@ export function LedgerRowItem({ row }: { row: LedgerRow }) {
 
   return (
     <Touchable onPress={() => router.push(`/journal-entries/${row.entryId}`)} style={styles.item}>
-      <Row>
-        <Text variant="label" numberOfLines={2} style={styles.fill}>
-          {formatName(row.memo) || t('accounting.entry.noMemo')}
+      <Row style={styles.row}>
+        <Text variant="label" numberOfLines={4} style={styles.memo}>
+          {formatName(preventSerialNumberBreaks(row.memo)) || t('accounting.entry.noMemo')}
         </Text>
         <BalanceText balance={Big(row.debit).minus(row.credit).toFixed()} />
       </Row>
-      <Row style={styles.details}>
-        <Text variant="caption" color="muted" style={styles.fill}>
+      <Row style={styles.row}>
+        <Text variant="caption" color="muted" style={styles.number}>
           {formatIdentifier(formatEntryNumber(row.entryNumber))}
         </Text>
-        <Text variant="caption" color="muted">
-          {t('accounting.ledger.balance')}
-        </Text>
-        <BalanceText balance={row.balance} variant="caption" color="muted" />
+        <Row style={styles.balance}>
+          <Text variant="caption" color="muted">
+            {t('accounting.ledger.balance')}
+          </Text>
+          <BalanceText balance={row.balance} variant="caption" color="muted" />
+        </Row>
       </Row>
     </Touchable>
   );
@@ -38,6 +41,9 @@ export function LedgerRowItem({ row }: { row: LedgerRow }) {
 
 const styles = StyleSheet.create({
   item: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  details: { gap: spacing.xs },
-  fill: { flex: 1 },
+  // An amount that would leave the text less than its basis moves below it.
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
+  memo: { flexGrow: 1, flexBasis: 150, maxWidth: '100%' },
+  number: { flexGrow: 1 },
+  balance: { gap: spacing.xs, maxWidth: '100%' },
 });

@@ -170,7 +170,58 @@ describe('entry form', () => {
   });
 });
 
+describe('entry form with unmounted lines', () => {
+  async function openLongDraft(lineCount: number) {
+    const line = createJournalLine({ accountId: accounts.add().id, debit: '1.000' });
+    const draft = journalEntries.add({ posted: false, lines: Array(lineCount).fill(line) });
+    await renderScreen(`/journal-entries/${draft.id}/edit`);
+    return draft;
+  }
+
+  it('saves every line', async () => {
+    const draft = await openLongDraft(200);
+
+    await fillField('Debit of line 1', '5');
+    await press('Save draft');
+
+    await waitFor(() => expect(draft.version).toBe(2));
+    expect(draft.lines.map(({ debit }) => debit)).toEqual(['5.000', ...Array(199).fill('1.000')]);
+  });
+
+  it("scrolls to the server's error on a line", async () => {
+    await openLongDraft(200);
+    failNextRequest('patch', '/journal-entries/:id', 422, 'validation_error', {
+      fields: [{ field: 'lines.149.accountId', code: 'required' }],
+    });
+
+    await press('Save draft');
+
+    expect(await screen.findByLabelText('Account of line 150')).toBeVisible();
+  });
+
+  it("offers no line beyond the server's limit", async () => {
+    await openLongDraft(1000);
+
+    expect(await screen.findByText('An entry can have up to 1,000 lines.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Add line' })).toBeNull();
+  });
+});
+
 describe('journal', () => {
+  it('allows no line break inside a record number of a memo', async () => {
+    addEntry({ memo: 'Rent earned · C-0010' });
+    await renderScreen('/accounting');
+
+    expect(await screen.findByText('Rent earned · C-\u20600010')).toBeVisible();
+  });
+
+  it('keeps the selectable memo of an entry as it is stored', async () => {
+    const { id, memo } = addEntry({ memo: 'Rent earned · C-0010' });
+    await renderScreen(`/journal-entries/${id}`);
+
+    expect(await screen.findByText(memo)).toHaveProp('selectable', true);
+  });
+
   it('can list only drafts', async () => {
     addEntry({ memo: 'Posted rent' });
     journalEntries.add({ memo: 'Draft rent', posted: false, number: null });
