@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { ExportFooter } from '@/components/reports/ExportFooter';
 import {
   getVisibleData,
+  NoAccessScreen,
   PagedList,
   type PagedListProps,
   type QueryResult,
   StackScreen,
 } from '@/components/ui';
+import { isPermissionError } from '@/lib/http/apiError';
 import { spacing } from '@/lib/theme';
 
 interface PagedReportScreenProps<Item, Totals> extends Omit<PagedListProps<Item>, 'header'> {
@@ -34,6 +36,8 @@ export function PagedReportScreen<Item extends { id: string }, Totals>({
   hasTotalsWithoutRows,
   ...listProps
 }: PagedReportScreenProps<Item, Totals>) {
+  if (isPermissionError(query.error)) return <NoAccessScreen title={title} />;
+
   const totals = getVisibleData(totalsQuery);
   const rows = getVisibleData(query);
   const hasContent = rows !== undefined && (rows.length > 0 || hasTotalsWithoutRows);

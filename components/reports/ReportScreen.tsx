@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 
 import {
   getVisibleData,
+  NoAccessScreen,
   QueryContent,
   type QueryResult,
   ScrollContent,
   StackScreen,
 } from '@/components/ui';
+import { isPermissionError } from '@/lib/http/apiError';
 
 import { ExportFooter } from './ExportFooter';
 import { NothingPostedState } from './NothingPostedState';
@@ -35,6 +37,8 @@ export function ReportScreen<Data>({
   isEmpty,
   children,
 }: ReportScreenProps<Data>) {
+  if (isPermissionError(query.error)) return <NoAccessScreen title={title} />;
+
   const data = getVisibleData(query);
 
   return (

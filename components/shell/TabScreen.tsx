@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CompanySwitcher } from '@/components/companies/CompanySwitcher';
 import { SearchButton } from '@/components/search/SearchButton';
-import { BackButton, Screen, Text } from '@/components/ui';
+import { BackButton, NoAccessState, Screen, Text } from '@/components/ui';
 import { spacing } from '@/lib/theme';
 
 import { useModules } from './useModules';
@@ -14,10 +14,12 @@ interface TabScreenProps {
   children: ReactNode;
   /** Raised icon buttons before the search button. */
   headerActions?: ReactNode;
+  /** False shows "No access" in place of `children` and `headerActions`. */
+  hasAccess?: boolean;
 }
 
 /** The frame of a route in `(tabs)`. A module that was opened from More gets a back button. */
-export function TabScreen({ title, children, headerActions }: TabScreenProps) {
+export function TabScreen({ title, children, headerActions, hasAccess = true }: TabScreenProps) {
   const route = useRoute();
   const isInTabBar = useModules().tabs.some((tab) => tab.name === route.name);
 
@@ -37,10 +39,10 @@ export function TabScreen({ title, children, headerActions }: TabScreenProps) {
             </Text>
           </View>
         </View>
-        {headerActions}
+        {hasAccess && headerActions}
         <SearchButton />
       </View>
-      {children}
+      {hasAccess ? children : <NoAccessState />}
     </Screen>
   );
 }

@@ -63,6 +63,7 @@ defineScreenshots('visits', {
   calendar: { path: '/visits' },
   'to-confirm': { path: '/visits?status=requested' },
   error: { path: '/visits', state: 'error' },
+  'no-access': { path: '/visits', account: 'accountant' },
   detail: { path: pathToFirst(rescheduledVisitUrl, '/visits/:id') },
   confirm: {
     path: requestedVisitPath,

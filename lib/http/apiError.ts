@@ -51,6 +51,10 @@ export function isRetryableError(error: unknown): boolean {
   return !isApiError(error) || error.status === 0 || error.status >= 500;
 }
 
+export function isPermissionError(error: unknown): boolean {
+  return isApiError(error) && error.code === 'permission_denied';
+}
+
 export function isTimeoutError(error: unknown): boolean {
   return isApiError(error) && error.code === 'network_error' && error.params.reason === 'timeout';
 }

@@ -15,7 +15,7 @@ import { spacing } from '@/lib/theme';
 /** Takes `direction`, `state` or `status`, `bank`, `dueFrom`, `dueTo`, `contractId` and `partyId`. */
 export default function ChequeListScreen() {
   const { t } = useTranslation();
-  const { canEdit } = usePermission('cheques');
+  const { canView, canEdit } = usePermission('cheques');
   const { filter, updateFilter } = useChequeFilter();
   const [search, setSearch] = useState('');
   const { direction } = filter;
@@ -54,6 +54,7 @@ export default function ChequeListScreen() {
   return (
     <TabScreen
       title={t('cheques.title')}
+      hasAccess={canView}
       headerActions={
         <ListMenu
           title={t('cheques.title')}

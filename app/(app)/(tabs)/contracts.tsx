@@ -13,7 +13,7 @@ import { usePagedQuery } from '@/store/api/paging';
 
 export default function ContractListScreen() {
   const { t } = useTranslation();
-  const { canCreate } = usePermission('contracts');
+  const { canView, canCreate } = usePermission('contracts');
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<ContractStatus>();
   const filter = { search: search || undefined, status };
@@ -23,6 +23,7 @@ export default function ContractListScreen() {
   return (
     <TabScreen
       title={t('contracts.title')}
+      hasAccess={canView}
       headerActions={<ListMenu title={t('contracts.title')} kind="contracts" filter={filter} />}
     >
       <PagedList

@@ -49,6 +49,7 @@ export default function PropertiesScreen() {
   return (
     <TabScreen
       title={t('properties.title')}
+      hasAccess={canView}
       headerActions={
         <ListMenu
           title={t('properties.title')}
@@ -57,7 +58,7 @@ export default function PropertiesScreen() {
         />
       }
     >
-      {canView && (counts?.unitCount !== 0 || !!status || !!search) && (
+      {(counts?.unitCount !== 0 || !!status || !!search) && (
         <UnitFilters
           counts={counts}
           status={status}

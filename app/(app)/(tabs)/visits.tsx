@@ -24,6 +24,7 @@ function useViews(): [VisitView, ...VisitView[]] {
 export default function VisitsScreen() {
   const { t } = useTranslation();
   const { status } = useLocalSearchParams<{ status?: string }>();
+  const { canViewVisits } = useMaintenanceAccess();
   const views = useViews();
   const [selectedView, setSelectedView] = useState(views[0]);
   const view = views.find((value) => value === status) ?? selectedView;
@@ -34,7 +35,7 @@ export default function VisitsScreen() {
   }
 
   return (
-    <TabScreen title={t('visits.title')}>
+    <TabScreen title={t('visits.title')} hasAccess={canViewVisits}>
       <View style={styles.tabs}>
         <SegmentedTabs
           options={views.map((value) => ({ value, label: t(`visits.views.${value}`) }))}

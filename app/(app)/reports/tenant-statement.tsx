@@ -8,7 +8,8 @@ import { StatementSubjectPicker } from '@/components/rentReports/StatementSubjec
 import { StatementSummary } from '@/components/rentReports/StatementSummary';
 import { PeriodChips } from '@/components/reports/PeriodChips';
 import { usePeriod } from '@/components/reports/usePeriod';
-import { EmptyState, ScrollContent, StackScreen } from '@/components/ui';
+import { EmptyState, NoAccessScreen, ScrollContent, StackScreen } from '@/components/ui';
+import { usePermission } from '@/hooks/usePermission';
 import { useFormatter } from '@/lib/format';
 import { useGetTenantStatementQuery } from '@/store/api';
 
@@ -17,6 +18,7 @@ export default function TenantStatementScreen() {
   const { t } = useTranslation();
   const { formatIdentifier, joinDetails } = useFormatter();
   const { contractId, partyId } = useLocalSearchParams<{ contractId?: string; partyId?: string }>();
+  const { canView } = usePermission('payments');
   const period = usePeriod('all');
   const params = { contractId, partyId, ...period.range };
   const query = useGetTenantStatementQuery(contractId || partyId ? params : skipToken);
@@ -35,6 +37,7 @@ export default function TenantStatementScreen() {
   );
 
   if (!contractId && !partyId) {
+    if (!canView) return <NoAccessScreen title={title} />;
     return (
       <StackScreen title={title}>
         <ScrollContent>

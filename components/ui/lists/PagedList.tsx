@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { isApiError } from '@/lib/http/apiError';
+import { isPermissionError } from '@/lib/http/apiError';
 import { spacing } from '@/lib/theme';
 import type { PagedQuery } from '@/store/api/paging';
 
@@ -59,7 +59,7 @@ export function PagedList<Item extends { id: string | number }>({
   const items = getVisibleData(query);
   const hasNoRecords = items?.length === 0 && !isFiltered;
   const error = query.isFetching ? undefined : query.error;
-  const isDenied = isApiError(query.error) && query.error.code === 'permission_denied';
+  const isDenied = isPermissionError(query.error);
   const hidesFilters = hasNoRecords || (isDenied && !isFiltered);
 
   function isSameSection(item: Item, neighbor: Item | undefined): boolean {
