@@ -7,7 +7,6 @@ from sqlalchemy import (
     Numeric,
     Select,
     Subquery,
-    any_,
     func,
     literal_column,
     select,
@@ -18,7 +17,7 @@ from sqlalchemy import (
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
 from liwan.core.models import select_label
-from liwan.core.paging import RowPage, fetch_page, fetch_rows, restrict_to_page
+from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 from liwan.rent.models import LatePayment, UnpaidItem
@@ -107,17 +106,8 @@ def select_ageing_rows(context: CompanyContext, arrears: Subquery) -> Select[*tu
 async def list_ageing(context: CompanyContext, query: PortfolioQuery) -> RowPage:
     """List the leases in arrears, the largest amount first."""
     arrears = select_arrears(context, query).subquery()
+    statement = select_ageing_rows(context, arrears)
     order_by = [arrears.c.amount, arrears.c.id]
-    # Ranking the leases takes one sum for each, so the buckets are summed only for the page.
-    page_ids = restrict_to_page(
-        select(arrears.c.id),
-        order_by,
-        query.limit,
-        descending=True,
-        has_cursor=query.cursor is not None,
-    )
-    is_on_page = arrears.c.id == any_(func.array(page_ids.correlate(None).scalar_subquery()))
-    statement = select_ageing_rows(context, arrears).where(is_on_page)
     return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
 
 
