@@ -106,11 +106,18 @@ def test_temporary_table_does_not_replace_the_searched_table(server, owner):
     assert server.call_service(owner, search_with_temporary_table) == [uuid.UUID(party["id"])]
 
 
-@pytest.mark.parametrize("model", INDEXED_MODELS)
-def test_search_function_is_not_public(server, model):
+@pytest.mark.parametrize(
+    "function_name",
+    [
+        *(f"search_{model.__tablename__}" for model in INDEXED_MODELS),
+        *(f"hash_rare_words_of_{model.__tablename__}" for model in INDEXED_MODELS),
+        "search_journal_page",
+    ],
+)
+def test_search_function_is_not_public(server, function_name):
     row = server.database.execute(
-        "SELECT has_function_privilege('public', %s, 'EXECUTE') AS is_public",
-        [f"search_{model.__tablename__}(text[])"],
+        "SELECT has_function_privilege('public', %s::regproc, 'EXECUTE') AS is_public",
+        [function_name],
     ).fetchone()
 
     assert row["is_public"] is False
@@ -124,6 +131,14 @@ def test_index_finds_any_substring_of_the_normalized_text(server, owner, search)
     create_party(owner, name="Khaled")
 
     assert call_search_function(server, owner, Party, *search.split()) == [uuid.UUID(party["id"])]
+
+
+@pytest.mark.parametrize("search", ["abc_abc", "abc%abc", "abc\\abc"])
+def test_pattern_characters_match_only_themselves(owner, search):
+    # The name has every n-gram of `search`, so that the index returns it.
+    create_party(owner, name=f"{search[:-1]} {search[1:]} abcxabc abcabc")
+
+    assert list_names(owner, search) == []
 
 
 def test_end_of_the_longest_normalized_word_is_indexed(server, owner):

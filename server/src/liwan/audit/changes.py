@@ -1,10 +1,10 @@
 """Turns the stored diff of an event into typed changes, with labels in place of ids."""
 
 import json
-from dataclasses import dataclass
+from collections.abc import Callable
 from decimal import Decimal
 from functools import cache
-from typing import Any
+from typing import Any, NamedTuple
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import CheckConstraint, Column, Table
@@ -25,12 +25,17 @@ VALUE_TYPE_BY_SQL_TYPE: dict[type, ValueType] = {
     sql_types.Numeric: "number",
     sql_types.ARRAY: "list",
 }
-# A diff holds amounts as JSON numbers, which must not pass through float.
-DIFF_DECODER = json.JSONDecoder(parse_float=Decimal)
+# Numbers stay text, so amounts do not pass through float.
+DIFF_DECODER = json.JSONDecoder(parse_float=str, parse_int=str)
+# The decoded value of any other type is its text already.
+FORMATTER_BY_VALUE_TYPE: dict[ValueType, Callable[[Any], str]] = {
+    "amount": lambda text: format_amount(Decimal(text)),
+    "boolean": json.dumps,
+    "list": ",".join,
+}
 
 
-@dataclass(frozen=True)
-class AuditedField:
+class AuditedField(NamedTuple):
     column_name: str
     name: str
     value_type: ValueType
@@ -65,38 +70,23 @@ def get_value_type(table: Table, column: Column[Any]) -> ValueType:
     return "text"
 
 
-def format_value(value: Any, value_type: ValueType) -> str | None:
-    if value is None:
-        return None
-    match value_type:
-        case "amount":
-            return format_amount(Decimal(value))
-        case "boolean":
-            return json.dumps(value)
-        case "list":
-            return ",".join(map(str, value))
-        case _:
-            return str(value)
-
-
-def parse_changes(entity: str, diff_json: str) -> list[AuditChange]:
-    diff = DIFF_DECODER.decode(diff_json)
-    return [
-        AuditChange(
-            field.name,
-            field.value_type,
-            format_value(values.get("old"), field.value_type),
-            format_value(values.get("new"), field.value_type),
-        )
-        for field in get_audited_fields()[entity]
-        if (values := diff.get(field.column_name))
-    ]
+def parse_changes(entity: str, diff: dict[str, dict[str, Any]]) -> list[AuditChange]:
+    changes: list[AuditChange] = []
+    for column_name, name, value_type in get_audited_fields()[entity]:
+        if values := diff.get(column_name):
+            old, new = values.get("old"), values.get("new")
+            if format_value := FORMATTER_BY_VALUE_TYPE.get(value_type):
+                old = None if old is None else format_value(old)
+                new = None if new is None else format_value(new)
+            changes.append(AuditChange(name, value_type, old, new))
+    return changes
 
 
 async def describe_events(context: CompanyContext, events: list[dict[str, Any]]) -> None:
     """Set `changes`, `parent_entity`, `parent_label` and the final `label` on each event row."""
-    for event in events:
-        event["changes"] = parse_changes(event["entity"], event["diff_json"])
+    diffs = DIFF_DECODER.decode(f"[{','.join(event['diff_json'] for event in events)}]")
+    for event, diff in zip(events, diffs, strict=True):
+        event["changes"] = parse_changes(event["entity"], diff)
     reference_changes = [
         change
         for event in events

@@ -17,7 +17,7 @@ class AuditEvent(Base):
 
     __tablename__ = "audit_events"
     __table_args__ = (
-        Index("audit_events_entity_id_index", "company_id", "entity_id", "at"),
+        Index("audit_events_entity_id_index", "company_id", "entity_id", "at", "sequence_number"),
         Index("audit_events_entity_index", "company_id", "entity", "at", "sequence_number"),
         Index("audit_events_user_id_index", "company_id", "user_id", "at", "sequence_number"),
         Index(

@@ -75,7 +75,9 @@ EVENT_LIST = ListDefinition(
     order_by=[AuditEvent.at, AuditEvent.sequence_number],
     descending=True,
     filters={
-        **build_equality_filters(AuditEvent.entity, AuditEvent.entity_id, AuditEvent.user_id),
+        # As in CALLER, the subquery keeps a common value from being planned for each page.
+        "entity": AuditEvent.entity == select(bindparam("entity", type_=Text)).scalar_subquery(),
+        **build_equality_filters(AuditEvent.entity_id, AuditEvent.user_id),
         "record_id": (AuditEvent.entity_id == RECORD_ID) | (AuditEvent.parent_id == RECORD_ID),
         "date_from": AuditEvent.at >= bindparam("start_time"),
         "date_to": AuditEvent.at < bindparam("end_time"),

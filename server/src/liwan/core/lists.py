@@ -10,7 +10,7 @@ from dataclasses import dataclass, field
 from functools import lru_cache
 from typing import Any, NamedTuple
 
-from sqlalchemy import BindParameter, ColumnElement, Date, Select, Uuid, bindparam, select
+from sqlalchemy import ColumnElement, Date, Select, Uuid, bindparam, select
 
 from liwan.core.context import CompanyContext
 from liwan.core.models import COMPANY_ID
@@ -34,7 +34,7 @@ from liwan.core.text import split_search_words
 
 Statement = Select[*tuple[Any, ...]]
 Condition = ColumnElement[bool]
-IdValue = uuid.UUID | BindParameter[uuid.UUID] | None
+IdValue = uuid.UUID | ColumnElement[uuid.UUID] | None
 # By field of the query: its condition, or one condition for each of its values.
 Filters = Mapping[str, Condition | Mapping[Any, Condition]]
 
@@ -51,8 +51,12 @@ class Caller(NamedTuple):
     party_id: IdValue
 
 
+# The subquery hides the company from the planner. PostgreSQL would otherwise prefer a plan for
+# the actual company to the prepared one, and plan each page of a large company again.
 CALLER = Caller(
-    COMPANY_ID, bindparam("member_id", type_=Uuid), bindparam("member_party_id", type_=Uuid)
+    select(COMPANY_ID).scalar_subquery(),
+    bindparam("member_id", type_=Uuid),
+    bindparam("member_party_id", type_=Uuid),
 )
 
 
@@ -109,7 +113,7 @@ def select_page(
     has_cursor: bool,
 ) -> Statement:
     order_by, descending = definition.order_by, definition.descending
-    rows = definition.statement.where(definition.model.company_id == COMPANY_ID)
+    rows = definition.statement.where(definition.model.company_id == CALLER.company_id)
     page = restrict_to_page(
         rows.where(*conditions), order_by, limit, descending=descending, has_cursor=has_cursor
     )

@@ -3,10 +3,12 @@
 import re
 import uuid
 from collections.abc import Sequence
+from datetime import date, timedelta
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import Date, Integer, Select, bindparam, func, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
 from liwan.core.context import CompanyContext
@@ -14,9 +16,9 @@ from liwan.core.countries import Locale
 from liwan.core.errors import NotFoundError
 from liwan.core.lists import ListDefinition, build_equality_filters, fetch_list_page
 from liwan.core.models import select_label
-from liwan.core.paging import RowPage
-from liwan.core.search_index import build_array, build_matching_keys
-from liwan.core.text import convert_to_western_digits
+from liwan.core.paging import RowPage, decode_cursor
+from liwan.core.search_index import build_array, build_lookup_or_scan, build_matching_keys
+from liwan.core.text import build_words_condition, convert_to_western_digits
 from liwan.ledger.models import Account, JournalEntry, JournalLine
 from liwan.ledger.schemas import JournalEntryQuery
 from liwan.parties.models import Party
@@ -25,6 +27,7 @@ from liwan.properties.models import Building
 ENTRY_NUMBER_PATTERN = re.compile(
     r"(?P<prefix>(?:je|#)[ -]?)?(?P<number>\d{1,9})", re.ASCII | re.IGNORECASE
 )
+LIST_ORDER = [JournalEntry.date, JournalEntry.sort_number, JournalEntry.id]
 HAS_NUMBER = JournalEntry.number == bindparam("number")
 
 
@@ -75,17 +78,40 @@ def select_entry_lines(locale: Locale) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_entry_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
-    by_number = build_array(keys.where(HAS_NUMBER))
-    return func.array_cat(by_number, build_matching_keys(JournalEntry, keys, words))
+def build_filtered_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+    by_memo = build_matching_keys(JournalEntry, keys, words)
+    return func.array_cat(build_array(keys.where(HAS_NUMBER)), by_memo)
+
+
+def build_page_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+    """Look up only the months of the page. The function knows no filter other than the dates."""
+    page_ids = func.search_journal_page(
+        array(words),
+        bindparam("date_from", type_=Date),
+        *(bindparam(f"end_{column.key}", type_=column.type) for column in LIST_ORDER),
+        bindparam("row_count", type_=Integer),
+    )
+    has_words = build_words_condition(JournalEntry.search_text, words)
+    by_memo = build_lookup_or_scan(keys, JournalEntry.id, page_ids, has_words)
+    return func.array_cat(build_array(keys.where(HAS_NUMBER)), by_memo)
+
+
+def bind_page_range(query: JournalEntryQuery) -> dict[str, Any]:
+    """Bind the row count of the page, and the key in LIST_ORDER below which its rows lie."""
+    end_date = query.date_to + timedelta(days=1) if query.date_to else date.max
+    end_key: tuple[Any, ...] = (end_date, 0, uuid.UUID(int=0))
+    if query.cursor is not None:
+        end_key = min(end_key, decode_cursor(query.cursor, LIST_ORDER))
+    values = {f"end_{c.key}": value for c, value in zip(LIST_ORDER, end_key, strict=True)}
+    return values | {"row_count": query.limit + 1}
 
 
 @cache
-def define_entry_list(locale: Locale) -> ListDefinition:
+def define_entry_list(locale: Locale, has_only_date_filters: bool) -> ListDefinition:
     return ListDefinition(
         JournalEntry,
         select_entries(locale),
-        order_by=[JournalEntry.date, JournalEntry.sort_number, JournalEntry.id],
+        order_by=LIST_ORDER,
         descending=True,
         filters={
             "date_from": JournalEntry.date >= bindparam("date_from"),
@@ -93,7 +119,7 @@ def define_entry_list(locale: Locale) -> ListDefinition:
             "posted": {True: JournalEntry.posted.expression, False: ~JournalEntry.posted},
             **build_equality_filters(JournalEntry.source_id),
         },
-        build_search=build_entry_search,
+        build_search=build_page_search if has_only_date_filters else build_filtered_search,
     )
 
 
@@ -101,13 +127,14 @@ async def list_entries(context: CompanyContext, query: JournalEntryQuery) -> Row
     """Match "JE-42" as a number, "42" as a number or in the memo, and other text in the memo."""
     match = ENTRY_NUMBER_PATTERN.fullmatch(convert_to_western_digits(query.search or ""))
     is_number_search = bool(match and match["prefix"])
+    has_only_date_filters = query.posted is None and query.source_id is None
     return await fetch_list_page(
         context,
-        define_entry_list(context.locale),
+        define_entry_list(context.locale, has_only_date_filters),
         query,
         search=None if is_number_search else query.search,
         conditions=[HAS_NUMBER] if is_number_search else [],
-        parameters={"number": int(match["number"]) if match else 0},
+        parameters={"number": int(match["number"]) if match else 0, **bind_page_range(query)},
     )
 
 

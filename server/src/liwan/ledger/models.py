@@ -14,7 +14,6 @@ from liwan.core.models import (
     build_choice_check,
     build_reference,
     build_search_column,
-    build_search_index,
     build_sort_column,
 )
 
@@ -98,7 +97,13 @@ class JournalEntry(Versioned, CompanyRecord):
             "id",
             postgresql_where=text("NOT posted"),
         ),
-        build_search_index("journal_entries"),
+        Index(
+            "journal_entries_search_index",
+            text("hash_ngrams(company_id, search_text, 1)"),
+            text("build_month_key(date)"),
+            postgresql_using="gin",
+            postgresql_with={"gin_pending_list_limit": 256},
+        ),
     )
     audited_entity = Entity("journal_entry", screen="accounting")
 

@@ -39,7 +39,7 @@ class ServiceRequest(Versioned, CompanyRecord):
         build_choice_check("type", RequestType),
         build_choice_check("status", RequestStatus),
         CheckConstraint("(target_type = 'unit') = (unit_id IS NOT NULL)", name="target"),
-        Index(None, "company_id", "number", unique=True),
+        Index(None, "company_id", "number", unique=True, postgresql_include=["location_text"]),
         Index(None, "company_id", "status", "number"),
         Index(None, "company_id", "building_id", "number"),
         Index(None, "company_id", "unit_id", "number"),
