@@ -12,7 +12,13 @@ from liwan.bank_accounts.banks import find_bank, list_bank_aliases
 from liwan.bank_accounts.models import BankAccount
 from liwan.bank_accounts.service import select_account_labels
 from liwan.cheques import conditions
-from liwan.cheques.models import Cheque, ChequeBankTotal, DepositBatch
+from liwan.cheques.models import (
+    Cheque,
+    ChequeBankTotal,
+    ChequeDirection,
+    ChequeStatus,
+    DepositBatch,
+)
 from liwan.cheques.schemas import ChequeFilter, ChequeQuery, DuplicateQuery
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
@@ -22,6 +28,7 @@ from liwan.core.lists import (
     Condition,
     Filters,
     ListDefinition,
+    build_choice_filter,
     build_equality_filters,
     fetch_list_page,
     select_list_rows,
@@ -109,7 +116,8 @@ def build_state_conditions(source: conditions.ChequeSource) -> dict[str, Conditi
 def build_key_filters(source: conditions.ChequeSource) -> Filters:
     """Build the filters on the columns that `Cheque` shares with its totals."""
     return {
-        **build_equality_filters(source.direction, source.status),
+        "direction": build_choice_filter(source.direction, ChequeDirection),
+        "status": build_choice_filter(source.status, ChequeStatus),
         "state": {**build_state_conditions(source), "open": true()},
         "due_from": source.due_date >= bindparam("due_from"),
         "due_to": source.due_date <= bindparam("due_to"),

@@ -6,11 +6,17 @@ from typing import Any
 from sqlalchemy import Select, bindparam, null, select
 from sqlalchemy.orm import aliased
 
-from liwan.contracts.models import Contract, ContractParty, build_successor_condition
+from liwan.contracts.models import (
+    Contract,
+    ContractParty,
+    ContractStatus,
+    build_successor_condition,
+)
 from liwan.contracts.schemas import ContractFilter, ContractQuery
 from liwan.core.context import CompanyContext
 from liwan.core.lists import (
     ListDefinition,
+    build_choice_filter,
     build_equality_filters,
     fetch_list_page,
     select_list_rows,
@@ -67,7 +73,8 @@ CONTRACT_LIST = ListDefinition(
     order_by=[Contract.number],
     descending=True,
     filters={
-        **build_equality_filters(Contract.status, Contract.unit_id, Contract.building_id),
+        **build_equality_filters(Contract.unit_id, Contract.building_id),
+        "status": build_choice_filter(Contract.status, ContractStatus),
         "is_lease": {True: Contract.unit_id.is_not(None), False: Contract.unit_id.is_(None)},
         "party_id": Contract.id.in_(PARTY_CONTRACT_IDS),
     },

@@ -8,9 +8,19 @@ import uuid
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from functools import lru_cache
-from typing import Any, NamedTuple
+from typing import Any, NamedTuple, get_args
 
-from sqlalchemy import ColumnElement, Date, Select, Uuid, bindparam, select
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Select,
+    Uuid,
+    and_,
+    bindparam,
+    literal_column,
+    select,
+    true,
+)
 
 from liwan.core.context import CompanyContext
 from liwan.core.models import COMPANY_ID
@@ -24,6 +34,7 @@ from liwan.core.paging import (
 )
 from liwan.core.schemas import Schema
 from liwan.core.search_index import (
+    PageKeys,
     bind_words,
     build_id_condition,
     build_matching_keys,
@@ -71,12 +82,17 @@ class ListDefinition:
     descending: bool = False
     filters: Filters = field(default_factory=dict)
     # Replaces the search of `model.search_text`. See `build_matching_keys`.
-    build_search: Callable[[Statement, Sequence[Any]], Any] | None = None
+    build_search: Callable[[PageKeys, Sequence[Any]], Any] | None = None
 
 
 def build_equality_filters(*columns: Any) -> dict[str, Condition]:
     """Compare each of `columns` with the query's field of the same name."""
     return {column.key: column == bindparam(column.key) for column in columns}
+
+
+def build_choice_filter(column: Any, literal_type: object) -> dict[str, Condition]:
+    """Write each value of a `Literal` type into the SQL, so that a rare one gets its own plan."""
+    return {value: column == literal_column(f"'{value}'") for value in get_args(literal_type)}
 
 
 def list_active_filters(filters: Filters, query: Schema) -> list[Condition]:
@@ -114,15 +130,14 @@ def select_page(
 ) -> Statement:
     order_by, descending = definition.order_by, definition.descending
     rows = definition.statement.where(definition.model.company_id == CALLER.company_id)
-    page = restrict_to_page(
-        rows.where(*conditions), order_by, limit, descending=descending, has_cursor=has_cursor
-    )
+    page = restrict_to_page(rows, order_by, limit, descending=descending, has_cursor=has_cursor)
     if not word_count:
-        return page
+        return page.where(*conditions)
 
     # Selecting only the key lets the search pass over rows in a covering index.
     key = order_by[-1]
-    keys, words = page.with_only_columns(key), list_word_parameters(word_count)
+    keys = PageKeys(page.with_only_columns(key), and_(true(), *conditions))
+    words = list_word_parameters(word_count)
     if definition.build_search:
         matching_keys = definition.build_search(keys, words)
     else:

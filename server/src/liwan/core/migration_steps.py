@@ -51,9 +51,14 @@ BEGIN
 END $$
 """
 
+# Ids are random, so the first rows by id are a random sample.
+SELECT_SAMPLE = (
+    "SELECT search_text FROM {table_name} WHERE company_id = active_company_id ORDER BY id"
+)
+
 # Returns the n-gram hashes to look up, or NULL if `min_match_count` of 400 rows have every word.
 # A GIN scan collects every match before LIMIT applies, so a sample must detect a common search.
-# Ids are random, so the first rows by id are a random sample. Each query ends at its last match.
+# Each query of the sample ends as soon as it has enough matches.
 CREATE_HASH_RARE_WORDS = """
 CREATE FUNCTION hash_rare_words_of_{table_name}(
     active_company_id uuid, words text[], patterns text[], min_match_count integer
@@ -62,23 +67,20 @@ DECLARE
     -- The index entries of a common word are long, so only the rare words are looked up, if any.
     rare_words text := (
         SELECT string_agg(word, ' ') FROM unnest(words) AS word WHERE NOT EXISTS (
-            SELECT FROM (
-                SELECT search_text FROM {table_name} WHERE company_id = active_company_id
-                ORDER BY id LIMIT 100
-            ) sample
-            WHERE strpos(search_text, word) > 0 OFFSET 0
+            SELECT FROM ({sample} LIMIT 100) sample WHERE strpos(search_text, word) > 0 OFFSET 0
         )
     );
 BEGIN
     IF rare_words IS NULL THEN
-        PERFORM FROM (
-            SELECT search_text FROM {table_name} WHERE company_id = active_company_id
-            ORDER BY id LIMIT 400
-        ) sample
-        WHERE search_text LIKE ALL (patterns) OFFSET min_match_count - 1 LIMIT 1;
+        PERFORM FROM ({sample} LIMIT 400) sample WHERE search_text LIKE ALL (patterns)
+        OFFSET min_match_count - 1 LIMIT 1;
         IF FOUND THEN
             RETURN NULL;
         END IF;
+        -- The sample has every word. Leave out those in more than a quarter of its rows.
+        SELECT string_agg(word, ' ') INTO rare_words FROM unnest(words) AS word WHERE NOT EXISTS (
+            SELECT FROM ({sample} LIMIT 100) sample WHERE strpos(search_text, word) > 0 OFFSET 25
+        );
     END IF;
     RETURN nullif(
         hash_ngrams(active_company_id, coalesce(rare_words, array_to_string(words, ' ')), 3), '{{}}'
@@ -179,6 +181,7 @@ def index_search_text(table_name: str) -> None:
 
 def replace_search_function(table_name: str) -> None:
     """Install the current `search_<table_name>`. It follows `index_search_text`."""
-    op.execute(CREATE_HASH_RARE_WORDS.format(table_name=table_name))
+    sample = SELECT_SAMPLE.format(table_name=table_name)
+    op.execute(CREATE_HASH_RARE_WORDS.format(table_name=table_name, sample=sample))
     op.execute(f"REVOKE EXECUTE ON FUNCTION hash_rare_words_of_{table_name} FROM PUBLIC")
     op.execute(REPLACE_SEARCH_FUNCTION.format(table_name=table_name))

@@ -9,7 +9,7 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import (
     ARRAY,
@@ -63,6 +63,24 @@ class Matches:
         return build_id_condition(self.model.id if reference is None else reference, ids)
 
 
+class PageKeys(NamedTuple):
+    """An ordered and limited `statement` of one key column, and the list's filters."""
+
+    statement: Select[*tuple[Any, ...]]
+    condition: ColumnElement[bool] = true()
+
+    def collect(self, condition: ColumnElement[bool]) -> Any:
+        """Build an array of the keys whose row also meets `condition`."""
+        return build_array(self.statement.where(self.condition, condition))
+
+    def look_up(self, id_condition: ColumnElement[bool]) -> Any:
+        """Like `collect`, but IS TRUE keeps the planner from using a filter's index.
+
+        It underestimates a range of dates, and would compare each of its rows with every id.
+        """
+        return build_array(self.statement.where(self.condition.is_(True), id_condition))
+
+
 def build_id_condition(column: Any, ids: Select[*tuple[Any, ...]]) -> ColumnElement[bool]:
     """Match `column` against the array that `ids` selects.
 
@@ -90,8 +108,8 @@ def bind_words(words: Sequence[str]) -> dict[str, str]:
     return {f"word_{index}": word for index, word in enumerate(words)}
 
 
-def build_matching_keys(model: Any, keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
-    """Build an array of the `keys`, ordered and limited, whose row of `model` has all `words`.
+def build_matching_keys(model: Any, keys: PageKeys, words: Sequence[Any]) -> Any:
+    """Build an array of the `keys` whose row of `model` has all `words`.
 
     It saves the round trip of `find_matches`, but is slow to build, so cache its statement.
     """
@@ -101,7 +119,7 @@ def build_matching_keys(model: Any, keys: Select[*tuple[Any, ...]], words: Seque
 
 def build_matching_keys_by_reference(
     model: Any,
-    keys: Select[*tuple[Any, ...]],
+    keys: PageKeys,
     words: Sequence[Any],
     *,
     reference: Any,
@@ -116,13 +134,14 @@ def build_matching_keys_by_reference(
 
 
 def build_lookup_or_scan(
-    keys: Select[*tuple[Any, ...]], column: Any, search_call: Any, has_words: ColumnElement[bool]
+    keys: PageKeys, column: Any, search_call: Any, has_words: ColumnElement[bool]
 ) -> Any:
     """Look `column` up in the ids of `search_call`. If that is NULL, scan for `has_words`."""
     ids = select(select(search_call.label("ids")).cte().prefix_with("MATERIALIZED").c.ids)
-    scanned_keys = build_array(keys.where(has_words))
-    indexed_keys = build_array(keys.where(build_id_condition(column, ids)))
-    return case((ids.scalar_subquery().is_(None), scanned_keys), else_=indexed_keys)
+    return case(
+        (ids.scalar_subquery().is_(None), keys.collect(has_words)),
+        else_=keys.look_up(build_id_condition(column, ids)),
+    )
 
 
 @cache

@@ -17,7 +17,7 @@ from liwan.core.errors import NotFoundError
 from liwan.core.lists import ListDefinition, build_equality_filters, fetch_list_page
 from liwan.core.models import select_label
 from liwan.core.paging import RowPage, decode_cursor
-from liwan.core.search_index import build_array, build_lookup_or_scan, build_matching_keys
+from liwan.core.search_index import PageKeys, build_lookup_or_scan, build_matching_keys
 from liwan.core.text import build_words_condition, convert_to_western_digits
 from liwan.ledger.models import Account, JournalEntry, JournalLine
 from liwan.ledger.schemas import JournalEntryQuery
@@ -78,12 +78,12 @@ def select_entry_lines(locale: Locale) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_filtered_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+def build_filtered_search(keys: PageKeys, words: Sequence[Any]) -> Any:
     by_memo = build_matching_keys(JournalEntry, keys, words)
-    return func.array_cat(build_array(keys.where(HAS_NUMBER)), by_memo)
+    return func.array_cat(keys.look_up(HAS_NUMBER), by_memo)
 
 
-def build_page_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+def build_page_search(keys: PageKeys, words: Sequence[Any]) -> Any:
     """Look up only the months of the page. The function knows no filter other than the dates."""
     page_ids = func.search_journal_page(
         array(words),
@@ -93,7 +93,7 @@ def build_page_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> A
     )
     has_words = build_words_condition(JournalEntry.search_text, words)
     by_memo = build_lookup_or_scan(keys, JournalEntry.id, page_ids, has_words)
-    return func.array_cat(build_array(keys.where(HAS_NUMBER)), by_memo)
+    return func.array_cat(keys.look_up(HAS_NUMBER), by_memo)
 
 
 def bind_page_range(query: JournalEntryQuery) -> dict[str, Any]:

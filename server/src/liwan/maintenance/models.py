@@ -41,6 +41,7 @@ class ServiceRequest(Versioned, CompanyRecord):
         CheckConstraint("(target_type = 'unit') = (unit_id IS NOT NULL)", name="target"),
         Index(None, "company_id", "number", unique=True, postgresql_include=["location_text"]),
         Index(None, "company_id", "status", "number"),
+        Index(None, "company_id", "type", "number"),
         Index(None, "company_id", "building_id", "number"),
         Index(None, "company_id", "unit_id", "number"),
         Index(None, "company_id", "assignee_id", "number"),

@@ -4,17 +4,23 @@ import uuid
 from collections.abc import Sequence
 from typing import Any, get_args
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 
 from liwan.auth.models import User
 from liwan.companies.staff import select_member_name
 from liwan.core.context import CompanyContext
-from liwan.core.lists import CALLER, ListDefinition, build_equality_filters, fetch_list_page
+from liwan.core.lists import (
+    CALLER,
+    ListDefinition,
+    build_choice_filter,
+    build_equality_filters,
+    fetch_list_page,
+)
 from liwan.core.models import select_label
 from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import fetch_record_row
-from liwan.core.search_index import build_matching_keys, build_matching_keys_by_reference
-from liwan.maintenance.models import RequestComment, ServiceRequest
+from liwan.core.search_index import PageKeys, build_matching_keys, build_matching_keys_by_reference
+from liwan.maintenance.models import RequestComment, RequestStatus, RequestType, ServiceRequest
 from liwan.maintenance.schemas import RequestQuery
 from liwan.maintenance.targets import list_location_columns
 from liwan.maintenance.visibility import (
@@ -59,7 +65,7 @@ SELECT_COMMENTS = select(
 )
 
 
-def build_request_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+def build_request_search(keys: PageKeys, words: Sequence[Any]) -> Any:
     """Match the request's number and description, or the name of its unit or building."""
     by_description = build_matching_keys(ServiceRequest, keys, words)
     by_unit = build_matching_keys_by_reference(
@@ -71,7 +77,7 @@ def build_request_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -
     )
     by_building = build_matching_keys_by_reference(
         Building,
-        keys.where(ServiceRequest.unit_id.is_(None)),
+        PageKeys(keys.statement.where(ServiceRequest.unit_id.is_(None)), keys.condition),
         words,
         reference=ServiceRequest.building_id,
         copied_text=ServiceRequest.location_text,
@@ -84,13 +90,13 @@ REQUEST_LIST = ListDefinition(
     SELECT_SUMMARIES,
     order_by=[ServiceRequest.number],
     descending=True,
-    filters=build_equality_filters(
-        ServiceRequest.unit_id,
-        ServiceRequest.building_id,
-        ServiceRequest.status,
-        ServiceRequest.type,
-        ServiceRequest.assignee_id,
-    ),
+    filters={
+        **build_equality_filters(
+            ServiceRequest.unit_id, ServiceRequest.building_id, ServiceRequest.assignee_id
+        ),
+        "status": build_choice_filter(ServiceRequest.status, RequestStatus),
+        "type": build_choice_filter(ServiceRequest.type, RequestType),
+    },
     build_search=build_request_search,
 )
 CONDITION_BY_SCOPE = {

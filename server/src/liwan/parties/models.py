@@ -21,6 +21,7 @@ class Party(Versioned, CompanyRecord):
     __table_args__ = (
         build_choice_check("kind", PartyKind),
         Index(None, "company_id", "sort_key", "id", postgresql_include=["search_text"]),
+        Index(None, "company_id", "kind", "sort_key", "id", postgresql_include=["search_text"]),
         build_search_index("parties"),
     )
     audited_entity = Entity("party", screen="parties")

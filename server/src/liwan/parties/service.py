@@ -4,10 +4,14 @@ from sqlalchemy import select, update
 
 from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
-from liwan.core.lists import ListDefinition, build_equality_filters, fetch_list_page
+from liwan.core.lists import (
+    ListDefinition,
+    build_choice_filter,
+    fetch_list_page,
+)
 from liwan.core.paging import RowPage
 from liwan.core.records import delete_record, get_record, insert_record, update_record
-from liwan.parties.models import Party
+from liwan.parties.models import Party, PartyKind
 from liwan.parties.schemas import PartyInput, PartyQuery, PartyUpdate
 
 SELECT_PARTIES = select(
@@ -24,7 +28,7 @@ PARTY_LIST = ListDefinition(
     Party,
     SELECT_PARTIES,
     order_by=[Party.sort_key, Party.id],
-    filters=build_equality_filters(Party.kind),
+    filters={"kind": build_choice_filter(Party.kind, PartyKind)},
 )
 
 

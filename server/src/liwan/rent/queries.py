@@ -25,7 +25,7 @@ from liwan.core.lists import (
 from liwan.core.models import COMPANY_ID, join_on, select_label
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
-from liwan.core.search_index import build_matching_keys_by_reference
+from liwan.core.search_index import PageKeys, build_matching_keys_by_reference
 from liwan.core.text import build_unindexed_search_condition
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
@@ -93,7 +93,7 @@ IS_CUSTOMER_RECEIPT = Receipt.contract_id.in_(SELECT_CUSTOMER_LEASE_IDS)
 HAS_RECEIPT_NUMBER = Receipt.number == bindparam("number")
 
 
-def build_receipt_search(keys: Select[*tuple[Any, ...]], words: Sequence[Any]) -> Any:
+def build_receipt_search(keys: PageKeys, words: Sequence[Any]) -> Any:
     return build_matching_keys_by_reference(
         Contract, keys, words, reference=Receipt.contract_id, copied_text=Receipt.search_text
     )

@@ -15,6 +15,7 @@ from liwan.contracts.queries import SELECT_SUMMARIES as SELECT_CONTRACTS
 from liwan.core.json_rows import limit_rows, select_json_rows
 from liwan.core.models import COMPANY_ID, select_label
 from liwan.core.search_index import (
+    PageKeys,
     build_array,
     build_id_condition,
     build_matching_keys,
@@ -64,7 +65,7 @@ class SearchStatements:
     def collect_matching_keys(self, model: Any, keys: Statement, row_count: int) -> Any:
         """Build an array of the first `row_count` of `keys` whose row of `model` has the words."""
         keys = limit_rows(keys.where(model.company_id == COMPANY_ID), row_count)
-        return build_matching_keys(model, keys, self.words)
+        return build_matching_keys(model, PageKeys(keys), self.words)
 
     def select_parties(self) -> Statement:
         ids = self.collect_keys(select(self.matching_parties.c.id))
