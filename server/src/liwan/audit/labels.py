@@ -60,7 +60,8 @@ async def fetch_references(context: CompanyContext, ids: set[str]) -> dict[str, 
         return {}
     parameters = {
         "company_id": context.company.id,
-        "ids": ",".join(ids),
+        # In order, consecutive lookups share their index pages.
+        "ids": ",".join(sorted(ids)),
         "shows_addresses": context.is_owner_or_admin,
     }
     connection = await context.session.connection()

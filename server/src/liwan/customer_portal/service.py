@@ -2,9 +2,10 @@ from sqlalchemy import func, literal_column, select, true
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.lists import TODAY
 from liwan.core.models import select_label
 from liwan.core.paging import PageQuery, RowPage, fetch_page
-from liwan.occupancy.status import IS_CURRENT, TODAY
+from liwan.occupancy.status import IS_CURRENT
 from liwan.properties.models import Building, Unit
 from liwan.rent.figures import select_balance, select_overdue_amount
 from liwan.rent.models import UnpaidItem

@@ -12,12 +12,13 @@ from liwan.cheques.conditions import NEEDS_ACTION, build_to_deposit_condition
 from liwan.cheques.models import Cheque
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.lists import TODAY
 from liwan.core.models import COMPANY_ID, select_label
 from liwan.core.permissions import Screen
 from liwan.dashboard.parameters import HEARING_WINDOW_END, LAST_END_DATE
 from liwan.dashboard.schemas import ActionKind
 from liwan.maintenance.models import Visit
-from liwan.occupancy.status import IS_ACTIVE, TODAY
+from liwan.occupancy.status import IS_ACTIVE
 from liwan.parties.models import Party
 from liwan.properties.models import Building, Unit
 from liwan.rent.figures import HAS_SUCCESSOR, build_unsettled_condition

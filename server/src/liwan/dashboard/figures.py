@@ -10,6 +10,7 @@ from liwan.cheques.models import Cheque, ChequeTotal
 from liwan.companies.models import Company, Membership
 from liwan.contracts.models import Contract
 from liwan.core.json_rows import limit_rows, select_json_rows
+from liwan.core.lists import TODAY
 from liwan.core.models import COMPANY_ID
 from liwan.core.permissions import Screen
 from liwan.core.summaries import sum_column
@@ -17,7 +18,6 @@ from liwan.dashboard.action_sources import ARREARS, SELECT_HEARINGS
 from liwan.dashboard.parameters import FIRST_MONTH, LAST_DUE_DATE
 from liwan.ledger.models import Account
 from liwan.occupancy.buildings import SELECT_COMPANY_COUNTS
-from liwan.occupancy.status import TODAY
 from liwan.properties.models import Unit
 from liwan.rent.models import MonthlyCollection
 

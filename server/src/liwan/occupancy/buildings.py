@@ -7,6 +7,7 @@ from sqlalchemy import Select, func, select, true
 
 from liwan.contracts.models import Contract, LeaseTotal
 from liwan.core.context import CompanyContext
+from liwan.core.lists import TODAY
 from liwan.core.models import COMPANY_ID
 from liwan.core.paging import RowPage, fetch_page, fetch_rows
 from liwan.core.records import fetch_record_row
@@ -17,7 +18,6 @@ from liwan.occupancy.status import (
     IS_CURRENT,
     IS_ENDING_SOON,
     LAST_RENEWAL_DATE,
-    TODAY,
     build_date_parameters,
 )
 from liwan.properties.models import Building, Unit, UnitTotal

@@ -5,10 +5,10 @@ from datetime import date, timedelta
 from sqlalchemy import ColumnElement, Date, bindparam, literal_column
 
 from liwan.contracts.models import Contract
+from liwan.core.lists import TODAY
 
 RENEWAL_WINDOW = timedelta(days=60)
 
-TODAY = bindparam("today", type_=Date)
 LAST_RENEWAL_DATE = bindparam("last_renewal_date", type_=Date)
 
 # The status is a literal, so that a prepared plan can use the partial indexes on it.

@@ -8,20 +8,26 @@ from sqlalchemy import Select, case, func, literal_column, select, true
 
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.lists import (
+    TODAY,
+    ListDefinition,
+    build_choice_filter,
+    build_equality_filters,
+    fetch_list_page,
+    select_list_rows,
+)
 from liwan.core.models import select_label
-from liwan.core.paging import RowPage, fetch_page
+from liwan.core.paging import RowPage
 from liwan.core.records import fetch_record_row
-from liwan.core.search_index import resolve_search_condition
 from liwan.occupancy.schemas import UnitFilter, UnitQuery
 from liwan.occupancy.status import (
     IS_ACTIVE,
     IS_CURRENT,
     IS_ENDING_SOON,
-    TODAY,
     build_date_parameters,
 )
 from liwan.parties.models import Party
-from liwan.properties.models import Building, Floor, Unit
+from liwan.properties.models import Building, Floor, Unit, UnitType
 
 IS_LEASE_OF_UNIT = (Contract.company_id == Unit.company_id) & (Contract.unit_id == Unit.id)
 
@@ -71,26 +77,26 @@ SELECT_UNITS = select(
     TENANT_NAME.label("tenant_name"),
     case((IS_VACANT, NEXT_LEASE_START_DATE.scalar_subquery())).label("next_lease_start_date"),
 ).outerjoin_from(Unit, CURRENT_LEASE, true())
+UNIT_LIST = ListDefinition(
+    Unit,
+    SELECT_UNITS,
+    order_by=[Unit.sort_key, Unit.id],
+    filters={
+        **build_equality_filters(Unit.building_id, Unit.floor_id),
+        "type": build_choice_filter(Unit.type, UnitType),
+        "status": CONDITION_BY_STATUS,
+    },
+)
 
 
 async def select_units(context: CompanyContext, query: UnitFilter) -> Select[*tuple[Any, ...]]:
-    statement = SELECT_UNITS.where(Unit.company_id == context.company.id)
-    if query.search:
-        statement = statement.where(await resolve_search_condition(context, Unit, query.search))
-    if query.building_id:
-        statement = statement.where(Unit.building_id == query.building_id)
-    if query.floor_id:
-        statement = statement.where(Unit.floor_id == query.floor_id)
-    if query.type:
-        statement = statement.where(Unit.type == query.type)
-    if query.status:
-        statement = statement.where(CONDITION_BY_STATUS[query.status])
-    return statement.params(build_date_parameters(context.today))
+    dates = build_date_parameters(context.today)
+    return await select_list_rows(context, UNIT_LIST, query, search=query.search, parameters=dates)
 
 
 async def list_units(context: CompanyContext, query: UnitQuery) -> RowPage:
-    statement = await select_units(context, query)
-    return await fetch_page(context.session, statement, query, order_by=[Unit.sort_key, Unit.id])
+    dates = build_date_parameters(context.today)
+    return await fetch_list_page(context, UNIT_LIST, query, search=query.search, parameters=dates)
 
 
 async def get_unit(context: CompanyContext, unit_id: uuid.UUID) -> dict[str, Any]:

@@ -8,10 +8,16 @@ from sqlalchemy import func, select
 from liwan.auth.models import User
 from liwan.companies.models import Membership
 from liwan.core.context import CompanyContext
+from liwan.core.lists import (
+    ListDefinition,
+    build_choice_filter,
+    build_equality_filters,
+    fetch_list_page,
+)
 from liwan.core.models import select_label
-from liwan.core.paging import RowPage, fetch_page
+from liwan.core.paging import RowPage
+from liwan.core.permissions import MembershipStatus, Role
 from liwan.core.records import apply_changes, check_version, fetch_record_row, get_record
-from liwan.core.search_index import resolve_search_condition
 from liwan.maintenance.technicians import unassign_future_visits
 from liwan.parties.models import Party
 from liwan.team.permissions import write_matrix
@@ -34,24 +40,28 @@ SELECT_MEMBERSHIPS = select(
     User.email_verified_at.is_not(None).label("is_email_verified"),
     select_label(Party.name, Membership.party_id).label("party_name"),
 ).outerjoin_from(Membership, User)
+IS_NOT_REMOVED = Membership.status != "removed"
+CONDITION_BY_ROLE = build_choice_filter(Membership.role, Role)
+MEMBERSHIP_LIST = ListDefinition(
+    Membership,
+    SELECT_MEMBERSHIPS,
+    order_by=[Membership.sort_key, Membership.id],
+    filters={
+        "status": build_choice_filter(Membership.status, MembershipStatus),
+        "role": CONDITION_BY_ROLE,
+        "group": {
+            "staff": Membership.party_id.is_(None) & ~CONDITION_BY_ROLE["customer"],
+            "customers": CONDITION_BY_ROLE["customer"],
+        },
+        **build_equality_filters(Membership.party_id),
+    },
+)
 
 
 async def list_memberships(context: CompanyContext, query: MembershipQuery) -> RowPage:
-    statement = SELECT_MEMBERSHIPS.where(
-        Membership.company_id == context.company.id,
-        Membership.status == query.status if query.status else Membership.status != "removed",
-        await resolve_search_condition(context, Membership, query.search),
-    )
-    if query.role:
-        statement = statement.where(Membership.role == query.role)
-    if query.group == "staff":
-        statement = statement.where(Membership.party_id.is_(None), Membership.role != "customer")
-    if query.group == "customers":
-        statement = statement.where(Membership.role == "customer")
-    if query.party_id:
-        statement = statement.where(Membership.party_id == query.party_id)
-    return await fetch_page(
-        context.session, statement, query, order_by=[Membership.sort_key, Membership.id]
+    conditions = [] if query.status else [IS_NOT_REMOVED]
+    return await fetch_list_page(
+        context, MEMBERSHIP_LIST, query, search=query.search, conditions=conditions
     )
 
 
