@@ -1,9 +1,16 @@
+from functools import partial
+
 import pytest
 
+from liwan.cheques.bounces import store_paid_bounces
 from tests.support.actor import get_error
 from tests.support.cheques import build_cheque_body, create_cheque, list_cheque_numbers
 from tests.support.factories import create_lease, get_relative_date
+from tests.support.locks import create_cheques_in_descending_id_order, run_between_locks
 from tests.support.rent import create_receipt
+
+SET_RESOLUTION = "UPDATE cheques SET bounce_resolution = %s WHERE id = %s"
+SELECT_RESOLUTIONS = "SELECT bounce_resolution FROM cheques WHERE contract_id = %s"
 
 
 @pytest.fixture
@@ -98,6 +105,27 @@ def test_voiding_the_payment_reopens_the_bounce(server, owner, lease, bounced):
     owner.create(f"/receipts/{receipt['id']}/void", {"reason": "Wrong lease"})
 
     assert list_unresolved_numbers(owner) == ["1"]
+
+
+@pytest.mark.parametrize(
+    ("amount", "stored_resolution", "expected_resolution"),
+    [("450", None, "paid"), ("10", "paid", None)],
+)
+def test_daily_task_locks_bounces_in_id_order(
+    server, owner, lease, amount, stored_resolution, expected_resolution
+):
+    record_receipt(owner, lease, amount)
+    ids = create_cheques_in_descending_id_order(
+        server, owner, lease, "bounced", dueDate="2027-01-01"
+    )
+    for cheque_id in reversed(ids):
+        server.database.execute(SET_RESOLUTION, [stored_resolution, cheque_id])
+    run_task = partial(server.call_service, owner, store_paid_bounces)
+
+    run_between_locks(server, run_task, *(("cheques", cheque_id) for cheque_id in ids))
+
+    rows = server.database.execute(SELECT_RESOLUTIONS, [lease["id"]])
+    assert [row["bounce_resolution"] for row in rows] == [expected_resolution] * 2
 
 
 def test_bounce_before_its_charge_falls_due_needs_action(owner, lease):

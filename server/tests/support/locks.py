@@ -10,9 +10,11 @@ from tests.support.cheques import create_cheque
 SELECT_BLOCKED = "SELECT pid FROM pg_stat_activity WHERE %s = ANY (pg_blocking_pids(pid))"
 
 
-def create_cheques_in_descending_id_order(server, owner, lease):
+def create_cheques_in_descending_id_order(server, owner, lease, status="pending", **values):
     """Return the ids, lowest first. The highest is first in the table and in the list order."""
-    ids = sorted(create_cheque(owner, contractId=lease["id"])["id"] for _ in range(2))
+    ids = sorted(
+        create_cheque(owner, status, contractId=lease["id"], **values)["id"] for _ in range(2)
+    )
     for number, cheque_id in enumerate(reversed(ids)):
         server.database.execute("UPDATE cheques SET number = %s WHERE id = %s", [number, cheque_id])
     return ids

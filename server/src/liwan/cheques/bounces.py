@@ -3,7 +3,20 @@
 import uuid
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import Update, case, column, exists, select, table, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    and_,
+    any_,
+    case,
+    column,
+    exists,
+    literal,
+    select,
+    table,
+    update,
+)
 from sqlalchemy.orm import aliased
 
 from liwan.cheques.conditions import IS_PAID_OTHERWISE
@@ -22,6 +35,9 @@ HAS_REPLACEMENT = exists().where(
 CASES = table("cases", column("company_id"), column("cheque_id"))
 HAS_CASE = exists().where(CASES.c.company_id == Cheque.company_id, CASES.c.cheque_id == Cheque.id)
 REMAINING_RESOLUTION = case((HAS_CASE, "case_opened"), (HAS_REPLACEMENT, "replaced"))
+IS_INWARD_BOUNCE = (Cheque.direction == "in") & (Cheque.status == "bounced")
+IS_NEWLY_PAID = Cheque.bounce_resolution.is_(None) & IS_PAID_OTHERWISE
+IS_NO_LONGER_PAID = (Cheque.bounce_resolution == "paid") & ~IS_PAID_OTHERWISE
 
 
 async def resolve_bounce(
@@ -72,25 +88,24 @@ async def reopen_unreplaced_bounces(
     await withdraw_resolution(context, bounced_ids, "replaced")
 
 
-def build_resolution_update(context: CompanyContext, resolution: BounceResolution | None) -> Update:
-    return (
-        update(Cheque)
-        .filter_by(company_id=context.company.id, direction="in", status="bounced")
-        .values(bounce_resolution=resolution, version=Cheque.version + 1)
-        .execution_options(synchronize_session=False)
+async def update_paid_resolutions(context: CompanyContext, condition: ColumnElement[bool]) -> None:
+    """Store or clear `paid` on the bounces that meet `condition`, after locking them by id."""
+    is_selected = and_(Cheque.company_id == context.company.id, IS_INWARD_BOUNCE, condition)
+    locked_ids = await context.session.scalars(
+        select(Cheque.id).where(is_selected).order_by(Cheque.id).with_for_update(key_share=True)
     )
+    if cheque_ids := list(locked_ids):
+        await context.session.execute(
+            update(Cheque)
+            .where(is_selected, Cheque.id == any_(literal(cheque_ids, ARRAY(Uuid))))
+            .values(bounce_resolution=case((IS_PAID_OTHERWISE, "paid")), version=Cheque.version + 1)
+            .execution_options(synchronize_session=False)
+        )
 
 
-async def reopen_unpaid_bounces(
-    context: CompanyContext, contract_id: uuid.UUID | None = None
-) -> None:
-    """Clear each stored `paid` that no longer holds, on one lease or on all of them."""
-    statement = build_resolution_update(context, None).where(
-        Cheque.bounce_resolution == "paid", ~IS_PAID_OTHERWISE
-    )
-    if contract_id:
-        statement = statement.where(Cheque.contract_id == contract_id)
-    await context.session.execute(statement)
+async def reopen_unpaid_bounces(context: CompanyContext, contract_id: uuid.UUID) -> None:
+    """Clear each stored `paid` of the lease that no longer holds."""
+    await update_paid_resolutions(context, (Cheque.contract_id == contract_id) & IS_NO_LONGER_PAID)
 
 
 async def store_paid_bounces(context: CompanyContext) -> None:
@@ -98,9 +113,4 @@ async def store_paid_bounces(context: CompanyContext) -> None:
 
     Reads derive it for the bounces without a resolution, so this keeps those few.
     """
-    await context.session.execute(
-        build_resolution_update(context, "paid").where(
-            Cheque.bounce_resolution.is_(None), IS_PAID_OTHERWISE
-        )
-    )
-    await reopen_unpaid_bounces(context)
+    await update_paid_resolutions(context, IS_NEWLY_PAID | IS_NO_LONGER_PAID)
