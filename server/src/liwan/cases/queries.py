@@ -6,22 +6,26 @@ from typing import Any
 from sqlalchemy import DateTime, Text, bindparam, case, cast, func, literal, null, select, union_all
 
 from liwan.auth.models import User
-from liwan.cases.models import IS_NOT_CLOSED, Case, CaseEvent, Hearing
+from liwan.cases.models import IS_NOT_CLOSED, Case, CaseEvent, CaseStatus, Hearing
 from liwan.cases.schemas import CaseQuery
 from liwan.cheques.models import Cheque
 from liwan.companies.staff import select_member_name
 from liwan.contracts.models import Contract
 from liwan.core.context import CompanyContext
+from liwan.core.lists import (
+    ListDefinition,
+    build_choice_filter,
+    build_equality_filters,
+    fetch_list_page,
+)
 from liwan.core.models import join_on, select_label
 from liwan.core.paging import PageQuery, RowPage, fetch_page
 from liwan.core.records import fetch_record_row, get_record
-from liwan.core.search_index import resolve_search_condition
 from liwan.parties.models import Party
 
 # A hearing counts as upcoming for the whole of its day.
 IS_UPCOMING = Hearing.date_time >= bindparam("day_start", type_=DateTime(timezone=True))
 IS_HEARING_OF_CASE = join_on(Case, Hearing, Hearing.case_id)
-ID_FILTER_NAMES = ("assignee_id", "party_id", "contract_id", "cheque_id")
 
 SELECT_SUMMARIES = select(
     Case.id,
@@ -37,6 +41,17 @@ SELECT_SUMMARIES = select(
     select(func.min(Hearing.date_time))
     .where(IS_HEARING_OF_CASE, IS_UPCOMING)
     .label("next_hearing_at"),
+)
+
+CASE_LIST = ListDefinition(
+    Case,
+    SELECT_SUMMARIES,
+    order_by=[Case.created_at, Case.id],
+    descending=True,
+    filters={
+        "status": build_choice_filter(Case.status, CaseStatus),
+        **build_equality_filters(Case.assignee_id, Case.party_id, Case.contract_id, Case.cheque_id),
+    },
 )
 
 SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
@@ -81,19 +96,14 @@ TIMELINE = union_all(
 
 
 async def list_cases(context: CompanyContext, query: CaseQuery) -> RowPage:
-    statement = SELECT_SUMMARIES.where(Case.company_id == context.company.id)
-    if query.search:
-        statement = statement.where(await resolve_search_condition(context, Case, query.search))
-    if query.status:
-        statement = statement.where(Case.status == query.status)
-    if query.exclude_closed:
-        statement = statement.where(IS_NOT_CLOSED)
-    for name in ID_FILTER_NAMES:
-        if record_id := getattr(query, name):
-            statement = statement.where(getattr(Case, name) == record_id)
-    statement = statement.params(day_start=context.company.get_day_start(context.today))
-    order_by = [Case.created_at, Case.id]
-    return await fetch_page(context.session, statement, query, order_by=order_by, descending=True)
+    return await fetch_list_page(
+        context,
+        CASE_LIST,
+        query,
+        search=query.search,
+        conditions=[IS_NOT_CLOSED] if query.exclude_closed else [],
+        parameters={"day_start": context.company.get_day_start(context.today)},
+    )
 
 
 async def get_case(context: CompanyContext, case_id: uuid.UUID) -> dict[str, Any]:

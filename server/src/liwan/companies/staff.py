@@ -1,6 +1,7 @@
 """The staff directory, and the memberships that other records name as assignee or technician."""
 
 import uuid
+from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import ColumnElement, ScalarSelect, exists, select
@@ -10,12 +11,13 @@ from liwan.companies.models import Membership, Permission
 from liwan.companies.schemas import StaffQuery
 from liwan.core.context import CompanyContext
 from liwan.core.errors import InvalidFieldError
+from liwan.core.lists import ListDefinition, build_equality_filters, fetch_list_page
 from liwan.core.models import join_on
-from liwan.core.paging import RowPage, fetch_page
-from liwan.core.permissions import Screen
+from liwan.core.paging import RowPage
+from liwan.core.permissions import SCREENS, Screen
 from liwan.core.records import get_referenced_record
-from liwan.core.search_index import resolve_search_condition
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import PageKeys, build_matching_keys
+from liwan.core.text import build_words_condition
 
 
 def build_viewer_condition(screen: Screen) -> ColumnElement[bool]:
@@ -26,32 +28,38 @@ def build_viewer_condition(screen: Screen) -> ColumnElement[bool]:
     )
 
 
-async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
-    statement = (
-        select(
-            Membership.id,
-            Membership.role,
-            Membership.is_supervisor,
-            Membership.is_technician,
-            User.display_name,
-            User.normalized_name,
-        )
-        .join_from(Membership, User)
-        .where(
-            Membership.company_id == context.company.id,
-            Membership.status == "active",
-            Membership.party_id.is_(None),
-            # The indexed text also holds the email, which this list must not reveal.
-            await resolve_search_condition(context, Membership, query.search),
-            build_search_condition(User.normalized_name, query.search),
-        )
+def build_staff_search(keys: PageKeys, words: Sequence[Any]) -> Any:
+    # The indexed text also holds the email, which this list must not reveal.
+    condition = keys.condition & build_words_condition(User.normalized_name, words)
+    return build_matching_keys(Membership, PageKeys(keys.statement, condition), words)
+
+
+SELECT_STAFF = (
+    select(
+        Membership.id,
+        Membership.role,
+        Membership.is_supervisor,
+        Membership.is_technician,
+        User.display_name,
+        User.normalized_name,
     )
-    if query.is_technician is not None:
-        statement = statement.where(Membership.is_technician == query.is_technician)
-    if query.screen:
-        statement = statement.where(build_viewer_condition(query.screen))
-    order_by = [User.normalized_name, Membership.id]
-    return await fetch_page(context.session, statement, query, order_by=order_by)
+    .join_from(Membership, User)
+    .where(Membership.status == "active", Membership.party_id.is_(None))
+)
+STAFF_LIST = ListDefinition(
+    Membership,
+    SELECT_STAFF,
+    order_by=[User.normalized_name, Membership.id],
+    filters={
+        **build_equality_filters(Membership.is_technician),
+        "screen": {screen: build_viewer_condition(screen) for screen in SCREENS},
+    },
+    build_search=build_staff_search,
+)
+
+
+async def list_staff(context: CompanyContext, query: StaffQuery) -> RowPage:
+    return await fetch_list_page(context, STAFF_LIST, query, search=query.search)
 
 
 async def get_assignee(

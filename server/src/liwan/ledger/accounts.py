@@ -1,11 +1,14 @@
 import uuid
+from collections.abc import Sequence
+from datetime import date
 from typing import Any, get_args
 
-from sqlalchemy import Select, case, select
+from sqlalchemy import Date, bindparam, case, select
 
 from liwan.core.context import CompanyContext
 from liwan.core.errors import ApiError, InvalidFieldError
-from liwan.core.paging import RowPage, fetch_page
+from liwan.core.lists import TODAY, ListDefinition, build_equality_filters, fetch_list_page
+from liwan.core.paging import RowPage
 from liwan.core.records import (
     apply_changes,
     check_version,
@@ -16,7 +19,8 @@ from liwan.core.records import (
     has_rows,
     insert_record,
 )
-from liwan.core.text import build_search_condition
+from liwan.core.search_index import PageKeys
+from liwan.core.text import build_words_condition
 from liwan.ledger.models import Account, AccountType, JournalLine
 from liwan.ledger.periods import load_ledger_periods, lock_ledger
 from liwan.ledger.schemas import AccountInput, AccountQuery, AccountUpdate
@@ -25,27 +29,45 @@ from liwan.ledger.totals import select_balance
 TYPE_INDEX = case(
     {name: index for index, name in enumerate(get_args(AccountType))}, value=Account.type
 ).label("type_index")
+BALANCE = select_balance(
+    TODAY, bindparam("month_start", type_=Date), bindparam("fiscal_year_start", type_=Date)
+)
+SELECT_ACCOUNTS = select(Account.__table__, BALANCE.label("balance"), TYPE_INDEX)
 
 
-async def select_accounts(context: CompanyContext) -> Select[*tuple[Any, ...]]:
+def build_account_search(keys: PageKeys, words: Sequence[Any]) -> Any:
+    """A chart of accounts is too short to need a search index."""
+    return keys.collect(build_words_condition(Account.search_text, words))
+
+
+ACCOUNT_LIST = ListDefinition(
+    Account,
+    SELECT_ACCOUNTS,
+    order_by=[TYPE_INDEX, Account.sort_key, Account.id],
+    filters=build_equality_filters(Account.type, Account.is_archived, Account.is_control),
+    build_search=build_account_search,
+)
+
+
+async def load_balance_parameters(context: CompanyContext) -> dict[str, date]:
     periods = await load_ledger_periods(context)
-    balance = select_balance(context.today, periods.get_fiscal_year_start(context.today))
-    return select(Account.__table__, balance.label("balance"), TYPE_INDEX)
+    return {
+        "today": context.today,
+        "month_start": context.today.replace(day=1),
+        "fiscal_year_start": periods.get_fiscal_year_start(context.today),
+    }
 
 
 async def list_accounts(context: CompanyContext, query: AccountQuery) -> RowPage:
-    filters = query.model_dump(include={"type", "is_archived", "is_control"}, exclude_none=True)
-    statement = (await select_accounts(context)).where(
-        Account.company_id == context.company.id,
-        build_search_condition(Account.search_text, query.search),
-        *(getattr(Account, name) == value for name, value in filters.items()),
+    parameters = await load_balance_parameters(context)
+    return await fetch_list_page(
+        context, ACCOUNT_LIST, query, search=query.search, parameters=parameters
     )
-    order_by = [TYPE_INDEX, Account.sort_key, Account.id]
-    return await fetch_page(context.session, statement, query, order_by=order_by)
 
 
 async def get_account(context: CompanyContext, account_id: uuid.UUID) -> dict[str, Any]:
-    return await fetch_record_row(context, Account, account_id, await select_accounts(context))
+    statement = SELECT_ACCOUNTS.params(await load_balance_parameters(context))
+    return await fetch_record_row(context, Account, account_id, statement)
 
 
 async def create_account(context: CompanyContext, body: AccountInput) -> Account:

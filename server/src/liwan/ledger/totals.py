@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from decimal import Decimal
 from functools import cache
 
-from sqlalchemy import ScalarSelect, TextClause, case, func, or_, select, text
+from sqlalchemy import ColumnElement, ScalarSelect, TextClause, case, func, or_, select, text
 
 from liwan.core.context import CompanyContext
 from liwan.core.money import ZERO
@@ -142,9 +142,12 @@ def build_activity(
     )
 
 
-def select_balance(day: date, fiscal_year_start: date) -> ScalarSelect[Decimal]:
+def select_balance(
+    day: ColumnElement[date],
+    month_start: ColumnElement[date],
+    fiscal_year_start: ColumnElement[date],
+) -> ScalarSelect[Decimal]:
     """Select the balance of the outer query's account at the end of `day`."""
-    month_start = day.replace(day=1)
     first_date = case((Account.type.in_(RESULT_ACCOUNT_TYPES), fiscal_year_start), else_=date.min)
     return (
         select(func.coalesce(func.sum(AccountTotal.debit - AccountTotal.credit), 0))
