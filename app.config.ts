@@ -16,7 +16,7 @@ const config: ExpoConfig = {
   name: isProduction ? 'Liwan' : `Liwan (${variant})`,
   slug: 'liwan',
   scheme: 'liwan',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
