@@ -149,6 +149,42 @@ def test_only_the_samples_of_a_metadata_track_are_zeroed(erase_metadata, track):
     assert content == MP4_HEADER + ERASED_SAMPLES + build_box(b"moov", track)
 
 
+def test_metadata_track_without_sample_tables_is_kept(erase_metadata):
+    content = build_video(build_track(b"meta"))
+
+    assert erase_metadata(content) == content
+
+
+def build_apple_video(chunk, *, offset=FIRST_OFFSET):
+    track = build_track(
+        b"meta",
+        build_box(b"stsd", struct.pack(">II", 0, 1), build_box(b"mebx")),
+        build_full_box(b"stsc", "4I", 1, 1, 1, 1),
+        build_full_box(b"stsz", "II", len(chunk), 1),
+        build_full_box(b"co64", "IQ", 1, offset),
+    )
+    return MP4_HEADER + build_box(b"mdat", chunk, FRAME) + build_box(b"moov", track)
+
+
+def test_apple_samples_keep_their_box_sizes_and_get_the_unused_key(erase_metadata):
+    sample = build_box((1).to_bytes(4), LOCATION)
+    empty_sample = build_box((0).to_bytes(4), bytes(len(LOCATION)))
+
+    assert erase_metadata(build_apple_video(sample * 2)) == build_apple_video(empty_sample * 2)
+
+
+def test_apple_sample_that_is_not_a_box_is_zeroed(erase_metadata):
+    sample = (2).to_bytes(4) + LOCATION
+
+    assert erase_metadata(build_apple_video(sample)) == build_apple_video(bytes(len(sample)))
+
+
+def test_apple_sample_past_the_end_of_the_file_is_skipped(erase_metadata):
+    content = build_apple_video(FRAME, offset=2**64 - 1)
+
+    assert erase_metadata(content) == content
+
+
 @pytest.mark.parametrize("handler_type", [b"vide", b"soun", b"sbtl"])
 def test_samples_of_other_tracks_are_kept(erase_metadata, handler_type):
     content = build_video(build_track(handler_type, *SAMPLE_TABLES))

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from itertools import islice
 from typing import BinaryIO
 
-from liwan.attachments.iso_boxes import Box, PayloadReader
+from liwan.attachments.iso_boxes import Box, PayloadReader, read_box
 
 # Apple's `mebx`, Android's `mett`, GoPro's `gpmd` and Google's `camm` tracks have the handler
 # `meta`. Some cameras also use `camm` as the handler.
@@ -26,19 +26,56 @@ RUN_COLUMN_FLAGS = 0xF00
 
 
 def iterate_metadata_ranges(file: BinaryIO, root: Box) -> Iterator[range]:
-    """Yield the byte ranges that hold the samples of metadata tracks."""
+    """Yield the byte ranges that hold the values of metadata tracks."""
     tracks = [track for track in root.find_all(b"moov", b"trak") if is_metadata_track(file, track)]
+    boxed_track_ids = {read_track_id(file, track) for track in tracks if is_boxed(file, track)}
+    for track_id, byte_range in iterate_sample_ranges(file, root, tracks):
+        if track_id in boxed_track_ids:
+            yield from iterate_boxed_values(file, byte_range, root.end_offset)
+        else:
+            yield byte_range
+
+
+def iterate_sample_ranges(
+    file: BinaryIO, root: Box, tracks: list[Box]
+) -> Iterator[tuple[int, range]]:
+    """Yield the track id and the byte range of each chunk and each run of `tracks`."""
     if not tracks:
         return
+    track_ids = set()
     for track in tracks:
-        yield from iterate_chunks(file, track.get_descendant(b"mdia", b"minf", b"stbl"))
+        track_id = read_track_id(file, track)
+        track_ids.add(track_id)
+        for byte_range in iterate_chunks(file, track.get_descendant(b"mdia", b"minf", b"stbl")):
+            yield track_id, byte_range
 
-    track_ids = {read_track_id(file, track) for track in tracks}
     default_sizes = read_default_sample_sizes(file, root)
     for fragment in root.find_all(b"moof"):
         for track_id, byte_range in iterate_runs(file, fragment, default_sizes):
             if track_id in track_ids:
-                yield byte_range
+                yield track_id, byte_range
+
+
+def is_boxed(file: BinaryIO, track: Box) -> bool:
+    """Return whether `track` has Apple's `mebx` format, whose samples consist of boxes."""
+    for descriptions in track.find_all(b"mdia", b"minf", b"stbl", b"stsd"):
+        # The version, the flags and the entry count precede the first entry.
+        entry = read_box(file, descriptions.payload_offset + 8, descriptions.end_offset)
+        if entry and entry.type == b"mebx":
+            return True
+    return False
+
+
+def iterate_boxed_values(file: BinaryIO, byte_range: range, file_size: int) -> Iterator[range]:
+    """Yield `byte_range` without the size fields of its boxes.
+
+    The type of such a box is a key id, and 0 means "no value", so a zeroed sample stays valid.
+    """
+    offset, end_offset = max(byte_range.start, 0), min(byte_range.stop, file_size)
+    while offset < end_offset and (box := read_box(file, offset, end_offset)):
+        yield range(box.offset + 4, box.end_offset)
+        offset = box.end_offset
+    yield range(offset, end_offset)
 
 
 def is_metadata_track(file: BinaryIO, track: Box) -> bool:
@@ -58,6 +95,10 @@ def read_track_id(file: BinaryIO, track: Box) -> int:
 
 def iterate_chunks(file: BinaryIO, sample_table: Box) -> Iterator[range]:
     """Yield the byte range of each chunk, which is a run of adjacent samples."""
+    # Android's muxer writes no tables for a track that received no samples.
+    if not sample_table.find_all(b"stco") and not sample_table.find_all(b"co64"):
+        return
+
     reader = PayloadReader(file, sample_table.get_descendant(b"stsc"))
     # A row applies from its first chunk until the first chunk of the next row.
     sample_counts_by_first_chunk = {

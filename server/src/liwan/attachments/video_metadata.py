@@ -46,7 +46,7 @@ def erase_metadata_samples(file: BinaryIO, root: Box) -> None:
         offset, end_offset = max(byte_range.start, 0), min(byte_range.stop, file_size)
         erased_byte_count += max(end_offset - offset, 0)
         if index >= MAX_RANGE_COUNT:
-            raise UnsupportedVideoError(f"metadata tracks have more than {MAX_RANGE_COUNT} chunks")
+            raise UnsupportedVideoError(f"metadata tracks have more than {MAX_RANGE_COUNT} ranges")
         if erased_byte_count > file_size:
             raise UnsupportedVideoError(f"metadata samples exceed {file_size=}")
         write_zeros(file, offset, end_offset)
