@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -37,10 +37,17 @@ export function PermissionsForm({ member, matrix }: PermissionsFormProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'items' });
   const { value, onChange } = field;
   const { isDirty } = fieldState;
+  const initialItems = useRef(matrix.items);
 
-  // An edited form keeps its `version`, so that the server refuses it after a concurrent change.
+  // After a concurrent change to the matrix, an edited form keeps its `version` and is refused.
+  // Other changes to the membership, such as an accepted invitation, also increment `version`.
   useEffect(() => {
-    if (!isDirty) form.reset(matrix);
+    if (!isDirty) {
+      initialItems.current = matrix.items;
+      form.reset(matrix);
+    } else if (isSameMatrix(matrix.items, initialItems.current)) {
+      form.setValue('version', matrix.version);
+    }
   }, [form, isDirty, matrix]);
 
   async function saveMatrix(permissionMatrixInput: PermissionMatrixInput) {

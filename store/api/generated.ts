@@ -4525,7 +4525,7 @@ export type ScreenPermission = {
 };
 export type PermissionMatrix = {
   items: ScreenPermission[];
-  /** The membership's version, which each PUT increments. */
+  /** The membership's version, which a change increments. */
   version: number;
 };
 export type ScreenPermissionInput = {

@@ -196,6 +196,38 @@ describe('permission matrix', () => {
     expect(member.version).toBe(3);
   });
 
+  it('saves the edits after a change to the membership that left the matrix as it was', async () => {
+    const member = memberships.add({ status: 'invited' });
+    await renderScreen(`/team/${member.id}/permissions`);
+    await press('Cheques: View', 'checkbox');
+    Object.assign(member, { status: 'active', version: 2, displayName: 'Huda' });
+    await setOnline(false);
+    await setOnline(true);
+    await screen.findByText('Huda');
+
+    await press('Save');
+
+    await screen.findByText('Permissions saved');
+    expect(member.matrix).toContainEqual(
+      expect.objectContaining({ screen: 'cheques', canView: true }),
+    );
+  });
+
+  it('shows a concurrent change once the edits are undone', async () => {
+    const member = memberships.add();
+    await renderScreen(`/team/${member.id}/permissions`);
+    await press('Cheques: View', 'checkbox');
+    Object.assign(member, { matrix: createMatrix('contracts'), version: 2 });
+    await setOnline(false);
+    await setOnline(true);
+
+    await press('Cheques: View', 'checkbox');
+
+    expect(
+      await screen.findByRole('checkbox', { name: 'Contracts: View', checked: true }),
+    ).toBeVisible();
+  });
+
   it('keeps the edits and refuses to save them over a concurrent change', async () => {
     const member = memberships.add({ matrix: createMatrix('contracts') });
     await renderScreen(`/team/${member.id}/permissions`);

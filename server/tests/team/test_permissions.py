@@ -78,10 +78,19 @@ def test_stale_version_cannot_restore_a_revoked_permission(server, owner):
 
 
 def test_version_of_a_write_response_is_current(server, owner):
-    member = server.add_member(owner)
+    member = server.add_member(owner, permissions={"cases": ["view"]})
     version = put_matrix(owner, member).json()["version"]
 
     assert put_matrix(owner, member, version=version).status_code == 200
+
+
+def test_saving_an_unchanged_matrix_keeps_the_version(server, owner):
+    member = server.add_member(owner, permissions={"cases": ["view"]})
+    version = read_version(owner, member)
+
+    put_matrix(owner, member, {"screen": "cases", "canView": True}, version=version)
+
+    assert read_version(owner, member) == version
 
 
 def test_matrix_reset_by_a_role_change_makes_the_version_stale(server, owner):
@@ -95,7 +104,7 @@ def test_matrix_reset_by_a_role_change_makes_the_version_stale(server, owner):
 
 def test_one_of_two_concurrent_writes_succeeds(server, owner):
     admins = [server.add_member(owner, "admin") for _ in range(2)]
-    member = server.add_member(owner)
+    member = server.add_member(owner, permissions={"cases": ["view"]})
     version = read_version(owner, member)
 
     with ThreadPoolExecutor() as executor:

@@ -40,10 +40,14 @@ async def replace_matrix(
         raise InvalidFieldError("items", "not_allowed", f"role={membership.role} has no matrix")
     if len({item.screen for item in body.items}) < len(body.items):
         raise InvalidFieldError("items", "duplicate", "items must name each screen at most once")
-    # The matrix shares the membership's version, because a change of role also replaces it.
-    flag_modified(membership, "role")
+    previous_matrix = await get_matrix(context, membership.id)
     await write_matrix(context, membership.id, body.items)
-    return await get_matrix(context, membership.id)
+    matrix = await get_matrix(context, membership.id)
+    if matrix.items != previous_matrix.items:
+        # The matrix shares the membership's version, because a change of role also replaces it.
+        flag_modified(membership, "role")
+        await context.session.flush()
+    return PermissionMatrix(items=matrix.items, version=membership.version)
 
 
 async def write_matrix(

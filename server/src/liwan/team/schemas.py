@@ -73,7 +73,7 @@ class PermissionMatrixInput(Input):
 
 class PermissionMatrix(Schema):
     items: list[ScreenPermission]
-    version: int = Field(description="The membership's version, which each PUT increments.")
+    version: int = Field(description="The membership's version, which a change increments.")
 
 
 class PermissionPresetResponse(Schema):
