@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
   memo: { flexGrow: 1, flexBasis: 150, maxWidth: '100%' },
   number: { flexGrow: 1 },
-  balance: { gap: spacing.xs, maxWidth: '100%' },
+  balance: { alignItems: 'baseline', gap: spacing.xs, maxWidth: '100%' },
 });

@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   text: { flexShrink: 1 },
 });
