@@ -87,7 +87,7 @@ export function EntryForm({ draft, template = draft }: EntryFormProps) {
     onSubmit: (values: EntryValues) => saveEntry(values, { posted: false }),
   };
 
-  // The keyboard's own "next" follows the order of the views, which a virtualised list shuffles.
+  // The keyboard's own "next" follows the order of the views, which cell recycling changes.
   function focusLine(index: number) {
     form.setFocus(`lines.${index}.debit`);
   }

@@ -50,6 +50,16 @@ test.describe('the form of an entry with 500 lines', () => {
 
     await expect(getInput(page, 'Debit of line 1')).toHaveValue('22');
   });
+
+  test('saves no empty line in place of a removed last line', async ({ page }) => {
+    await press(page, 'Add line');
+    await press(page, 'Remove line 501');
+
+    const request = page.waitForRequest((request) => request.method() === 'PATCH');
+    await press(page, 'Save draft');
+
+    expect((await request).postDataJSON().lines).toHaveLength(500);
+  });
 });
 
 test('a narrow ledger shows whole memos beside 12-digit amounts', async ({ page }) => {

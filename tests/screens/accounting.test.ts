@@ -188,6 +188,44 @@ describe('entry form with unmounted lines', () => {
     expect(draft.lines.map(({ debit }) => debit)).toEqual(['5.000', ...Array(199).fill('1.000')]);
   });
 
+  it('moves the later lines up when a line is removed', async () => {
+    const draft = await openLongDraft(200);
+    await fillField('Debit of line 2', '5');
+
+    await press('Remove line 1');
+    await fillField('Debit of line 2', '7');
+    await press('Save draft');
+
+    await waitFor(() => expect(draft.version).toBe(2));
+    expect(draft.lines.map(({ debit }) => debit)).toEqual([
+      '5.000',
+      '7.000',
+      ...Array(197).fill('1.000'),
+    ]);
+  });
+
+  it('keeps a cleared amount empty when its line is mounted again', async () => {
+    await openLongDraft(200);
+    await fillField('Debit of line 1', '');
+    await press('Add line');
+    await waitFor(() => expect(screen.queryByLabelText('Debit of line 1')).toBeNull());
+
+    await press('Save draft');
+
+    expect(await screen.findByLabelText('Debit of line 1')).toHaveDisplayValue('');
+  });
+
+  it('removes the errors of a removed line with it', async () => {
+    await openLongDraft(200);
+    await fillField('Credit of line 1', '5');
+    await press('Save draft');
+    await screen.findByText('Fill one side only.');
+
+    await press('Remove line 1');
+
+    await waitFor(() => expect(screen.queryByText('Fill one side only.')).toBeNull());
+  });
+
   it("scrolls to the server's error on a line", async () => {
     await openLongDraft(200);
     failNextRequest('patch', '/journal-entries/:id', 422, 'validation_error', {

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { failNextRequest } from '@/tests/server';
 import { parties } from '@/tests/server/handlers/parties';
+import { buildings, floors, units } from '@/tests/server/handlers/properties';
 import { addCompany, setMemberAccess, TOKEN, user } from '@/tests/server/handlers/session';
 import { renderScreen } from '@/tests/server/renderScreen';
 import { createFakeSockets } from '@/tests/support/fakeSocket';
@@ -39,6 +40,23 @@ it("shows a colleague's change without a refresh", async () => {
 
   expect(await screen.findByText('Noor Clinic')).toBeVisible();
 });
+
+it.each(['building', 'floor', 'unit', 'contract'])(
+  "refreshes a building's unit grid after a change to a %s",
+  async (entity) => {
+    const { sockets, openSocket } = createFakeSockets();
+    const { id } = buildings.add();
+    const floorId = floors.add({ buildingId: id }).id;
+    const unit = units.add({ floorId, code: '101', status: 'vacant' });
+    await renderScreen(`/buildings/${id}`, { services: { openSocket } });
+    await screen.findByRole('button', { name: 'Unit 101, Vacant' });
+    unit.status = 'rented';
+
+    sockets[0].receiveEvent(entity);
+
+    expect(await screen.findByRole('button', { name: 'Unit 101, Rented' })).toBeVisible();
+  },
+);
 
 it('applies a permission change', async () => {
   const [socket] = await openPartyList();

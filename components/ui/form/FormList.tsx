@@ -66,7 +66,7 @@ export function FormList<Input extends FieldValues, Output>({
         data={fields}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => (
-          // Without the key, a recycled cell would hand its focused input to another row.
+          // Without the key, a recycled cell would reuse its focused input for another row.
           <View key={item.id} style={styles.row}>
             {renderRow(index)}
           </View>
