@@ -69,6 +69,14 @@ async def create_floor_batch(
 async def update_building(
     context: CompanyContext, building_id: uuid.UUID, body: BuildingUpdate
 ) -> None:
+    if body.name:
+        # A rename rewrites the units' keys. Saving a lease locks its unit before the building.
+        await context.session.execute(
+            select(Unit.id)
+            .filter_by(company_id=context.company.id, building_id=building_id)
+            .order_by(Unit.id)
+            .with_for_update(key_share=True)
+        )
     await update_record(context, Building, building_id, body)
 
 
