@@ -69,12 +69,12 @@ class PageKeys(NamedTuple):
     statement: Select[*tuple[Any, ...]]
     condition: ColumnElement[bool] = true()
 
-    def collect(self, condition: ColumnElement[bool]) -> Any:
+    def build_scan(self, condition: ColumnElement[bool]) -> Any:
         """Build an array of the keys whose row also meets `condition`."""
         return build_array(self.statement.where(self.condition, condition))
 
-    def look_up(self, id_condition: ColumnElement[bool]) -> Any:
-        """Like `collect`, but IS TRUE keeps the planner from using a filter's index.
+    def build_lookup(self, id_condition: ColumnElement[bool]) -> Any:
+        """Like `build_scan`, but IS TRUE keeps the planner from using a filter's index.
 
         It underestimates a range of dates, and would compare each of its rows with every id.
         """
@@ -139,8 +139,8 @@ def build_lookup_or_scan(
     """Look `column` up in the ids of `search_call`. If that is NULL, scan for `has_words`."""
     ids = select(select(search_call.label("ids")).cte().prefix_with("MATERIALIZED").c.ids)
     return case(
-        (ids.scalar_subquery().is_(None), keys.collect(has_words)),
-        else_=keys.look_up(build_id_condition(column, ids)),
+        (ids.scalar_subquery().is_(None), keys.build_scan(has_words)),
+        else_=keys.build_lookup(build_id_condition(column, ids)),
     )
 
 

@@ -37,7 +37,7 @@ SELECT_ACCOUNTS = select(Account.__table__, BALANCE.label("balance"), TYPE_INDEX
 
 def build_account_search(keys: PageKeys, words: Sequence[Any]) -> Any:
     """A chart of accounts is too short to need a search index."""
-    return keys.collect(build_words_condition(Account.search_text, words))
+    return keys.build_scan(build_words_condition(Account.search_text, words))
 
 
 ACCOUNT_LIST = ListDefinition(

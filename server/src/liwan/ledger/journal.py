@@ -80,7 +80,7 @@ def select_entry_lines(locale: Locale) -> Select[*tuple[Any, ...]]:
 
 def build_filtered_search(keys: PageKeys, words: Sequence[Any]) -> Any:
     by_memo = build_matching_keys(JournalEntry, keys, words)
-    return func.array_cat(keys.look_up(HAS_NUMBER), by_memo)
+    return func.array_cat(keys.build_lookup(HAS_NUMBER), by_memo)
 
 
 def build_page_search(keys: PageKeys, words: Sequence[Any]) -> Any:
@@ -93,7 +93,7 @@ def build_page_search(keys: PageKeys, words: Sequence[Any]) -> Any:
     )
     has_words = build_words_condition(JournalEntry.search_text, words)
     by_memo = build_lookup_or_scan(keys, JournalEntry.id, page_ids, has_words)
-    return func.array_cat(keys.look_up(HAS_NUMBER), by_memo)
+    return func.array_cat(keys.build_lookup(HAS_NUMBER), by_memo)
 
 
 def bind_page_range(query: JournalEntryQuery) -> dict[str, Any]:
